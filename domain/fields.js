@@ -1,0 +1,59 @@
+// Field rules that forms and routes share. A problem is a text key with values, worded when shown.
+import * as yup from 'yup';
+
+import { isPlainDate } from './calendar.js';
+
+/** A yup message that `describeProblem` words from the catalogue's `invalid.<key>`. */
+export const problem = (key, values) => ({ key, values });
+
+export const REQUIRED = problem('required');
+
+const blankToNull = (value, typed) => (typeof typed === 'string' && !typed.trim() ? null : value);
+
+/** Reads a number as people type it: '72,5' and ' 72.5 ' are both 72.5. Blank is null. */
+export function readTypedNumber(typed) {
+  if (typeof typed !== 'string') return typed;
+  const text = typed.trim().replace(',', '.');
+  if (!text) return null;
+  return /^-?(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : NaN;
+}
+
+/** `measure` names the formatter that writes the bounds in the athlete's units. */
+export function numberField(min, max, measure) {
+  const outOfRange = problem('between', { min, max, measure });
+  return yup
+    .number()
+    .transform((_, typed) => readTypedNumber(typed))
+    .typeError(problem('number'))
+    .min(min, outOfRange)
+    .max(max, outOfRange);
+}
+
+export const integerField = (min, max, measure) =>
+  numberField(min, max, measure).integer(problem('integer'));
+
+export const textField = (limit) =>
+  yup
+    .string()
+    .transform((value) => (typeof value === 'string' ? value.trim() : value))
+    .transform(blankToNull)
+    .max(limit, problem('tooLong', { limit }));
+
+export const choiceField = (options) =>
+  yup.string().oneOf(options, problem('oneOf', { options: options.join(', ') }));
+
+export const dateField = () =>
+  textField(40).test('date', problem('date'), (date) => !date || isPlainDate(date));
+
+export const timeField = () => textField(40).matches(/^([01]\d|2[0-3]):[0-5]\d$/, problem('time'));
+
+export const optional = (field) => field.nullable().default(null);
+
+/** A sentence that names the field and the cause. */
+export function describeProblem({ path, message }, { t, format }) {
+  const { key = 'form', values = {} } = message ?? {};
+  const field = t(`fields.${path || 'request'}`, { defaultValue: path });
+  const write = format[values.measure];
+  const bounds = write ? { min: write(values.min), max: write(values.max) } : {};
+  return t(`invalid.${key}`, { ...values, ...bounds, field });
+}

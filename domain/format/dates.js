@@ -1,0 +1,29 @@
+// Plain dates in words, with each language's patterns taken from its catalogue.
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { ptBR } from 'date-fns/locale/pt-BR';
+import { parseISO } from 'date-fns/parseISO';
+
+import { addDays } from '../calendar.js';
+
+const LOCALES = { en: enGB, pt: ptBR };
+const A_MONDAY = '2024-01-01';
+
+export function createDateFormats({ language, t }) {
+  const withPattern = (name) => (date) =>
+    format(parseISO(date), t(`datePatterns.${name}`), { locale: LOCALES[language] });
+  // Takes a date, or a weekday from 0 (Monday) to 6.
+  const ofDay = (name) => (day) =>
+    withPattern(name)(typeof day === 'number' ? addDays(A_MONDAY, day) : day);
+
+  return {
+    weekday: ofDay('weekday'),
+    weekdayShort: ofDay('weekdayShort'),
+    day: withPattern('day'),
+    dayMonth: withPattern('dayMonth'),
+    dayMonthShort: withPattern('dayMonthShort'),
+    monthShort: withPattern('monthShort'),
+    monthYear: withPattern('monthYear'),
+    date: withPattern('date'),
+  };
+}

@@ -1,0 +1,92 @@
+// The athlete's profile and preferences, declared once for the forms and the server.
+import * as yup from 'yup';
+
+import { ageOn, isPlainDate, isTimeZone } from './calendar.js';
+import {
+  choiceField,
+  dateField,
+  integerField,
+  numberField,
+  optional,
+  problem,
+  REQUIRED,
+  textField,
+  timeField,
+} from './fields.js';
+import { PROFILE_SPORTS } from './sports.js';
+import { LANGUAGES } from './text/index.js';
+import { UNIT_SYSTEMS } from './units.js';
+import { maxHrForAge, MIN_RESERVE_BPM } from './zones.js';
+
+const MIN_AGE = 16;
+const MAX_AGE = 110;
+
+export const STORAGE_CHOICES = ['phone', 'healthStore', 'linked'];
+export const THEMES = ['dark', 'light', 'system'];
+
+// Validation is handed `todayIn(timeZone)` as its context, since the domain has no clock.
+function ageIn({ parent, options }) {
+  if (typeof parent.birthDate !== 'string' || !isPlainDate(parent.birthDate)) return null;
+  return ageOn(parent.birthDate, options.context.todayIn(parent.timeZone));
+}
+
+function checkAge(_, test) {
+  const age = ageIn(test);
+  if (age === null) return true;
+  if (age < 0 || age > MAX_AGE) return test.createError({ message: problem('birthYear') });
+  return age >= MIN_AGE || test.createError({ message: problem('tooYoung', { age: MIN_AGE }) });
+}
+
+function checkReserve(restHr, test) {
+  const maxHr = test.parent.maxHr ?? maxHrForAge(ageIn(test));
+  if (!restHr || !Number.isFinite(maxHr) || maxHr - restHr >= MIN_RESERVE_BPM) return true;
+  return test.createError({ message: problem('reserve', { gap: MIN_RESERVE_BPM, maxHr }) });
+}
+
+function checkWeekdays(weekdays, test) {
+  const days = test.parent.daysPerWeek;
+  if (!weekdays || (weekdays.length === days && new Set(weekdays).size === days)) return true;
+  return test.createError({ message: problem('weekdays', { days }) });
+}
+
+const isTrainingDay = (day, { parent }) =>
+  day === null || !Array.isArray(parent.weekdays) || parent.weekdays.includes(day);
+
+const fitsInWeek = (minutes, { parent }) =>
+  !minutes || !Number.isFinite(parent.recentWeeklyMin) || minutes <= parent.recentWeeklyMin;
+
+/** What the athlete fills in. Weekdays run from 0 (Monday) to 6. */
+export const profileFormSchema = yup.object({
+  birthDate: dateField().required(REQUIRED).test('age', checkAge),
+  sport: choiceField(PROFILE_SPORTS).required(REQUIRED),
+  daysPerWeek: integerField(2, 7).required(REQUIRED),
+  weightKg: numberField(25, 350, 'weight').required(REQUIRED),
+  heightCm: numberField(100, 250, 'height').required(REQUIRED),
+  storageChoice: choiceField(STORAGE_CHOICES).required(REQUIRED),
+  consent: yup.boolean().required(problem('consent')).oneOf([true], problem('consent')),
+  maxHr: optional(integerField(100, 230, 'heartRate')),
+  restHr: optional(integerField(25, 120, 'heartRate')).test('reserve', checkReserve),
+  weekdays: optional(yup.array(integerField(0, 6).required(REQUIRED)))
+    .transform((days) => (days?.length === 0 ? null : days))
+    .test('count', checkWeekdays),
+  longDay: optional(integerField(0, 6)).test('trainingDay', problem('longDay'), isTrainingDay),
+  usualTime: optional(timeField()),
+  weeklyLimitMin: optional(integerField(40, 2400, 'minutes')),
+  recentWeeklyMin: optional(integerField(0, 1800, 'minutes')),
+  recentLongestMin: optional(integerField(0, 600, 'minutes')).test(
+    'fitsInWeek',
+    problem('longest'),
+    fitsInWeek,
+  ),
+});
+
+/** The form, with the time zone that the phone adds to it. */
+export const profileSchema = profileFormSchema.shape({
+  timeZone: textField(64).required(REQUIRED).test('known', problem('timeZone'), isTimeZone),
+});
+
+export const preferencesSchema = yup.object({
+  language: choiceField(LANGUAGES),
+  units: choiceField(UNIT_SYSTEMS),
+  theme: choiceField(THEMES),
+});

@@ -1,0 +1,19 @@
+// What the sign-in form and its routes accept.
+import * as yup from 'yup';
+
+import { problem, REQUIRED, textField } from './fields.js';
+
+const whenText = (change) => (value) => (typeof value === 'string' ? change(value) : value);
+
+const email = textField(254)
+  .transform(whenText((text) => text.toLowerCase()))
+  .required(REQUIRED)
+  .email(problem('email'));
+
+const code = textField(40)
+  .transform(whenText((text) => text.replace(/[\s-]/g, '')))
+  .required(REQUIRED)
+  .matches(/^\d{6}$/, problem('code'));
+
+export const codeRequestSchema = yup.object({ email });
+export const codeCheckSchema = yup.object({ email, code });
