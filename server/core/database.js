@@ -1,0 +1,56 @@
+// Opens PostgreSQL through Knex. Columns are snake_case in SQL and camelCase in JavaScript.
+import { fileURLToPath } from 'node:url';
+
+import knex from 'knex';
+import pg from 'pg';
+
+const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
+const MIGRATION_LOCK = 7_277_232;
+
+// A plain date must stay text: as a Date it would shift with the server's time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function remembered(convert) {
+  const known = new Map();
+  return (name) => known.get(name) ?? known.set(name, convert(name)).get(name);
+}
+
+const snakeCase = remembered((name) => name.replace(/[A-Z]/g, (up) => `_${up.toLowerCase()}`));
+const camelCase = remembered((name) => name.replace(/_([a-z])/g, (_, low) => low.toUpperCase()));
+
+function camelCaseRow(row) {
+  if (row === null || typeof row !== 'object' || row instanceof Date) return row;
+  const renamed = {};
+  for (const column in row) renamed[camelCase(column)] = row[column];
+  return renamed;
+}
+
+function camelCaseResult(result) {
+  if (Array.isArray(result)) return result.map(camelCaseRow);
+  const isRaw = result?.command && result.rows;
+  return isRaw ? { ...result, rows: result.rows.map(camelCaseRow) } : camelCaseRow(result);
+}
+
+// Knex's own lock fails a second process that starts at the same moment; this one makes it wait.
+const migrate = (db) =>
+  db.transaction(async (lock) => {
+    await lock.raw('select pg_advisory_xact_lock(?)', [MIGRATION_LOCK]);
+    await db.migrate.latest({ directory: MIGRATIONS });
+  });
+
+export async function openDatabase(connectionString, log) {
+  const db = knex({
+    client: 'pg',
+    connection: { connectionString, connectionTimeoutMillis: 5000 },
+    pool: { min: 0, max: 10 },
+    acquireConnectionTimeout: 30_000,
+    compileSqlOnError: false,
+    wrapIdentifier: (name, quote) => quote(snakeCase(name)),
+    postProcessResponse: camelCaseResult,
+    log: { warn: () => log.warn('database warning'), error: () => log.error('database error') },
+  });
+  await migrate(db);
+  return db;
+}

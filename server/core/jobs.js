@@ -1,0 +1,39 @@
+// Background jobs on pg-boss. A job sent inside a transaction exists only if that commits.
+import PgBoss from 'pg-boss';
+
+// pg-boss numbers its parameters ($1), where Knex takes them in order of appearance (?).
+const throughKnex = (db) => ({
+  executeSql(text, values) {
+    const bindings = [...text.matchAll(/\$(\d+)/g)].map(([, place]) => values[place - 1] ?? null);
+    return db.raw(text.replace(/\$\d+/g, '?'), bindings);
+  },
+});
+
+export async function startJobs(connectionString, log) {
+  const boss = new PgBoss({ connectionString, max: 2 });
+  boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+  await boss.start();
+
+  async function run(handle, context, job) {
+    try {
+      await handle(context, job.data);
+    } catch (err) {
+      log.warn({ err, queue: job.name }, 'job failed');
+      // pg-boss stores what is thrown, and the original may quote an athlete's data.
+      throw new Error(err.code ?? err.name);
+    }
+  }
+
+  return {
+    send: ({ db }, queue, data, options) =>
+      boss.send(queue, data, { ...options, db: throughKnex(db) }),
+    async work(context, queues) {
+      for (const [name, { handle, ...options }] of Object.entries(queues)) {
+        await boss.createQueue(name, options);
+        await boss.work(name, ([job]) => run(handle, context, job));
+      }
+    },
+    everyMinute: (queue) => boss.schedule(queue, '* * * * *'),
+    stop: () => boss.stop({ timeout: 10_000 }),
+  };
+}

@@ -1,0 +1,58 @@
+// The Fastify app: shared plugins, then each feature's routes.
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify, { LogController } from 'fastify';
+
+import { guardRoutes } from './access.js';
+import { answerErrors } from './errors.js';
+import { describeApi } from './openapi.js';
+import { boolean, object } from './shapes.js';
+import { checkInput } from './validation.js';
+
+// The route's pattern is logged, never its address, which can hold ids and codes.
+function logReply(request, reply, done) {
+  const { method, routeOptions } = request;
+  const ms = Math.round(reply.elapsedTime);
+  request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
+  done();
+}
+
+export async function createApp(context) {
+  const app = Fastify({
+    loggerInstance: context.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.settings.trustProxy,
+    requestTimeout: 300_000,
+    // While draining, a request that still arrives is served, not answered in Fastify's own words.
+    return503OnClosing: false,
+  });
+
+  await app.register(helmet);
+  // Any origin may call: access rests on the bearer token, which a browser never adds by itself.
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  app.addHook('onResponse', logReply);
+  checkInput(app, context);
+  answerErrors(app);
+  guardRoutes(app, context);
+  await describeApi(app, context);
+
+  app.get(
+    '/healthz',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Whether the server is ready',
+        response: { 200: object({ ok: boolean }) },
+      },
+    },
+    async () => {
+      await context.db.raw('select 1');
+      return { ok: true };
+    },
+  );
+
+  for (const { routes } of context.features) {
+    if (routes) await app.register(async (scoped) => routes(scoped, context));
+  }
+  return app;
+}

@@ -1,0 +1,17 @@
+// The release server: reads its settings, serves the API, runs the jobs and drains on a signal.
+import { createLog } from './log.js';
+import { startServer } from './server.js';
+import { readSettings } from './settings.js';
+
+try {
+  const server = await startServer({
+    settings: readSettings(process.env),
+    clock: { now: () => new Date() },
+    log: createLog(),
+  });
+  await server.scheduleSweep();
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, server.close);
+} catch (error) {
+  console.error(`Passada could not start. ${error.message || error.code}`);
+  process.exit(1);
+}

@@ -1,0 +1,40 @@
+// Puts the server together from the settings, clock and log that its entry hands in.
+import { openDatabase } from './core/database.js';
+import { startJobs } from './core/jobs.js';
+import { features } from './features.js';
+import { createApp } from './http/app.js';
+
+async function sweep(context) {
+  const now = context.clock.now();
+  for (const feature of features) {
+    // One feature's failure must not hold up the others' timed work.
+    await feature.sweep?.(context, now).catch((err) => context.log.error({ err }, 'sweep failed'));
+  }
+}
+
+export async function startServer({ settings, clock, log }) {
+  const db = await openDatabase(settings.databaseUrl, log);
+  const jobs = await startJobs(settings.databaseUrl, log);
+  const context = { settings, clock, log, db, jobs, features };
+
+  const queues = features.map((feature) => feature.jobs);
+  await jobs.work(context, {
+    sweep: { handle: sweep, policy: 'stately', retryLimit: 0 },
+    ...Object.assign({}, ...queues),
+  });
+
+  const app = await createApp(context);
+  const url = await app.listen({ host: settings.host, port: settings.port });
+
+  return {
+    url,
+    context,
+    sweep: () => sweep(context),
+    scheduleSweep: () => jobs.everyMinute('sweep'),
+    async close() {
+      await app.close();
+      await jobs.stop();
+      await db.destroy();
+    },
+  };
+}
