@@ -1,0 +1,16 @@
+// Picks weekdays, from 0 (Monday) to 6: several with `multiple`, otherwise one.
+import { WEEKDAYS } from '@passada/domain/calendar';
+import { capitalise } from '@passada/domain/format';
+
+import { useText } from '../../hooks/useText';
+import Segmented from './Segmented';
+
+export default function WeekdaysField({ days = WEEKDAYS, ...props }) {
+  const { format } = useText();
+  const options = days.map((day) => ({
+    value: day,
+    label: capitalise(format.weekdayShort(day)),
+    spoken: format.weekday(day),
+  }));
+  return <Segmented options={options} {...props} />;
+}

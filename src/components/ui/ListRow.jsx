@@ -1,0 +1,40 @@
+// A row of a List. With `onPress` it opens something; children sit at its end.
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE, TOUCH_TARGET } from '../../constants/layout';
+import Icon from './Icon';
+import IconBadge from './IconBadge';
+import Stack from './Stack';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function ListRow({ icon, tone, title, detail, children, ...props }) {
+  const Surface = props.onPress ? Touchable : View;
+  return (
+    <Surface style={styles.row} {...props}>
+      {icon && <IconBadge name={icon} tone={tone} size={36} />}
+      <Stack gap="none" grow>
+        <Text variant="strong" tone={tone === 'danger' ? tone : 'text'}>
+          {title}
+        </Text>
+        {detail && (
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {children}
+      {props.onPress && !props.role && <Icon name="chevron-forward" tone="secondary" size={18} />}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET + SPACE.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.md,
+  },
+});

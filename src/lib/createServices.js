@@ -1,0 +1,29 @@
+// Builds the app's long-lived parts on the adapters that the entry hands in.
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+import { createApi } from '../services/api';
+import { onForeground, watchPresence } from '../services/presence';
+import { useSession } from '../stores/session';
+import { createCache } from './cache';
+import { createSession } from './session';
+
+export function createServices(adapters) {
+  watchPresence();
+
+  const services = {
+    ...adapters,
+    cache: createCache(),
+    navigation: createNavigationContainerRef(),
+  };
+  services.api = createApi({
+    apiUrl: adapters.config.apiUrl,
+    onTokenRefused: (token) =>
+      token === useSession.getState().token && services.session.end('expired'),
+  });
+  services.session = createSession(services);
+  services.sessionRestored = services.session.restore();
+  // Launched in the background before the phone's first unlock, the keychain gave nothing.
+  onForeground(services.session.restore);
+
+  return services;
+}

@@ -1,0 +1,4 @@
+// The phone's real hardware and stores, each behind the small interface that the app uses.
+import { secureStore } from './secureStore';
+
+export const phoneAdapters = { secureStore };
