@@ -1,0 +1,26 @@
+// The five main screens, under the floating tab bar.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import TabBar from '../src/components/ui/TabBar';
+import { useText } from '../src/hooks/useText';
+import { TABS } from './screens';
+
+const Tab = createBottomTabNavigator();
+const SCREEN_OPTIONS = { headerShown: false };
+const renderTabBar = (props) => <TabBar {...props} />;
+
+export default function Tabs() {
+  const { t } = useText();
+  return (
+    <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+      {TABS.map(({ name, component, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: t(`tabs.${name}`), icon }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

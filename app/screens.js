@@ -1,0 +1,15 @@
+// Every screen behind sign-in, by area. An area lists its `tab`, if it has one, and its `screens`.
+import coach from './coach/screens';
+import devices from './devices/screens';
+import health from './health/screens';
+import progress from './progress/screens';
+import record from './record/screens';
+import settings from './settings/screens';
+import strength from './strength/screens';
+import week from './week/screens';
+import workouts from './workouts/screens';
+
+const AREAS = [week, workouts, record, coach, health, strength, progress, devices, settings];
+
+export const TABS = AREAS.flatMap((area) => area.tab ?? []);
+export const SCREENS = AREAS.flatMap((area) => area.screens ?? []);

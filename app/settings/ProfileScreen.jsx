@@ -1,0 +1,57 @@
+// Edits the athlete's body and heart rates, and shows the zones that follow from them.
+import { profileFormSchema } from '@passada/domain/profile';
+
+import UnsavedGuard from '../../src/components/form/UnsavedGuard';
+import BodyFields from '../../src/components/profile/BodyFields';
+import HeartRateFields from '../../src/components/profile/HeartRateFields';
+import Button from '../../src/components/ui/Button';
+import Card from '../../src/components/ui/Card';
+import ErrorBanner from '../../src/components/ui/ErrorBanner';
+import Screen from '../../src/components/ui/Screen';
+import { useChangeProfile, useMe } from '../../src/hooks/account/useMe';
+import { useSchemaForm } from '../../src/hooks/useSchemaForm';
+import { useText } from '../../src/hooks/useText';
+import ZoneList from './components/ZoneList';
+
+const schema = profileFormSchema.pick(['birthDate', 'weightKg', 'heightCm', 'maxHr', 'restHr']);
+
+function answersOf({ profile, zoneBasis }) {
+  const { birthDate, weightKg, heightCm, restHr } = profile;
+  const maxHr = zoneBasis.maxHrSource === 'given' ? profile.maxHr : null;
+  return { birthDate, weightKg, heightCm, maxHr, restHr };
+}
+
+export default function ProfileScreen() {
+  const { t } = useText();
+  const me = useMe().data;
+  const form = useSchemaForm(schema, answersOf(me));
+  const save = useChangeProfile();
+  const { isDirty } = form.formState;
+  const submit = form.handleSubmit((fields) =>
+    save.mutate(fields, { onSuccess: (saved) => form.reset(answersOf(saved)) }),
+  );
+
+  return (
+    <Screen
+      title={t('settings.profile')}
+      source={['manual', 'calculated']}
+      footer={
+        isDirty && (
+          <>
+            <ErrorBanner error={save.error} />
+            <Button label={t('common.save')} busy={save.isPending} onPress={submit} />
+          </>
+        )
+      }
+    >
+      <Card>
+        <BodyFields form={form} />
+      </Card>
+      <Card title={t('profile.heartRate')}>
+        <HeartRateFields form={form} />
+      </Card>
+      <ZoneList zones={me.zones} basis={me.zoneBasis} />
+      <UnsavedGuard isDirty={isDirty} />
+    </Screen>
+  );
+}
