@@ -10,7 +10,8 @@ import { freePort } from './ports.js';
 
 /**
  * `standIns` maps a name to `start({ clock, host, publicHost, apiUrl })`, which resolves to
- * `{ env, close }` and whatever else that stand-in offers. Settings in `env` win over theirs.
+ * `{ env, appConfig, close }`: settings for the server, build settings for the app, and whatever
+ * else that stand-in offers. Settings in `env` win over theirs.
  */
 export async function startStack({
   databaseUrl,
@@ -30,6 +31,7 @@ export async function startStack({
     started[name] = await start({ clock, host, publicHost, apiUrl });
   }
 
+  const gathered = (part) => Object.assign({}, ...Object.values(started).map((one) => one[part]));
   const environment = {
     DATABASE_URL: databaseUrl,
     SECRET_KEY: '0123456789abcdef'.repeat(4),
@@ -37,7 +39,7 @@ export async function startStack({
     HOST: host,
     PORT: String(apiPort),
     TRUST_PROXY: '127.0.0.1',
-    ...Object.assign({}, ...Object.values(started).map((standIn) => standIn.env)),
+    ...gathered('env'),
     ...env,
   };
   const server = await startServer({ settings: readSettings(environment), clock, log });
@@ -45,6 +47,7 @@ export async function startStack({
   return {
     ...started,
     apiUrl,
+    appConfig: { apiUrl, ...gathered('appConfig') },
     clock,
     context: server.context,
     sweep: server.sweep,

@@ -26,9 +26,9 @@ async function runSql(connectionString, sql) {
 }
 
 async function findServer() {
-  const { DATABASE_URL } = process.env;
+  const given = process.env.DATABASE_URL;
   let cause;
-  for (const address of DATABASE_URL ? [DATABASE_URL] : usualAddresses()) {
+  for (const address of given ? [given] : usualAddresses()) {
     try {
       await runSql(address, 'select 1');
       return address;

@@ -1,0 +1,3 @@
+// The sample athletes that the dev panel can create.
+
+export const SAMPLES = [];
