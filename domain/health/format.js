@@ -1,0 +1,19 @@
+// Writes a reading of any kind in the athlete's language and units.
+import { KINDS } from './kinds.js';
+
+/** The reading's `{ value, unit }`, for showing the two apart. */
+export function readingParts({ kind, value, value2, method }, format) {
+  if (method === 'deviation') {
+    const change = format.parts.temperatureChange(value);
+    const isRise = value > 0 && /[1-9]/.test(change.value);
+    return isRise ? { ...change, value: `+${change.value}` } : change;
+  }
+  const { measure, decimals } = KINDS[kind];
+  return format.parts[measure](value, kind === 'bpSys' ? value2 : decimals);
+}
+
+/** Such as '7 h 10 min', '185/112 mmHg' or '+0.3 °C'. */
+export function formatReading(reading, format) {
+  const { value, unit } = readingParts(reading, format);
+  return unit && unit !== '%' ? `${value} ${unit}` : value + unit;
+}
