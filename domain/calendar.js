@@ -41,6 +41,9 @@ export function wallClockAtOffset(instant, offsetMin) {
 export const deviceWallClock = (instant) =>
   wallClockAtOffset(instant, -new Date(instant).getTimezoneOffset());
 
+/** The instant at which this device's clock shows `time` on `date`. */
+export const deviceInstant = (date, time = '00:00') => new Date(`${date}T${time}:00`);
+
 export const offsetMinIn = (timeZone, instant) => tzOffset(timeZone, new Date(instant));
 
 export const wallClockIn = (timeZone, instant) =>

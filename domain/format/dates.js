@@ -13,13 +13,15 @@ export function createDateFormats({ language, t }) {
   const withPattern = (name) => (date) =>
     format(parseISO(date), t(`datePatterns.${name}`), { locale: LOCALES[language] });
   // Takes a date, or a weekday from 0 (Monday) to 6.
-  const ofDay = (name) => (day) =>
-    withPattern(name)(typeof day === 'number' ? addDays(A_MONDAY, day) : day);
+  const weekday = (day) =>
+    withPattern('weekday')(typeof day === 'number' ? addDays(A_MONDAY, day) : day);
+  // date-fns' own short form drops the accent of "sáb".
+  const weekdayShort = (day) => weekday(day).slice(0, 3);
 
   return {
-    weekday: ofDay('weekday'),
-    weekdayShort: ofDay('weekdayShort'),
-    day: withPattern('day'),
+    weekday,
+    weekdayShort,
+    day: (date) => weekdayShort(date) + withPattern('afterWeekday')(date),
     dayMonth: withPattern('dayMonth'),
     dayMonthShort: withPattern('dayMonthShort'),
     monthShort: withPattern('monthShort'),

@@ -7,7 +7,8 @@ const formats = new Map();
 
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-const joinUnit = ({ value, unit }) => (unit && unit !== '%' ? `${value} ${unit}` : value + unit);
+export const joinUnit = ({ value, unit }) =>
+  unit && unit !== '%' ? `${value} ${unit}` : value + unit;
 
 function createNumberFormat(language) {
   const byDecimals = [];

@@ -31,6 +31,14 @@ function jsonSchemaValidator(ajv, schema) {
   };
 }
 
+// Only addresses carry numbers as text. Coercing a body would turn its nulls into zeros.
+const ajvFor = (coerceTypes) =>
+  addFormats(new Ajv({ coerceTypes, useDefaults: true, allowUnionTypes: true }));
+const [forBody, forAddress] = [ajvFor(false), ajvFor(true)];
+
+/** For input that is checked outside a route's own schema. Gives `{ value }` or `{ error }`. */
+export const checkerFor = (schema) => jsonSchemaValidator(forBody, schema);
+
 /** The cleaned input, or a thrown ValidationError. Rules are handed `now` and `todayIn(zone)`. */
 export function validate(schema, input, now) {
   const todayIn = (zone) => wallClockIn(zone && isTimeZone(zone) ? zone : 'UTC', now).date;
@@ -46,11 +54,6 @@ const yupValidator = (clock, schema) => (input) => {
 };
 
 export function checkInput(app, { clock }) {
-  // Only addresses carry numbers as text. Coercing a body would turn its nulls into zeros.
-  const ajvFor = (coerceTypes) =>
-    addFormats(new Ajv({ coerceTypes, useDefaults: true, allowUnionTypes: true }));
-  const [forBody, forAddress] = [ajvFor(false), ajvFor(true)];
-
   app.setValidatorCompiler(({ schema, httpPart }) =>
     isSchema(schema)
       ? yupValidator(clock, schema)

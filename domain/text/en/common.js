@@ -32,8 +32,7 @@ export default {
   units: { stepsPerMinute: 'spm' },
   datePatterns: {
     weekday: 'EEEE',
-    weekdayShort: 'EEE',
-    day: 'EEE d MMM',
+    afterWeekday: ' d MMM',
     dayMonth: 'd MMMM',
     dayMonthShort: 'd MMM',
     monthShort: 'MMM',

@@ -32,8 +32,7 @@ export default {
   units: { stepsPerMinute: 'ppm' },
   datePatterns: {
     weekday: 'EEEE',
-    weekdayShort: 'EEEEEE',
-    day: 'EEEEEE, d MMM',
+    afterWeekday: ', d MMM',
     dayMonth: "d 'de' MMMM",
     dayMonthShort: 'd MMM',
     monthShort: 'MMM',

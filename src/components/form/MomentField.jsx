@@ -1,5 +1,5 @@
 // A date ('2027-01-04') or, with `mode="time"`, a time ('07:30'), from the phone's own picker.
-import { deviceWallClock } from '@passada/domain/calendar';
+import { deviceInstant, deviceWallClock } from '@passada/domain/calendar';
 import { useState } from 'react';
 
 import { useText } from '../../hooks/useText';
@@ -14,7 +14,7 @@ import Field from './Field';
 import { useInputStyles } from './inputStyles';
 import MomentPicker from './MomentPicker';
 
-const noonOn = (date) => (date ? new Date(`${date}T12:00:00`) : undefined);
+const noonOn = (date) => (date ? deviceInstant(date, '12:00') : undefined);
 
 /** `suggested` is where an empty picker opens. `min` and `max` bound a date. */
 export default function MomentField({
@@ -59,7 +59,7 @@ export default function MomentField({
         <MomentPicker
           title={field.label}
           mode={mode}
-          value={isDate ? noonOn(start ?? today) : new Date(`${today}T${start ?? '07:00'}:00`)}
+          value={isDate ? noonOn(start ?? today) : deviceInstant(today, start ?? '07:00')}
           minimumDate={noonOn(min)}
           maximumDate={noonOn(max)}
           onPick={(picked) => onChange(deviceWallClock(picked)[mode])}

@@ -8,10 +8,11 @@ import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function ListRow({ icon, tone, title, detail, children, ...props }) {
+export default function ListRow({ icon, picture, tone, title, detail, children, ...props }) {
   const Surface = props.onPress ? Touchable : View;
   return (
     <Surface style={styles.row} {...props}>
+      {picture}
       {icon && <IconBadge name={icon} tone={tone} size={36} />}
       <Stack gap="none" grow>
         <Text variant="strong" tone={tone === 'danger' ? tone : 'text'}>

@@ -3,6 +3,7 @@ import common from './common';
 import devices from './devices';
 import files from './files';
 import health from './health';
+import healthSync from './healthSync';
 import progress from './progress';
 import record from './record';
 import reminders from './reminders';
@@ -18,6 +19,7 @@ export default [
   devices,
   files,
   health,
+  healthSync,
   progress,
   record,
   reminders,
