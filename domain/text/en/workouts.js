@@ -1,1 +1,36 @@
-export default {};
+export default {
+  fields: {
+    clientId: 'The client id',
+    startAt: 'Start',
+    utcOffsetMin: 'The offset from UTC',
+    durationS: 'Duration',
+    endS: 'The recording’s length',
+    distanceM: 'Distance',
+    avgHr: 'Average heart rate',
+    points: 'The list of GPS points',
+    heartRate: 'The list of heart rates',
+    pauses: 'The list of pauses',
+    effort: 'Effort',
+    note: 'Note',
+  },
+  invalid: {
+    uuid: '{{field}} must be a UUID.',
+    instant: '{{field}} must be a real date and time, such as 2027-01-04T07:30:00Z.',
+    tooFast: '{{field}} is too far for that time. Please check both.',
+    workoutEmpty: '{{field}} must be at least one second.',
+    workoutTooLong: '{{field}} can be at most {{hours}} hours.',
+    workoutInFuture: '{{field}} can’t be in the future.',
+    workoutUndated: '{{field}} must be a real date and time, from 1995 on.',
+  },
+  errors: {
+    workoutEmpty: 'This workout has no duration.',
+    workoutTooLong: 'A workout can last at most {{hours}} hours.',
+    workoutInFuture: 'This workout starts in the future. Check the date on the device.',
+    workoutUndated: 'This workout has no real date. The device’s clock may not have been set.',
+    tooManySamples: 'This recording holds too many samples to take in.',
+    syncedWorkout:
+      'This workout comes from a connected source, so it can’t be deleted here. You can exclude it from training.',
+    notARecording: 'Only a workout recorded on the phone can be trimmed.',
+    trimTooLate: 'The new end can’t be later than the end of the recording, at {{end}}.',
+  },
+};

@@ -1,0 +1,39 @@
+// A workout's curves for charts: a bounded number of even steps, with null where nothing is known.
+import { clamp, roundTo } from '../numbers.js';
+import { interpolator, meansUpTo } from './timeline.js';
+
+const MOST_STEPS = 160;
+const SHORTEST_STEP_S = 15;
+
+function speeds(progress, ends, stepS) {
+  const reached = [0, ...ends].map(interpolator(progress, 'at', 'distanceM'));
+  return ends.map((_, index) => roundTo((reached[index + 1] - reached[index]) / stepS, 2));
+}
+
+const altitudes = (path, ends) =>
+  ends.map(interpolator(path, 'at', 'alt')).map((alt) => roundTo(alt, 1));
+
+/** Each curve is `{ stepS, values }`, or null when the workout has no such samples. */
+export function seriesOf({ progress, path, heartRate, power, cadence }, activeS) {
+  function curve(samples, valuesAt) {
+    // With two samples or more to a step, slow sampling doesn't look like gaps.
+    const steps = clamp(
+      Math.floor(Math.min(activeS / SHORTEST_STEP_S, samples.length / 2)),
+      0,
+      MOST_STEPS,
+    );
+    if (steps < 2) return null;
+    const stepS = activeS / steps;
+    const ends = Array.from({ length: steps }, (_, index) => (index + 1) * stepS);
+    return { stepS: roundTo(stepS, 2), values: valuesAt(samples, ends, stepS) };
+  }
+
+  const heights = path.filter(({ alt }) => alt !== null);
+  return {
+    speed: curve(progress, speeds),
+    heartRate: curve(heartRate, meansUpTo),
+    altitude: curve(heights, altitudes),
+    power: curve(power, meansUpTo),
+    cadence: curve(cadence, meansUpTo),
+  };
+}
