@@ -1,1 +1,4 @@
-export default {};
+// Workouts from every source: taken in, merged into one entry each, listed and edited.
+import { routes } from './routes.js';
+
+export default { routes };

@@ -1,0 +1,31 @@
+// One pool of worker threads for work that would stall other requests.
+import { Piscina } from 'piscina';
+import { ValidationError } from 'yup';
+
+import { Refusal } from './refusal.js';
+
+let pool;
+
+// Idle threads end by themselves, which frees their memory, and never keep the process alive.
+const startPool = () =>
+  new Piscina({
+    filename: new URL('./workerThread.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: 60_000,
+    niceIncrement: 10,
+    resourceLimits: { maxOldGenerationSizeMb: 384 },
+  });
+
+/**
+ * Calls the export `name` of the module at `moduleUrl` with `input`, in a worker thread.
+ * ArrayBuffers in `transferList` are moved there instead of copied. Refusals come back as thrown.
+ */
+export async function inWorker(moduleUrl, name, input, transferList) {
+  pool ??= startPool();
+  const task = { moduleUrl: String(moduleUrl), name, input };
+  const { result, refusal, invalid } = await pool.run(task, { transferList });
+  if (refusal) throw new Refusal(refusal.status, refusal.code, refusal);
+  if (invalid) throw new ValidationError(invalid.errors, undefined, invalid.path);
+  return result;
+}
