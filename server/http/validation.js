@@ -42,7 +42,12 @@ export const checkerFor = (schema) => jsonSchemaValidator(forBody, schema);
 /** The cleaned input, or a thrown ValidationError. Rules are handed `now` and `todayIn(zone)`. */
 export function validate(schema, input, now) {
   const todayIn = (zone) => wallClockIn(zone && isTimeZone(zone) ? zone : 'UTC', now).date;
-  return schema.validateSync(input ?? {}, { stripUnknown: true, context: { now, todayIn } });
+  try {
+    return schema.validateSync(input ?? {}, { stripUnknown: true, context: { now, todayIn } });
+  } catch (error) {
+    // yup throws other errors on input that it can't even cast, such as endless nesting.
+    throw ValidationError.isError(error) ? error : new ValidationError([problem('form')]);
+  }
 }
 
 const yupValidator = (clock, schema) => (input) => {
