@@ -1,1 +1,56 @@
-export default {};
+export default {
+  healthSync: {
+    stores: { healthConnect: 'Health Connect', appleHealth: 'Apple Health' },
+    permissionPaths: {
+      healthConnect: 'App permissions › Passada',
+      appleHealth: 'your picture › Apps › Passada',
+    },
+    readOnly: 'Your phone’s health store',
+    syncedToday: 'Last sync today at {{time}}',
+    syncedOn: 'Last sync {{day}} at {{time}}',
+    chips: {
+      connected: 'Connected',
+      partial: 'Partly allowed',
+      refused: 'No access',
+      behind: 'Not up to date',
+    },
+    states: {
+      unsupported:
+        'This phone doesn’t have {{store}}. You can still record with the phone, link an account or import files.',
+      missing:
+        '{{store}} is missing or out of date. Your watch’s app leaves its data there, so install it and come back.',
+      unconnected:
+        'Bring in workouts, sleep and health readings from any watch or band whose app writes to {{store}}. Passada only reads, and never writes there.',
+      refused:
+        'Passada isn’t allowed to read anything. If your phone doesn’t ask again, open {{store}} and go to {{path}}.',
+      importing: 'Importing up to {{days}} days of history. You can keep using Passada meanwhile.',
+      connected: 'New workouts and readings arrive by themselves. Passada only reads.',
+      partial:
+        'Passada reads only what you allowed. To add the rest, open {{store}} and go to {{path}}.',
+      empty:
+        'Nothing has arrived yet. Turn on sharing with {{store}} in your watch’s app, and check what is allowed under {{path}}.',
+      serverFailed:
+        'Passada couldn’t be reached. Nothing is lost: the next sync carries on from where this one stopped.',
+      storeFailed: 'Some data couldn’t be read this time. The next sync will try it again.',
+    },
+    actions: {
+      install: 'Get {{store}}',
+      unconnected: 'Connect {{store}}',
+      refused: 'Allow access',
+      open: 'Open {{store}}',
+      sync: 'Sync now',
+      disconnect: 'Disconnect',
+      disconnectTitle: 'Disconnect {{store}}?',
+      disconnectMessage:
+        'Passada will stop reading from it on this phone. What has already arrived stays in your account.',
+    },
+    importing: 'Importing your history',
+    workouts_one: '{{amount}} workout',
+    workouts_other: '{{amount}} workouts',
+    readings_one: '{{amount}} reading',
+    readings_other: '{{amount}} readings',
+    skipped_one: '{{amount}} record was skipped',
+    skipped_other: '{{amount}} records were skipped',
+    closeSkipped: 'Close the list of skipped records',
+  },
+};
