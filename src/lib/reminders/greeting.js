@@ -1,0 +1,29 @@
+// The morning greeting with last night's sleep, for the notification and for This Week.
+import { deviceInstant, deviceWallClock, HOUR_MS } from '@passada/domain/calendar';
+
+const MORNING_MS = 5 * HOUR_MS;
+const NEAR_NORMAL_MIN = 10;
+
+function comparisonOf({ value, normal }) {
+  if (!normal) return 'alone';
+  if (Math.abs(value - normal) < NEAR_NORMAL_MIN) return 'usual';
+  return value > normal ? 'more' : 'less';
+}
+
+/** Null when last night has no sleep reading, and once the morning is over. */
+export function morningGreeting({ health, settings, now, text: { t, format } }) {
+  const { date } = deviceWallClock(now);
+  const sleep = health?.cards.sleep;
+  const at = deviceInstant(date, settings.wakeTime);
+  if (!settings.greeting || sleep?.date !== date || now - at > MORNING_MS) return null;
+
+  return {
+    date,
+    at,
+    title: t('reminders.greeting.title'),
+    body: t(`reminders.greeting.${comparisonOf(sleep)}`, {
+      sleep: format.hoursAndMinutes(sleep.value),
+      difference: format.hoursAndMinutes(Math.abs(sleep.value - sleep.normal)),
+    }),
+  };
+}
