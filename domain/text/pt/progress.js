@@ -1,0 +1,9 @@
+export default {
+  bests: {
+    fastest: 'Melhor tempo em {{kilometres}} km',
+    distances: { 21097: 'Melhor meia maratona', 42195: 'Melhor maratona' },
+    farthest: 'Maior distância',
+    longest: 'Maior duração',
+    hilliest: 'Maior subida',
+  },
+};
