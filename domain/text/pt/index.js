@@ -5,6 +5,7 @@ import files from './files.js';
 import health from './health.js';
 import plan from './plan.js';
 import profile from './profile.js';
+import progress from './progress.js';
 import strength from './strength.js';
 import vendors from './vendors.js';
 import workouts from './workouts.js';
@@ -17,6 +18,7 @@ export default [
   health,
   plan,
   profile,
+  progress,
   strength,
   vendors,
   workouts,

@@ -1,6 +1,7 @@
 import coach from './coach';
 import common from './common';
 import devices from './devices';
+import exercises from './exercises';
 import files from './files';
 import health from './health';
 import healthSync from './healthSync';
@@ -17,6 +18,7 @@ export default [
   coach,
   common,
   devices,
+  exercises,
   files,
   health,
   healthSync,
