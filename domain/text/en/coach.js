@@ -1,1 +1,3 @@
-export default {};
+import spoken from './spoken.js';
+
+export default [spoken];
