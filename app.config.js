@@ -32,6 +32,12 @@ export const passadaConfig = (assets) => ({
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
     '@react-native-community/datetimepicker',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'Passada listens only while voice mode is open, and keeps no audio.',
+      },
+    ],
   ],
   extra: { apiUrl: process.env.API_URL },
 });

@@ -1,7 +1,6 @@
 import coach from './coach';
 import common from './common';
 import devices from './devices';
-import exercises from './exercises';
 import files from './files';
 import health from './health';
 import healthSync from './healthSync';
@@ -18,7 +17,6 @@ export default [
   coach,
   common,
   devices,
-  exercises,
   files,
   health,
   healthSync,
