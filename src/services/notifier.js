@@ -1,6 +1,7 @@
 // Local notifications, through expo-notifications. One is `{ id, at, title, body, opens }`.
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { currentText } from '../lib/text';
 
@@ -16,8 +17,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Android asks for permission only once a channel exists. On iOS this does nothing.
+// Android asks for permission only once a channel exists.
 const createChannel = () =>
+  Platform.OS === 'android' &&
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: currentText().t('reminders.title'),
     importance: Notifications.AndroidImportance.HIGH,
