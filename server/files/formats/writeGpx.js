@@ -1,0 +1,82 @@
+// Writes a workout as GPX 1.1, with its totals, so that it reads back with the same figures.
+import { XMLBuilder } from 'fast-xml-parser';
+
+import { readSamples } from '../../workouts/prepare.js';
+import { TRACK_TOTALS } from './gpx.js';
+
+const TYPES = { run: 'running', walk: 'walking', cycle: 'cycling' };
+const GARMIN_SCHEMAS = 'http://www.garmin.com/xmlschemas';
+const FRESH_S = 5;
+
+const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: '@' });
+
+/** Gives the latest sample up to a time, unless it is stale. Ask for rising times only. */
+function latestOf(samples) {
+  let index = -1;
+  return (t) => {
+    while (samples[index + 1]?.t <= t) index += 1;
+    return t - samples[index]?.t <= FRESH_S ? samples[index] : undefined;
+  };
+}
+
+function pointWriter({ sport, startAt, heartRate, cadence, power }) {
+  const sensors = [heartRate, cadence, power].map(latestOf);
+  const startMs = Date.parse(startAt);
+  const legs = sport === 'run' || sport === 'walk' ? 2 : 1;
+  return ({ t, lat, lon, alt }) => {
+    const [pulse, turns, watts] = sensors.map((sampleAt) => sampleAt(t));
+    return {
+      '@lat': lat.toFixed(7),
+      '@lon': lon.toFixed(7),
+      ele: alt ?? undefined,
+      time: new Date(startMs + Math.round(t * 1000)).toISOString(),
+      extensions: (pulse ?? turns ?? watts) && {
+        'gpxtpx:TrackPointExtension': (pulse ?? turns) && {
+          'gpxtpx:hr': pulse?.bpm,
+          'gpxtpx:cad': turns && Math.round(turns.value / legs),
+        },
+        'gpxpx:PowerInWatts': watts?.value,
+      },
+    };
+  };
+}
+
+/** The fixes between one pause and the next. */
+function segmentsOf({ points, pauses }) {
+  const segments = Array.from({ length: pauses.length + 1 }, () => []);
+  let next = 0;
+  for (const point of points) {
+    while (pauses[next]?.to <= point.t) next += 1;
+    if (!(pauses[next]?.from < point.t)) segments[next].push(point);
+  }
+  return segments.filter((segment) => segment.length);
+}
+
+/** Takes the entry, and the stored `samples` and length of the copy that its route comes from. */
+export function writeGpx({ workout, samples, endS }) {
+  const copy = readSamples(samples, endS);
+  const writePoint = pointWriter({ ...copy, sport: workout.sport });
+  const measured = { ...workout, calories: workout.areCaloriesEstimated ? null : workout.calories };
+  const totals = [...TRACK_TOTALS].map(([element, field]) => [
+    `gpxtrkx:${element}`,
+    measured[field] ?? undefined,
+  ]);
+
+  return builder.build({
+    '?xml': { '@version': '1.0', '@encoding': 'UTF-8' },
+    gpx: {
+      '@version': '1.1',
+      '@creator': 'Passada',
+      '@xmlns': 'http://www.topografix.com/GPX/1/1',
+      '@xmlns:gpxtpx': `${GARMIN_SCHEMAS}/TrackPointExtension/v1`,
+      '@xmlns:gpxpx': `${GARMIN_SCHEMAS}/PowerExtension/v1`,
+      '@xmlns:gpxtrkx': `${GARMIN_SCHEMAS}/TrackStatsExtension/v1`,
+      metadata: { time: copy.startAt },
+      trk: {
+        type: TYPES[workout.sport] ?? workout.sport,
+        extensions: { 'gpxtrkx:TrackStatsExtension': Object.fromEntries(totals) },
+        trkseg: segmentsOf(copy).map((segment) => ({ trkpt: segment.map(writePoint) })),
+      },
+    },
+  });
+}

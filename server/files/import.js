@@ -1,0 +1,50 @@
+// Imports an uploaded file, or each file of an uploaded ZIP.
+import { Refusal } from '../core/refusal.js';
+import { inWorker } from '../core/workers.js';
+import { storeCopies } from '../workouts/copies.js';
+import { readWorkout, workoutsWithIds } from '../workouts/queries.js';
+
+const TASKS = new URL('./tasks.js', import.meta.url);
+
+const read = (task) =>
+  inWorker(TASKS, 'readUpload', task).catch((error) => {
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(413, 'tooManySamples') : error;
+  });
+
+async function store(scope, name, copies) {
+  const stored = await storeCopies(scope, copies);
+  return {
+    name,
+    workoutIds: [...new Set(stored.map(({ workoutId }) => workoutId))],
+    isNew: stored.some(({ outcome }) => outcome === 'added'),
+    error: null,
+  };
+}
+
+/** One bad file doesn't keep the rest of its archive out. */
+const importEntry = (scope, path, entry) =>
+  read({ path, entry, now: scope.now }).then(
+    ({ copies }) => store(scope, entry.name, copies),
+    (refusal) => {
+      if (!(refusal instanceof Refusal)) throw refusal;
+      const { code, values } = refusal;
+      const error = { code, message: scope.t(`errors.${code}`, values) };
+      return { name: entry.name, workoutIds: [], isNew: false, error, refusal };
+    },
+  );
+
+async function importArchive(scope, path, entries) {
+  const files = [];
+  for (const entry of entries) files.push(await importEntry(scope, path, entry));
+  if (files.every(({ refusal }) => refusal)) throw files[0].refusal;
+  const ids = files.flatMap(({ workoutIds }) => workoutIds);
+  return { files, workouts: await workoutsWithIds(scope, ids) };
+}
+
+export async function importUpload(scope, { name, path }) {
+  const { copies, entries } = await read({ path, now: scope.now });
+  if (entries) return importArchive(scope, path, entries);
+  const file = await store(scope, name, copies);
+  const workouts = await Promise.all(file.workoutIds.map((id) => readWorkout(scope, id)));
+  return { files: [file], workouts };
+}

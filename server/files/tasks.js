@@ -1,0 +1,14 @@
+// The parts of an import that run in a worker thread. Uploads wait on disk, not in memory.
+import { readFileSync } from 'node:fs';
+
+import { prepareCopy } from '../workouts/prepare.js';
+import { isArchive, unpack, workoutFilesIn } from './archive.js';
+import { readWorkoutFile } from './read.js';
+
+/** Gives the prepared `copies` of the upload or of its `entry`; for a whole ZIP, its `entries`. */
+export async function readUpload({ path, entry, now }) {
+  const upload = readFileSync(path);
+  if (!entry && isArchive(upload)) return { entries: workoutFilesIn(upload) };
+  const copies = await readWorkoutFile(entry ? unpack(upload, entry) : upload);
+  return { copies: copies.map((copy) => prepareCopy(copy, now)) };
+}
