@@ -105,4 +105,4 @@ export const editsSchema = yup.object({
     .default(undefined),
 });
 
-export const trimSchema = yup.object({ endS: secondsField().required(REQUIRED) });
+export const trimSchema = yup.object({ durationS: secondsField().required(REQUIRED) });

@@ -19,6 +19,13 @@ export function onActiveClock(samples, pauses, pick) {
   return active;
 }
 
+/** The seconds from the start, pauses included, at which `activeS` of exercise were done. */
+export const elapsedAt = (activeS, pauses) =>
+  pauses.reduce(
+    (elapsedS, { from, to }) => (from < elapsedS ? elapsedS + to - from : elapsedS),
+    activeS,
+  );
+
 function usualInterval(readings) {
   const stride = Math.ceil(readings.length / 200);
   const intervals = [];

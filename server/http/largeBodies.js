@@ -1,41 +1,47 @@
-// Makes large uploads wait their turn before they are read, which bounds the memory they take.
+// JSON bodies that can be too large to parse on the main thread without stalling other requests.
+import { Refusal } from '../core/refusal.js';
+import { inWorker } from '../core/workers.js';
+import { UPLOAD_LIMIT_BYTES, waitForRoom } from './uploadRoom.js';
 
-export const UPLOAD_LIMIT_BYTES = 50 * 2 ** 20;
+// A body this small is read in a millisecond or two, and needn't queue behind large ones.
+const INLINE_BYTES = 2 ** 15;
 
-const SMALL_BYTES = 2 ** 19;
-const BUDGET_BYTES = 1.5 * UPLOAD_LIMIT_BYTES;
+// Twice what 48 hours at 1 Hz hold. Parsed, a body of tiny values takes twenty times its size.
+const MOST_VALUES = 4_000_000;
+const [COMMA, BRACKET, BRACE] = Buffer.from(',[{');
 
-const admitted = new Set();
-const waiting = new Set();
-
-// An athlete holds one turn at a time, so one slow connection can't use up the whole budget.
-function fits({ athleteId, bytes }) {
-  const others = [...admitted];
-  const total = others.reduce((sum, other) => sum + other.bytes, bytes);
-  return total <= BUDGET_BYTES && others.every((other) => other.athleteId !== athleteId);
+function countValues(bytes) {
+  let count = 0;
+  for (let index = 0; index < bytes.length; index += 1) {
+    const byte = bytes[index];
+    if (byte === COMMA || byte === BRACKET || byte === BRACE) count += 1;
+  }
+  return count;
 }
 
-function admitWaiting() {
-  for (const upload of waiting) {
-    if (!fits(upload)) continue;
-    waiting.delete(upload);
-    admitted.add(upload);
-    upload.proceed();
+export function parseBytes(bytes) {
+  if (countValues(bytes) > MOST_VALUES) throw new Refusal(413, 'tooManySamples');
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    throw new Refusal(400, 'unreadable');
   }
 }
 
-/** A route's `preParsing` hook. */
-export function waitForRoom(request, reply, _, proceed) {
-  const bytes = Number(request.headers['content-length'] ?? UPLOAD_LIMIT_BYTES);
-  const isRefusedUnread = bytes > request.routeOptions.bodyLimit || reply.raw.destroyed;
-  if (bytes <= SMALL_BYTES || isRefusedUnread) return proceed();
+/** Calls a module's export with `input`, in a worker thread when `input.bytes` is large. */
+export const readBody = async (moduleUrl, name, input) =>
+  input.bytes.length <= INLINE_BYTES
+    ? (await import(String(moduleUrl)))[name](input)
+    : inWorker(moduleUrl, name, input, [input.bytes.buffer]);
 
-  const upload = { athleteId: request.scope.athlete.id, bytes, proceed };
-  reply.raw.once('close', () => {
-    waiting.delete(upload);
-    admitted.delete(upload);
-    admitWaiting();
+/** A route whose body stays bytes. Its schema describes the body, and the handler checks it. */
+export const postLarge = (app, path, schema, handler) =>
+  app.register(async (own) => {
+    own.removeAllContentTypeParsers();
+    own.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_, bytes) => bytes);
+    const options = { bodyLimit: UPLOAD_LIMIT_BYTES, preParsing: waitForRoom, schema };
+    own.post(path, { ...options, validatorCompiler: () => () => true }, (request, reply) => {
+      request.body ??= Buffer.alloc(0);
+      return handler(request, reply);
+    });
   });
-  waiting.add(upload);
-  admitWaiting();
-}

@@ -2,30 +2,19 @@
 import { Refusal } from '../core/refusal.js';
 import { change } from '../core/scope.js';
 import { inWorker } from '../core/workers.js';
+import { readBody } from '../http/largeBodies.js';
 import { eraseOwnCopies, storeCopies } from './copies.js';
 import { refreshEntries } from './entries.js';
 import { copiesOf, findEntry, lengthS, readWorkout } from './queries.js';
-import { readUpload } from './upload.js';
 
 const UPLOAD = new URL('./upload.js', import.meta.url);
 const PREPARE = new URL('./prepare.js', import.meta.url);
-
-// A body this small is read in a millisecond or two, and needn't queue behind large ones.
-const INLINE_BYTES = 2 ** 15;
-
-const ANALYSED = ['samples', 'startAt', 'endAt'];
-
-const readBody = (bytes, now) =>
-  bytes.length <= INLINE_BYTES
-    ? readUpload({ bytes, now })
-    : inWorker(UPLOAD, 'readUpload', { bytes, now }, [bytes.buffer]);
 
 /** Saves changes to an entry and to the analyses of its copies, then derives it again. */
 const revise = (outer, id, columns, analyses = []) =>
   change(outer, async (scope) => {
     const entry = await findEntry(scope, id);
-    const spans = () => copiesOf(scope, entry, ['startAt', 'endAt', 'workoutId']);
-    const before = await spans();
+    const before = await copiesOf(scope, entry, ['startAt', 'endAt', 'workoutId']);
     if (Object.keys(columns).length)
       await scope.db('workouts').where({ id: entry.id }).update(columns);
     for (const { copyId, ...analysis } of analyses) {
@@ -36,13 +25,13 @@ const revise = (outer, id, columns, analyses = []) =>
     return readWorkout(scope, id);
   });
 
-const analyseAgain = async (copy, sport, endS = lengthS(copy)) => ({
+const analyseAgain = async (copy, task, options) => ({
   copyId: copy.id,
-  ...(await inWorker(PREPARE, 'reanalyse', { samples: copy.samples, sport, endS })),
+  ...(await inWorker(PREPARE, task, { samples: copy.samples, ...options })),
 });
 
 export async function addWorkout(outer, bytes) {
-  const { prepared, effort } = await readBody(bytes, outer.now);
+  const { prepared, effort } = await readBody(UPLOAD, 'readUpload', { bytes, now: outer.now });
   return change(outer, async (scope) => {
     const [{ outcome, workoutId }] = await storeCopies(scope, [prepared]);
     if (outcome === 'deleted') return { externalId: prepared.externalId, deleted: true };
@@ -54,22 +43,25 @@ export async function addWorkout(outer, bytes) {
 export async function editWorkout(scope, id, { sport, ...edits }) {
   if (!sport) return revise(scope, id, edits);
   // What counts as an impossible jump depends on the sport, so tracks are measured again.
-  const copies = await copiesOf(scope, await findEntry(scope, id), ANALYSED);
-  const analyses = await Promise.all(copies.map((copy) => analyseAgain(copy, sport)));
+  const copies = await copiesOf(scope, await findEntry(scope, id), ['samples', 'startAt', 'endAt']);
+  const analyses = await Promise.all(
+    copies.map((copy) => analyseAgain(copy, 'analyseAs', { sport, endS: lengthS(copy) })),
+  );
   return revise(scope, id, { ...edits, chosenSport: sport }, analyses);
 }
 
 /** The samples stay whole, so a later trim can move the end back again. */
-export async function trimWorkout(scope, id, endS) {
+export async function trimWorkout(scope, id, durationS) {
   const entry = await findEntry(scope, id);
-  const copies = await copiesOf(scope, entry, [...ANALYSED, 'untrimmedS']);
+  const copies = await copiesOf(scope, entry, ['samples', 'untrimmedS']);
   const recorded = copies.find((copy) => copy.source === 'phone');
   if (!recorded) throw new Refusal(409, 'notARecording');
-  if (endS > recorded.untrimmedS) {
+  if (durationS > recorded.untrimmedS) {
     const values = { end: scope.format.duration(recorded.untrimmedS) };
     throw new Refusal(400, 'trimTooLate', { values });
   }
-  return revise(scope, recorded.id, {}, [await analyseAgain(recorded, entry.sport, endS)]);
+  const analysis = await analyseAgain(recorded, 'analyseFirst', { sport: entry.sport, durationS });
+  return revise(scope, id, {}, [analysis]);
 }
 
 /** Gives the workout as it was, or what is left of it where a synced copy stays. */

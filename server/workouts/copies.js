@@ -25,7 +25,7 @@ const keyOf = ({ source, externalId }) => `${source}/${externalId}`;
 
 const ownCopies = ({ db, athlete }) => db('workoutCopies').where({ userId: athlete.id });
 
-/** Strava's terms forbid using its data, so nothing that its apps wrote is taken in. */
+/** Passada doesn't use Strava's data, so nothing that its apps wrote is taken in. */
 export const isUnusedOrigin = (origin) => UNUSED_ORIGIN.test(origin ?? '');
 
 async function storedLike(scope, copies) {

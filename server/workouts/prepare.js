@@ -5,6 +5,7 @@ import { constants, deflateSync, inflateSync } from 'node:zlib';
 import { analyseCopy } from '@passada/domain/workouts/analyse';
 import { copyProblem, MAX_HOURS, normalCopy } from '@passada/domain/workouts/copy';
 import { packWorkout, unpackWorkout } from '@passada/domain/workouts/packing';
+import { elapsedAt } from '@passada/domain/workouts/timeline';
 
 import { Refusal } from '../core/refusal.js';
 
@@ -19,7 +20,8 @@ export function prepareCopy(adapted, now) {
     level: constants.Z_BEST_SPEED,
   });
   const digest = createHash('sha256').update(samples).digest('base64');
-  return { ...analyseCopy(copy), untrimmedS: Math.round(copy.elapsedS), samples, digest };
+  const analysed = analyseCopy(copy);
+  return { ...analysed, untrimmedS: analysed.figures.durationS, samples, digest };
 }
 
 /** The normal copy that a stored `samples` column holds, cut off at `endS` if that is given. */
@@ -28,8 +30,16 @@ export function readSamples(samples, endS = Infinity) {
   return normalCopy({ ...copy, elapsedS: Math.min(copy.elapsedS, endS) });
 }
 
-/** A stored copy's analysis as another sport, or with another end. */
-export function reanalyse({ samples, sport, endS }) {
-  const { endAt, figures, detail } = analyseCopy({ ...readSamples(samples, endS), sport });
+function analysisOf(copy) {
+  const { endAt, figures, detail } = analyseCopy(copy);
   return { endAt, figures, detail };
+}
+
+export const analyseAs = ({ samples, sport, endS }) =>
+  analysisOf({ ...readSamples(samples, endS), sport });
+
+export function analyseFirst({ samples, sport, durationS }) {
+  const whole = readSamples(samples);
+  const elapsedS = Math.min(elapsedAt(durationS, whole.pauses), whole.elapsedS);
+  return analysisOf(normalCopy({ ...whole, sport, elapsedS }));
 }

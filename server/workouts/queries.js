@@ -73,14 +73,14 @@ export const copiesOf = async ({ db }, entry, columns) =>
 /** The whole report: the entry with its route, splits and curves. */
 export async function readWorkout(scope, id) {
   const entry = await findEntry(scope, id);
-  const copies = await copiesOf(scope, entry, ['detail', 'startAt', 'endAt', 'untrimmedS']);
+  const copies = await copiesOf(scope, entry, ['detail', 'untrimmedS']);
   const recorded = copies.find((copy) => copy.source === 'phone');
   return {
     ...entry,
     ...deriveDetail(copies),
     zones: entry.basis.zones,
     recording: recorded
-      ? { endS: Math.round(lengthS(recorded)), untrimmedS: recorded.untrimmedS }
+      ? { durationS: recorded.figures.durationS, untrimmedS: recorded.untrimmedS }
       : null,
   };
 }

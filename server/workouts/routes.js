@@ -8,7 +8,7 @@ import {
 } from '@passada/domain/workouts/input';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 
-import { UPLOAD_LIMIT_BYTES, waitForRoom } from '../http/largeBodies.js';
+import { postLarge } from '../http/largeBodies.js';
 import {
   arrayOf,
   idParams,
@@ -42,29 +42,19 @@ function describeUpload() {
   return { anyOf: [recording, convertSchema(manualSchema)] };
 }
 
-// The body stays bytes here, because parsing and checking a long recording is a worker's job.
-async function uploadRoute(app) {
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_, bytes) => bytes);
-  app.post(
-    '/v1/workouts',
-    {
-      bodyLimit: UPLOAD_LIMIT_BYTES,
-      preParsing: waitForRoom,
-      validatorCompiler: () => () => true,
-      schema: {
-        summary: 'Add a recording or a manual entry, once for each client id',
-        body: describeUpload(),
-        response,
-      },
-    },
-    ({ scope, body }) => addWorkout(scope, body ?? Buffer.alloc(0)),
-  );
-}
-
 export function routes(app) {
   const params = idParams;
-  app.register(uploadRoute);
+
+  postLarge(
+    app,
+    '/v1/workouts',
+    {
+      summary: 'Add a recording or a manual entry, once for each client id',
+      body: describeUpload(),
+      response,
+    },
+    ({ scope, body }) => addWorkout(scope, body),
+  );
 
   app.get(
     '/v1/workouts',
@@ -99,8 +89,10 @@ export function routes(app) {
 
   app.post(
     '/v1/workouts/:id/trim',
-    { schema: { summary: 'Move the end of a recording', params, body: trimSchema, response } },
-    (request) => trimWorkout(request.scope, request.params.id, request.body.endS),
+    {
+      schema: { summary: 'Keep only the start of a recording', params, body: trimSchema, response },
+    },
+    (request) => trimWorkout(request.scope, request.params.id, request.body.durationS),
   );
 
   app.delete(
