@@ -1,1 +1,6 @@
-export default {};
+// The training plan: its weeks, the proposals that change them, and the race goal.
+import { listeners } from './listeners.js';
+import { routes } from './routes.js';
+import { sweep } from './saturday.js';
+
+export default { routes, sweep, on: listeners };

@@ -1,0 +1,83 @@
+// The one piece of advice that a proposal carries, and the offers that stand beside a week.
+import { addDays } from '../calendar.js';
+import { sum } from '../numbers.js';
+import { minutesOf, trainingOf } from './days.js';
+import { formulaWeek, isSpike } from './formulaWeek.js';
+import { totalOf } from './minutes.js';
+import { starterOpening } from './openingWeek.js';
+import { raisedLimit, weeklyLimitOf } from './schedule.js';
+import { THRESHOLDS } from './thresholds.js';
+import { repeatingDaysOf } from './weeks.js';
+
+/** Whether what the athlete has lately done still supports these days. */
+function isWithinReach(days, history) {
+  const { timesChronicMin, timesLongest } = THRESHOLDS.keep;
+  const sessions = trainingOf(days);
+  const sports = [...new Set(sessions.map(({ sport }) => history.sports[sport]))];
+  return (
+    !history.daysOff &&
+    minutesOf(days) <= timesChronicMin * sum(sports, ({ chronicMin }) => chronicMin) &&
+    sessions.every((one) => one.durationMin <= timesLongest * history.sports[one.sport].longestMin)
+  );
+}
+
+export const isOutOfDate = (week, history) =>
+  week.isRepeated && !isWithinReach(repeatingDaysOf(week), history);
+
+/** `week` is what the formula gives, or null when it can't fill a session. */
+export function canStartAgain(situation, week) {
+  if (!week || situation.history.daysOff) return true;
+  const isLightOnPurpose = ['taper', 'race', 'recovery'].includes(week.kind);
+  return !isLightOnPurpose && minutesOf(week.days) < totalOf(starterOpening(situation).budgets);
+}
+
+/** The formula shrinks anyone who misses a little, so keeping the current week can be wiser. */
+function isBetterKept({ current, origin, history, profile }, week) {
+  if (!origin || ['taper', 'race', 'recovery'].includes(week.kind) || isSpike(history))
+    return false;
+  const kept = repeatingDaysOf(current);
+  const isLightNow = !['first', 'ordinary'].includes(current.kind);
+  return (
+    minutesOf(week.days) < minutesOf(isLightNow ? current.days : kept) &&
+    minutesOf(kept) <= weeklyLimitOf(profile, origin.startingMin) &&
+    isWithinReach(kept, history)
+  );
+}
+
+export function adviceFor(situation, week, { canKeep, offersRestart }) {
+  if (canKeep && isBetterKept(situation, week)) {
+    const keptMin = minutesOf(repeatingDaysOf(situation.current));
+    return { code: 'keep', keptMin, plannedMin: minutesOf(week.days) };
+  }
+  return { code: offersRestart ? 'startAgain' : 'approve' };
+}
+
+export const restartOffer = (date) => ({
+  kind: 'startAgain',
+  request: { kind: 'startAgain', date },
+});
+
+/** An offer to raise the weekly time limit, if it held `week` back and is still in force. */
+export function limitOffers(profile, week) {
+  const limitMin = week.figures?.limits.find(({ code }) => code === 'weeklyTime')?.limitMin;
+  if (limitMin !== weeklyLimitOf(profile, week.origin.startingMin)) return [];
+  const weeklyLimitMin = raisedLimit(limitMin);
+  return weeklyLimitMin > limitMin ? [{ kind: 'raiseLimit', limitMin, weeklyLimitMin }] : [];
+}
+
+/** What This Week offers beside the plan. */
+export function offersFor(situation) {
+  const { current, profile, weeks, today } = situation;
+  if (!current) return [];
+  const hasJustStarted = current.kind === 'first' && Boolean(current.origin.opening);
+  const nextWeek = addDays(current.weekStart, 7);
+  const offersRestart =
+    situation.origin &&
+    !hasJustStarted &&
+    canStartAgain(situation, formulaWeek(situation, nextWeek));
+  return [
+    ...(current.isRepeated ? [{ kind: 'update', request: { kind: 'update' } }] : []),
+    ...(offersRestart ? [restartOffer(today)] : []),
+    ...limitOffers(profile, weeks.at(-1).weekStart > today ? weeks.at(-1) : current),
+  ];
+}

@@ -1,0 +1,117 @@
+// What the athlete has really done: acute and chronic load, and each sport's usual minutes.
+import { addDays, daysBetween, weekdayOf } from '../calendar.js';
+import { median, roundTo, sum } from '../numbers.js';
+import { ENDURANCE_SPORTS } from '../sports.js';
+import { THRESHOLDS } from './thresholds.js';
+
+const { chronicWeeks, outsizeTimesNext, maxEasyPrice } = THRESHOLDS.history;
+const CHRONIC_DAYS = chronicWeeks * 7;
+
+/** Windows are whole days. They end yesterday, or today once today has a workout. */
+const windowEnd = (workouts, today) =>
+  workouts.some(({ date }) => date === today) ? today : addDays(today, -1);
+
+/** The workouts of the 28 days to `end`, each with `weeksAgo` from 0 to 3. */
+export function effortsUpTo(workouts, end) {
+  const first = addDays(end, 1 - CHRONIC_DAYS);
+  return workouts
+    .filter(({ date }) => date >= first && date <= end)
+    .map(({ id, sport, date, durationS, load }) => ({
+      id,
+      sport,
+      date,
+      load: load ?? 0,
+      minutes: durationS / 60,
+      weeksAgo: Math.floor(daysBetween(date, end) / 7),
+    }));
+}
+
+export const weeksWithTraining = (workouts, end) =>
+  new Set(effortsUpTo(workouts, end).map(({ weeksAgo }) => weeksAgo)).size;
+
+export const wholeWeeksBetween = (start, end) =>
+  Math.min(chronicWeeks, Math.floor((daysBetween(start, end) + 1) / 7));
+
+/** One outsize workout counts for at most twice the next longest. */
+export function longestOf(efforts) {
+  const [longest = 0, next = longest] = efforts.map(({ minutes }) => minutes).sort((a, b) => b - a);
+  return Math.min(longest, outsizeTimesNext * next);
+}
+
+/** History begins with the plan, unless the athlete was already training when it began. */
+function startOf(workouts, firstOn, origin) {
+  if (!origin) return firstOn;
+  const wasTraining = weeksWithTraining(workouts, addDays(origin.beginsOn, -1)) > 0;
+  return wasTraining ? firstOn : origin.beginsOn;
+}
+
+/** The first week's plan, with each day since it began replaced by what was done. */
+function firstWeekSoFar(efforts, { origin, end, prices }) {
+  if (!origin) return efforts;
+  const daysGone = daysBetween(origin.beginsOn, end) + 1;
+  const ahead = origin.sessions
+    .filter(({ weekday }) => (weekday - weekdayOf(origin.beginsOn) + 7) % 7 >= daysGone)
+    .map(({ sport, minutes, load }) => ({
+      sport,
+      minutes,
+      load: prices[sport] ? prices[sport] * minutes : load,
+      weeksAgo: 0,
+    }));
+  return [...efforts.filter(({ date }) => date >= origin.beginsOn), ...ahead];
+}
+
+/** The efforts that a weekly average is taken over, and how many weeks they span. */
+function usualWeeks(efforts, start, context) {
+  const weeks = start ? wholeWeeksBetween(start, context.end) : 0;
+  if (weeks < 1) return { weeks: 1, usual: firstWeekSoFar(efforts, context) };
+  return { weeks, usual: efforts.filter(({ weeksAgo }) => weeksAgo < weeks) };
+}
+
+function easyPriceOf(efforts, sport, hardIds) {
+  const prices = efforts
+    .filter((effort) => effort.sport === sport && effort.minutes >= 1 && !hardIds.has(effort.id))
+    .map(({ load, minutes }) => load / minutes)
+    .filter((price) => price <= maxEasyPrice);
+  return prices.length ? roundTo(Math.max(1, median(prices)), 2) : null;
+}
+
+function sportHistory(sport, workouts, efforts, context) {
+  const isOwn = (one) => one.sport === sport;
+  const own = workouts.filter(isOwn);
+  const { weeks, usual } = usualWeeks(efforts, startOf(own, own[0]?.date, context.origin), context);
+  const longestMin = longestOf([...new Set([...efforts, ...usual])].filter(isOwn));
+  const byWeek = Array.from({ length: weeks }, (_, week) =>
+    usual
+      .filter((effort) => isOwn(effort) && effort.weeksAgo === week)
+      .map(({ minutes }) => Math.min(minutes, longestMin)),
+  );
+  return {
+    chronicMin: sum(byWeek.flat()) / weeks,
+    usualLongMin: median(byWeek.map((minutes) => Math.max(0, ...minutes))),
+    longestMin,
+    price: context.prices[sport],
+  };
+}
+
+const bySport = (valueOf) =>
+  Object.fromEntries(ENDURANCE_SPORTS.map((sport) => [sport, valueOf(sport)]));
+
+/**
+ * `workouts` are those that count, oldest first, and `firstOn` is the day of the very first.
+ * `origin` tells how the plan began, and `hardIds` which workouts completed a hard session.
+ */
+export function historyOf({ workouts, today, firstOn, origin = null, hardIds = new Set() }) {
+  const end = windowEnd(workouts, today);
+  const efforts = effortsUpTo(workouts, end);
+  const context = { origin, end, prices: bySport((sport) => easyPriceOf(efforts, sport, hardIds)) };
+  const { weeks, usual } = usualWeeks(efforts, startOf(workouts, firstOn, origin), context);
+  const acuteLoad = sum(efforts, ({ weeksAgo, load }) => (weeksAgo === 0 ? load : 0));
+  const chronicLoad = sum(usual, ({ load }) => load) / weeks;
+  return {
+    end,
+    acuteLoad: roundTo(acuteLoad, 2),
+    chronicLoad: roundTo(chronicLoad, 2),
+    ratio: chronicLoad ? roundTo(acuteLoad / chronicLoad, 6) : 0,
+    sports: bySport((sport) => sportHistory(sport, workouts, efforts, context)),
+  };
+}

@@ -1,0 +1,88 @@
+// Reads an athlete's records once, into everything that the planner's steps ask about.
+import { addDays, daysBetween, weekStartOf } from '../calendar.js';
+import { sum } from '../numbers.js';
+import { sportsOf } from '../sports.js';
+import { isHard, isRace, sessionsOf } from './days.js';
+import { historyOf, weeksWithTraining } from './history.js';
+import { THRESHOLDS } from './thresholds.js';
+import { matchWeek, weekAt } from './weeks.js';
+
+const { chronicWeeks, weeksToBeEstablished } = THRESHOLDS.history;
+const { breakDays } = THRESHOLDS.startAgain;
+
+/** A week or more without any of `dates` that is still going on, or ended in the last 7 days. */
+export function recentBreak(dates, end) {
+  let resumedOn = addDays(end, 1);
+  for (const lastOn of dates.filter((date) => date <= end).reverse()) {
+    const daysOff = daysBetween(lastOn, resumedOn) - 1;
+    if (daysOff >= breakDays) return { daysOff, lastOn };
+    if (daysBetween(lastOn, end) >= breakDays - 1) break;
+    resumedOn = lastOn;
+  }
+  return null;
+}
+
+function daysOffOf(workouts, origin, end) {
+  const dates = workouts.map(({ date }) => date);
+  // Someone who has not trained at all has been off since their plan began.
+  if (!dates.length && origin) dates.push(addDays(origin.beginsOn, -1));
+  return recentBreak(dates, end)?.daysOff ?? 0;
+}
+
+const isEstablishedBy = (workouts, end) => weeksWithTraining(workouts, end) >= weeksToBeEstablished;
+
+/** Whether workouts from before the plan have arrived since it began without them. */
+const isHistoryFound = (workouts, origin, end) =>
+  Boolean(origin?.opening) &&
+  isEstablishedBy(workouts, end < origin.beginsOn ? end : origin.beginsOn);
+
+/**
+ * `records` is `{ profile, today, race, workouts, firstWorkoutOn, weeks }`: the recent workouts
+ * and approved weeks, oldest first.
+ */
+export function situationOf(records) {
+  const { profile, today, firstWorkoutOn } = records;
+  const workouts = records.workouts.filter(({ excluded }) => !excluded);
+  const firstWeek = addDays(weekStartOf(today), -7 * chronicWeeks);
+  const pastWeeks = Array.from({ length: chronicWeeks + 1 }, (_, index) =>
+    weekAt(records.weeks, addDays(firstWeek, 7 * index)),
+  ).flatMap((week) => (week ? matchWeek(week, workouts, today) : []));
+  const current = pastWeeks.at(-1) ?? null;
+
+  const origin = current?.origin.sport === profile.sport ? current.origin : null;
+  const countsFrom = current?.origin.countsFrom ?? null;
+  const counts = ({ date }) => !countsFrom || date >= countsFrom;
+  const pastDays = pastWeeks.flatMap(({ days }) => days.filter((d) => !d.isBefore && counts(d)));
+  const hardIds = new Set(
+    sessionsOf(pastDays)
+      .filter((session) => session.done && (isHard(session) || isRace(session)))
+      .map(({ done }) => done.id),
+  );
+
+  const counted = workouts.filter(counts);
+  const firstOn = countsFrom ?? firstWorkoutOn;
+  const history = historyOf({ workouts: counted, today, firstOn, origin, hardIds });
+  const sports = sportsOf(profile.sport);
+  const own = counted.filter(({ sport }) => sports.includes(sport));
+
+  return {
+    ...records,
+    workouts,
+    sports,
+    current,
+    pastDays,
+    origin,
+    countsFrom,
+    progress: current?.progress ?? { runWalkStage: null, strengthWeeks: 0 },
+    history: {
+      ...history,
+      hardIds,
+      chronicMin: sum(sports, (sport) => history.sports[sport].chronicMin),
+      daysOff: daysOffOf(own, origin, history.end),
+      trainingSince: own[0]?.date ?? null,
+      weeksTrained: weeksWithTraining(own, history.end),
+      isEstablished: isEstablishedBy(own, history.end),
+      isNewlyFound: isHistoryFound(own, origin, history.end),
+    },
+  };
+}

@@ -1,0 +1,136 @@
+// Routes for the plan, its proposals and the race goal.
+import { proposalRequestSchema, raceFieldsSchema, raceSchema } from '@passada/domain/plan/requests';
+
+import { change } from '../core/scope.js';
+import { idParams, object, plainDate } from '../http/shapes.js';
+import {
+  approveProposal,
+  generateFirstWeek,
+  readProposal,
+  rejectProposal,
+  requestProposal,
+} from './proposals.js';
+import { readState } from './queries.js';
+import { readRace, saveRace } from './race.js';
+import { catchUp, isProposalDue } from './saturday.js';
+import { planShape, proposalShape, raceShape, refusedDecisionShape, weekShape } from './shapes.js';
+import { readPlan, readWeek } from './view.js';
+
+function planRoutes(app) {
+  const response = { 200: planShape };
+
+  app.get(
+    '/v1/plan',
+    {
+      schema: {
+        summary: 'This week, next week once approved, and the pending proposals',
+        response,
+      },
+    },
+    async ({ scope }) => {
+      if (isProposalDue(scope, await readState(scope))) await change(scope, catchUp);
+      return readPlan(scope);
+    },
+  );
+
+  app.post(
+    '/v1/plan',
+    { schema: { summary: 'Generate the first week', response } },
+    async ({ scope }) => {
+      await generateFirstWeek(scope);
+      return readPlan(scope);
+    },
+  );
+
+  app.get(
+    '/v1/plan/weeks/:date',
+    {
+      schema: {
+        summary: 'The week that holds a date',
+        params: object({ date: plainDate }, ['date']),
+        response: { 200: object({ week: weekShape }) },
+      },
+    },
+    async ({ scope, params }) => ({ week: await readWeek(scope, params.date) }),
+  );
+}
+
+function proposalRoutes(app) {
+  const response = { 200: proposalShape };
+
+  app.post(
+    '/v1/proposals',
+    {
+      schema: {
+        summary: 'Ask for next week, or for a change to this one',
+        body: proposalRequestSchema,
+        response,
+      },
+    },
+    ({ scope, body }) => requestProposal(scope, body),
+  );
+
+  app.get(
+    '/v1/proposals/:id',
+    { schema: { summary: 'A proposal, whatever its status', params: idParams, response } },
+    ({ scope, params }) => readProposal(scope, params.id),
+  );
+
+  const decisions = [
+    ['approve', 'Put a proposal in force', approveProposal],
+    ['reject', 'Turn a proposal down', rejectProposal],
+  ];
+  for (const [path, summary, decide] of decisions) {
+    app.post(
+      `/v1/proposals/:id/${path}`,
+      {
+        schema: {
+          summary,
+          params: idParams,
+          response: { 200: planShape, 409: refusedDecisionShape },
+        },
+      },
+      async ({ scope, params }) => {
+        await decide(scope, params.id);
+        return readPlan(scope);
+      },
+    );
+  }
+}
+
+function raceRoutes(app) {
+  const response = { 200: raceShape };
+
+  app.get(
+    '/v1/race',
+    { schema: { summary: 'The race goal and the outlook to it', response } },
+    ({ scope }) => readRace(scope),
+  );
+
+  app.put(
+    '/v1/race',
+    { schema: { summary: 'Set the race goal', body: raceFieldsSchema, response } },
+    async ({ scope, body }) => {
+      await saveRace(
+        scope,
+        raceSchema.validateSync(body, { context: { todayIn: () => scope.today } }),
+      );
+      return readRace(scope);
+    },
+  );
+
+  app.delete(
+    '/v1/race',
+    { schema: { summary: 'Clear the race goal', response } },
+    async ({ scope }) => {
+      await saveRace(scope, null);
+      return readRace(scope);
+    },
+  );
+}
+
+export function routes(app) {
+  planRoutes(app);
+  proposalRoutes(app);
+  raceRoutes(app);
+}
