@@ -50,9 +50,9 @@ export const timeField = () => textField(40).matches(/^([01]\d|2[0-3]):[0-5]\d$/
 export const optional = (field) => field.nullable().default(null);
 
 /** A sentence that names the field and the cause. */
-export function describeProblem({ path, message }, { t, format }) {
+export function describeProblem({ path, message, label }, { t, format }) {
   const { key = 'form', values = {} } = message ?? {};
-  const field = t(`fields.${path || 'request'}`, { defaultValue: path });
+  const field = label ?? t(`fields.${path || 'request'}`, { defaultValue: path });
   const write = format[values.measure];
   const bounds = write ? { min: write(values.min), max: write(values.max) } : {};
   return t(`invalid.${key}`, { ...values, ...bounds, field });

@@ -2,10 +2,8 @@
 import Field from '../../../src/components/form/Field';
 import FormField from '../../../src/components/form/FormField';
 import Card from '../../../src/components/ui/Card';
-import Icon from '../../../src/components/ui/Icon';
-import Row from '../../../src/components/ui/Row';
+import IconLine from '../../../src/components/ui/IconLine';
 import SwitchRow from '../../../src/components/ui/SwitchRow';
-import Text from '../../../src/components/ui/Text';
 import { useText } from '../../../src/hooks/useText';
 
 const TERMS = {
@@ -28,12 +26,7 @@ export default function ConsentStep({ form }) {
   return (
     <Card large>
       {Object.entries(TERMS).map(([term, icon]) => (
-        <Row key={term} gap="md" top>
-          <Icon name={icon} tone="action" />
-          <Text tone="soft" grow>
-            {t(`onboarding.consent.${term}`)}
-          </Text>
-        </Row>
+        <IconLine key={term} icon={icon} text={t(`onboarding.consent.${term}`)} />
       ))}
       <FormField
         form={form}

@@ -19,7 +19,9 @@ export default function FormField({ form, name, as: Input, ...props }) {
       label={text.t(`fields.${name}`, { defaultValue: '' }) || undefined}
       value={field.value}
       onChange={change}
-      error={error && describeProblem({ path: name, message: error.message }, text)}
+      error={
+        error && describeProblem({ path: name, message: error.message, label: props.label }, text)
+      }
       {...props}
     />
   );

@@ -10,9 +10,14 @@ import Field from './Field';
 const toggled = (values, value) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value].sort();
 
-export default function Segmented({ options, multiple, value, onChange, ...field }) {
+export default function Segmented({ options, multiple, clearable, value, onChange, ...field }) {
   const styles = useStyles();
   const chosen = multiple ? (value ?? []) : [value];
+
+  function choose(option) {
+    if (multiple) onChange(toggled(chosen, option));
+    else onChange(clearable && option === value ? null : option);
+  }
 
   return (
     <Field {...field}>
@@ -25,7 +30,7 @@ export default function Segmented({ options, multiple, value, onChange, ...field
               role={multiple ? 'checkbox' : 'radio'}
               aria-label={option.spoken ?? option.label}
               aria-checked={isChosen}
-              onPress={() => onChange(multiple ? toggled(chosen, option.value) : option.value)}
+              onPress={() => choose(option.value)}
               style={[styles.segment, isChosen && styles.chosen]}
             >
               <Text

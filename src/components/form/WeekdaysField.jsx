@@ -1,4 +1,4 @@
-// Picks weekdays, from 0 (Monday) to 6: several with `multiple`, otherwise one.
+// Picks among weekdays (0 is Monday) or the dates of a week: one, or several with `multiple`.
 import { WEEKDAYS } from '@passada/domain/calendar';
 import { capitalise } from '@passada/domain/format';
 

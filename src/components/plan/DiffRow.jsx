@@ -1,0 +1,58 @@
+// One day of a proposal: what was planned, struck out where it changes, and what is proposed.
+import { capitalise } from '@passada/domain/format';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../../constants/layout';
+import { useText } from '../../hooks/useText';
+import Row from '../ui/Row';
+import Stack from '../ui/Stack';
+import Text from '../ui/Text';
+import DayChip from './DayChip';
+
+/** Of the old day, only the parts that change are kept: "35 min → Easy run 38 min". */
+function wordsFor(day, oldDay, format) {
+  const isRetimed = Boolean(oldDay?.durationMin && day.durationMin) && oldDay.time !== day.time;
+  const partsOf = ({ title, durationMin, time }) =>
+    [title, durationMin && format.minutes(durationMin), isRetimed && time].filter(Boolean);
+  const parts = partsOf(day);
+  const oldParts = oldDay ? partsOf(oldDay).filter((part) => !parts.includes(part)) : [];
+  return { now: parts.join(' '), before: oldParts.join(' ') };
+}
+
+export default function DiffRow({ day, oldDay, withReason }) {
+  const { t, format } = useText();
+  const { now, before } = wordsFor(day, oldDay, format);
+
+  return (
+    <Row gap="md" style={styles.row}>
+      <Text variant="label" tone="secondary" style={styles.weekday}>
+        {capitalise(format.weekdayShort(day.date))}
+      </Text>
+      <Stack gap="none" grow>
+        <Text variant={day.isChanged ? 'strong' : 'body'} tone={day.isChanged ? 'text' : 'soft'}>
+          {before ? (
+            <Text tone="secondary">
+              <Text tone="secondary" style={styles.struck} accessibilityHint={t('review.before')}>
+                {before}
+              </Text>
+              {' → '}
+            </Text>
+          ) : null}
+          {now}
+        </Text>
+        {withReason && day.isChanged && (
+          <Text variant="caption" tone="secondary">
+            {day.reason}
+          </Text>
+        )}
+      </Stack>
+      {day.type !== 'rest' && <DayChip day={day} brief />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.md },
+  weekday: { minWidth: 32, flexShrink: 0 },
+  struck: { textDecorationLine: 'line-through' },
+});
