@@ -16,6 +16,7 @@ import { useText } from '../../src/hooks/useText';
 import { useSession } from '../../src/stores/session';
 import CodeForm from './components/CodeForm';
 import EmailForm from './components/EmailForm';
+import ProviderButtons from './components/ProviderButtons';
 
 export default function SignInScreen() {
   const { t } = useText();
@@ -57,7 +58,10 @@ export default function SignInScreen() {
           {isCodeSent ? (
             <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
           ) : (
-            <EmailForm email={email} onSent={askForCode} />
+            <>
+              <EmailForm email={email} onSent={askForCode} />
+              <ProviderButtons />
+            </>
           )}
         </Card>
         <PreferenceField name="language" />

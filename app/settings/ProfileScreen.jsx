@@ -33,7 +33,7 @@ export default function ProfileScreen() {
 
   return (
     <Screen
-      title={t('settings.profile')}
+      title={t('settings.links.Profile.title')}
       source={['manual', 'calculated']}
       footer={
         isDirty && (

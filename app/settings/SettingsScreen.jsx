@@ -1,41 +1,38 @@
-// Settings: the profile, how the app looks and reads, and the account.
+// Settings: training, how the app looks and speaks, and the account with its data.
 import PreferenceField from '../../src/components/profile/PreferenceField';
 import Card from '../../src/components/ui/Card';
 import List from '../../src/components/ui/List';
 import ListRow from '../../src/components/ui/ListRow';
 import Screen from '../../src/components/ui/Screen';
-import { useMe } from '../../src/hooks/account/useMe';
-import { useSignOut } from '../../src/hooks/account/useSignOut';
 import { useText } from '../../src/hooks/useText';
+import AccountActions from './components/AccountActions';
+import MaxHrSuggestion from './components/MaxHrSuggestion';
+
+const TRAINING_ICONS = { Profile: 'person', Calendar: 'calendar', Race: 'flag', Devices: 'watch' };
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useText();
-  const me = useMe().data;
-  const signOut = useSignOut();
+  const linkTo = (screen, icon) => (
+    <ListRow
+      key={screen}
+      icon={icon}
+      title={t(`settings.links.${screen}.title`)}
+      detail={t(`settings.links.${screen}.detail`)}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
 
   return (
     <Screen title={t('common.settings')} source="account">
-      <List>
-        <ListRow
-          icon="person"
-          title={t('settings.profile')}
-          detail={me?.email}
-          onPress={() => navigation.navigate('Profile')}
-        />
-      </List>
+      <MaxHrSuggestion />
+      <List>{Object.entries(TRAINING_ICONS).map(([screen, icon]) => linkTo(screen, icon))}</List>
       <Card>
         <PreferenceField name="theme" />
         <PreferenceField name="language" />
         <PreferenceField name="units" />
       </Card>
-      <List>
-        <ListRow
-          icon="log-out"
-          title={t('common.signOut')}
-          disabled={signOut.isPending}
-          onPress={signOut.mutate}
-        />
-      </List>
+      <AccountActions />
+      <List>{linkTo('About', 'shield-checkmark')}</List>
     </Screen>
   );
 }

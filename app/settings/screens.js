@@ -1,3 +1,4 @@
+import AboutScreen from './AboutScreen';
 import ProfileScreen from './ProfileScreen';
 import SettingsScreen from './SettingsScreen';
 
@@ -5,5 +6,6 @@ export default {
   screens: [
     { name: 'Settings', path: 'settings', component: SettingsScreen },
     { name: 'Profile', path: 'settings/profile', component: ProfileScreen },
+    { name: 'About', path: 'settings/about', component: AboutScreen },
   ],
 };

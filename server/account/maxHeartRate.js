@@ -6,7 +6,7 @@ const RECENT_DAYS = 90;
 const HIGHEST_BELIEVED_BPM = 220;
 const CLOSE_BPM = 5;
 
-/** `{ maxHr, date }` of the workout that shows it, or null. */
+/** `{ workoutId, maxHr, date }` of the workout that shows it, or null. */
 export async function suggestMaxHr({ db, athlete, today }) {
   const inUse = athlete.zoneBasis.maxHr;
   const peaks = await db('workouts')
@@ -14,7 +14,7 @@ export async function suggestMaxHr({ db, athlete, today }) {
     .whereBetween('date', [addDays(today, -RECENT_DAYS), today])
     .whereBetween('maxHr', [inUse - CLOSE_BPM, HIGHEST_BELIEVED_BPM])
     .orderBy('maxHr', 'desc')
-    .select('maxHr', 'date');
+    .select('id as workoutId', 'maxHr', 'date');
   const confirmed = peaks.find(({ maxHr }, index) => maxHr - peaks[index + 1]?.maxHr <= CLOSE_BPM);
   return confirmed?.maxHr > inUse ? confirmed : null;
 }

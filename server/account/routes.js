@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 import { deletionSchema } from '@passada/domain/deletion';
 
 import { createRateLimit } from '../core/rateLimit.js';
-import { integer, noContent, nullable, object, plainDate, string } from '../http/shapes.js';
+import { integer, noContent, nullable, object, plainDate, string, uuid } from '../http/shapes.js';
 import { deleteAccount } from './deletion.js';
 import { exportFiles } from './export.js';
 import { suggestMaxHr } from './maxHeartRate.js';
@@ -57,7 +57,9 @@ export function routes(app, context) {
       schema: {
         summary: 'A higher maximum heart rate that recent workouts suggest',
         response: {
-          200: object({ suggestion: nullable(object({ maxHr: integer, date: plainDate })) }),
+          200: object({
+            suggestion: nullable(object({ workoutId: uuid, maxHr: integer, date: plainDate })),
+          }),
         },
       },
     },

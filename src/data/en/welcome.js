@@ -11,6 +11,9 @@ export default {
     resend: 'Send a new code',
     changeEmail: 'Change e-mail',
     slow: 'This is taking longer than usual. Trying once more…',
+    or: 'or',
+    with: { apple: 'Continue with Apple', google: 'Continue with Google' },
+    providerFailed: 'That sign-in didn’t finish. Try again, or use your e-mail address.',
     ended: {
       expired: 'You were signed out. Sign in again to carry on; nothing you recorded is lost.',
       deleted: 'Your account and all its data were deleted.',

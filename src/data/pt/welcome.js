@@ -11,6 +11,9 @@ export default {
     resend: 'Enviar novo código',
     changeEmail: 'Trocar e-mail',
     slow: 'Está demorando mais que o normal. Tentando mais uma vez…',
+    or: 'ou',
+    with: { apple: 'Continuar com a Apple', google: 'Continuar com o Google' },
+    providerFailed: 'Esse acesso não foi concluído. Tente de novo ou use seu e-mail.',
     ended: {
       expired:
         'Sua sessão terminou. Entre de novo para continuar; nada do que você gravou se perdeu.',

@@ -1,0 +1,5 @@
+import ImportFilesScreen from './ImportFilesScreen';
+
+export default {
+  screens: [{ name: 'ImportFiles', path: 'import', component: ImportFilesScreen }],
+};

@@ -1,0 +1,53 @@
+// What Passada is and is not, and what it does with the athlete's data.
+import Constants from 'expo-constants';
+
+import Banner from '../../src/components/ui/Banner';
+import Card from '../../src/components/ui/Card';
+import IconBadge from '../../src/components/ui/IconBadge';
+import Row from '../../src/components/ui/Row';
+import Screen from '../../src/components/ui/Screen';
+import Text from '../../src/components/ui/Text';
+import { useText } from '../../src/hooks/useText';
+
+const TOPIC_ICONS = {
+  kept: 'server',
+  use: 'shield-checkmark',
+  sensors: 'location',
+  healthStore: 'heart',
+  others: 'git-network',
+  leaving: 'exit',
+};
+
+export default function AboutScreen() {
+  const { t } = useText();
+  return (
+    <Screen
+      title={t('settings.links.About.title')}
+      source={{ text: 'Passada' }}
+      offlineMessage={null}
+    >
+      <Banner
+        tone="action"
+        icon="medkit"
+        title={t('about.medical.title')}
+        message={t('about.medical.text')}
+      />
+      {Object.entries(TOPIC_ICONS).map(([topic, icon]) => (
+        <Card key={topic}>
+          <Row gap="md">
+            <IconBadge name={icon} size={36} />
+            <Text variant="heading" role="heading" aria-level={2} grow>
+              {t(`about.${topic}.title`)}
+            </Text>
+          </Row>
+          <Text tone="soft">{t(`about.${topic}.text`)}</Text>
+        </Card>
+      ))}
+      <Text variant="caption" tone="soft" centred>
+        {t('about.version', { version: Constants.expoConfig.version })}
+        {'\n'}
+        {t('common.tagline')}
+      </Text>
+    </Screen>
+  );
+}
