@@ -47,7 +47,7 @@ export default function ImportFilesScreen() {
           maintainVisibleContentPosition={FOLLOW_TOP}
           ListHeaderComponent={<ImportTally files={files} />}
           renderItem={({ item }) =>
-            item.isQueued ? (
+            item.isPending ? (
               <QueuedFile file={item} onDiscard={discard} />
             ) : (
               <FileResult file={item} />

@@ -1,5 +1,6 @@
 // Settings: training, how the app looks and speaks, and the account with its data.
 import PreferenceField from '../../src/components/profile/PreferenceField';
+import ReminderSettings from '../../src/components/reminders/ReminderSettings';
 import Card from '../../src/components/ui/Card';
 import List from '../../src/components/ui/List';
 import ListRow from '../../src/components/ui/ListRow';
@@ -31,6 +32,7 @@ export default function SettingsScreen({ navigation }) {
         <PreferenceField name="language" />
         <PreferenceField name="units" />
       </Card>
+      <ReminderSettings />
       <AccountActions />
       <List>{linkTo('About', 'shield-checkmark')}</List>
     </Screen>

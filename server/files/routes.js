@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 
 import { createRateLimit } from '../core/rateLimit.js';
 import { Refusal } from '../core/refusal.js';
-import { waitForRoom } from '../http/largeBodies.js';
+import { waitForRoom } from '../http/uploadRoom.js';
 import {
   arrayOf,
   boolean,

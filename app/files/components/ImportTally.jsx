@@ -5,9 +5,9 @@ import { useText } from '../../../src/hooks/useText';
 
 const TONES = { imported: 'good', waiting: 'action', refused: 'danger' };
 
-function stateOf({ refusal, isQueued }) {
+function stateOf({ refusal, isPending }) {
   if (refusal) return 'refused';
-  return isQueued ? 'waiting' : 'imported';
+  return isPending ? 'waiting' : 'imported';
 }
 
 export default function ImportTally({ files }) {

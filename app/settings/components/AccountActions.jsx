@@ -9,7 +9,7 @@ import { useMe } from '../../../src/hooks/account/useMe';
 import { useSignOut } from '../../../src/hooks/account/useSignOut';
 import { useExportAccount } from '../../../src/hooks/files/useExports';
 import { useText } from '../../../src/hooks/useText';
-import { useUploadQueue } from '../../../src/hooks/workouts/useUploadQueue';
+import { useQueued } from '../../../src/hooks/workouts/useUploadQueue';
 import DeleteAccountSheet from './DeleteAccountSheet';
 import SignOutSheet from './SignOutSheet';
 
@@ -18,7 +18,8 @@ export default function AccountActions() {
   const email = useMe().data?.email;
   const share = useExportAccount();
   const signOut = useSignOut();
-  const pending = useUploadQueue().filter(({ isSent, refusal }) => !isSent && !refusal).length;
+  const queued = [...useQueued('workout'), ...useQueued('file')];
+  const pending = queued.filter(({ isPending, refusal }) => isPending && !refusal).length;
   const [asking, setAsking] = useState(null);
   const close = () => setAsking(null);
 

@@ -3,16 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../../context/services';
 import { useImports } from '../../stores/imports';
-import { useUploadQueue } from '../workouts/useUploadQueue';
+import { useQueued } from '../workouts/useUploadQueue';
 
 export function useFileImports() {
   const { fileImports, uploads } = useServices();
   const { progress, results } = useImports();
-  const queued = useUploadQueue()
-    .filter(({ kind, isSent }) => kind === 'file' && !isSent)
-    .map(({ id, summary, refusal }) => {
-      return { id, name: summary.name, refusal, progress: progress[id], isQueued: true };
-    });
+  const queued = useQueued('file')
+    .filter(({ isPending }) => isPending)
+    .map((file) => ({ ...file, progress: progress[file.id] }));
   const pick = useMutation({ mutationFn: fileImports.pick });
   return { queued, results, pick, discard: uploads.discard };
 }
