@@ -33,6 +33,8 @@ function checkStart(startAt, test) {
   return !cause || test.createError({ message: problem(cause) });
 }
 
+const effortField = () => integerField(1, 10);
+
 const secondsField = () =>
   numberField(1, MAX_DURATION_S)
     .min(1, problem('workoutEmpty'))
@@ -41,32 +43,29 @@ const secondsField = () =>
 // Only the list is checked here: a bad sample inside it is dropped by the analysis.
 const samplesField = () => optional(yup.mixed(Array.isArray).typeError(problem('form')));
 
-export const isPossibleSpeed = (distanceM, durationS) => !(distanceM > durationS * MAX_SPEED_MPS);
-
-export const manualFields = {
-  sport: choiceField(WORKOUT_SPORTS).required(REQUIRED),
-  distanceM: optional(numberField(0, 2_000_000, 'distance')),
-  avgHr: optional(numberField(...HEART_RATE_RANGE, 'heartRate')),
-  effort: optional(integerField(1, 10)),
-};
+const isPossibleDistance = (distanceM, { parent }) =>
+  !(parent.durationS > 0 && distanceM > parent.durationS * MAX_SPEED_MPS);
 
 const sharedFields = {
   clientId: textField(36)
     .lowercase()
     .required(REQUIRED)
     .matches(UUID, { message: problem('uuid') }),
-  sport: manualFields.sport,
+  sport: choiceField(WORKOUT_SPORTS).required(REQUIRED),
   startAt: textField(40).required(REQUIRED).test('start', checkStart),
   utcOffsetMin: optional(integerField(-840, 840)),
 };
 
 export const manualSchema = yup.object({
   ...sharedFields,
-  ...manualFields,
   durationS: secondsField().required(REQUIRED),
-  distanceM: manualFields.distanceM.test('speed', problem('tooFast'), (distanceM, { parent }) =>
-    isPossibleSpeed(distanceM, parent.durationS > 0 ? parent.durationS : Infinity),
+  distanceM: optional(numberField(0, 2_000_000, 'distance')).test(
+    'speed',
+    problem('tooFast'),
+    isPossibleDistance,
   ),
+  avgHr: optional(numberField(...HEART_RATE_RANGE, 'heartRate')),
+  effort: optional(effortField()),
 });
 
 export const recordingSchema = yup.object({
@@ -95,7 +94,7 @@ export function copyFromPhone(body) {
 
 /** A field that is left out stays as it is, and null clears it. */
 export const editsSchema = yup.object({
-  effort: integerField(1, 10).nullable(),
+  effort: effortField().nullable(),
   note: textField(NOTE_LIMIT).nullable(),
   sport: choiceField(WORKOUT_SPORTS),
   excluded: yup.boolean(),

@@ -16,9 +16,11 @@ export function zoneSecondsOf({ bpmSeconds, durationS }, zones) {
   return ZONE_INDEXES.map((zone) => upTo(zone) - upTo(zone - 1));
 }
 
+export const zoneOfEffort = (effort) => Math.ceil(effort / 2);
+
 function estimatedWeight({ sport, avgHr, effort, plannedWeight }, zones) {
   if (avgHr) return zoneOf(avgHr, zones);
-  if (effort) return Math.ceil(effort / 2);
+  if (effort) return zoneOfEffort(effort);
   return plannedWeight ?? (sport === 'walk' ? 1 : 2);
 }
 

@@ -25,7 +25,7 @@ export function seriesOf({ progress, path, heartRate, power, cadence }, activeS)
     if (steps < 2) return null;
     const stepS = activeS / steps;
     const ends = Array.from({ length: steps }, (_, index) => (index + 1) * stepS);
-    return { stepS: roundTo(stepS, 2), values: valuesAt(samples, ends, stepS) };
+    return { stepS, values: valuesAt(samples, ends, stepS) };
   }
 
   const heights = path.filter(({ alt }) => alt !== null);

@@ -78,7 +78,6 @@ export async function readWorkout(scope, id) {
   return {
     ...entry,
     ...deriveDetail(copies),
-    zones: entry.basis.zones,
     recording: recorded
       ? { durationS: recorded.figures.durationS, untrimmedS: recorded.untrimmedS }
       : null,

@@ -61,6 +61,5 @@ export const reportShape = object({
   }),
   splits: nullable(object({ metric: splits, imperial: splits })),
   series: object({ speed: curve, heartRate: curve, altitude: curve, power: curve, cadence: curve }),
-  zones: arrayOf(object({ index: integer, lowBpm: integer, highBpm: integer })),
   recording: nullable(object({ durationS: integer, untrimmedS: integer })),
 });

@@ -1,4 +1,19 @@
 export default {
+  workouts: {
+    titles: {
+      morning: 'Morning {{sport}}',
+      afternoon: 'Afternoon {{sport}}',
+      evening: 'Evening {{sport}}',
+      night: 'Night {{sport}}',
+    },
+    sportNouns: {
+      run: 'run',
+      walk: 'walk',
+      cycle: 'ride',
+      strength: 'strength session',
+      other: 'workout',
+    },
+  },
   fields: {
     clientId: 'The client id',
     startAt: 'Start',

@@ -1,4 +1,19 @@
 export default {
+  workouts: {
+    titles: {
+      morning: '{{sport}} de manhã',
+      afternoon: '{{sport}} à tarde',
+      evening: '{{sport}} à noite',
+      night: '{{sport}} de madrugada',
+    },
+    sportNouns: {
+      run: 'corrida',
+      walk: 'caminhada',
+      cycle: 'pedalada',
+      strength: 'sessão de força',
+      other: 'atividade',
+    },
+  },
   fields: {
     clientId: 'O identificador do cliente',
     startAt: 'Início',

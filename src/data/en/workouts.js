@@ -1,15 +1,8 @@
 export default {
-  fields: { workoutDay: 'Date', workoutTime: 'Start time', workoutDuration: 'Duration' },
+  fields: { workoutDay: 'Date', workoutTime: 'Start time' },
   invalid: { duration: '{{field}} must be in numbers, such as 45 minutes.' },
   workouts: {
     map: 'Map of the route',
-    titles: {
-      morning: 'Morning {{sport}}',
-      afternoon: 'Afternoon {{sport}}',
-      evening: 'Evening {{sport}}',
-      night: 'Night {{sport}}',
-    },
-    sportNouns: { run: 'run', walk: 'walk', cycle: 'ride', strength: 'strength', other: 'workout' },
     list: {
       add: 'Add workout',
       progress: 'Progress',
@@ -27,6 +20,7 @@ export default {
     add: {
       title: 'Add a workout',
       intro: 'For the treadmill, the turbo trainer, or a day without your phone.',
+      offline: 'You’re offline. The workout will be kept on this phone and uploaded later.',
       hours: 'Hours',
       minutes: 'Minutes',
       seconds: 'Seconds',
@@ -56,7 +50,7 @@ export default {
       unmeasured: 'No heart rate was received for {{time}}, so that part of the load is estimated.',
       range: '{{low}} to {{high}}',
       reading: '{{value}} at {{time}}',
-      splits: 'Splits',
+      splits: { metric: 'Kilometre splits', imperial: 'Mile splits' },
       allSplits: 'Show all {{total}} splits',
       ask: 'Ask the coach',
       question: 'How did my {{sport}} on {{date}} go?',
@@ -66,18 +60,16 @@ export default {
     effort: {
       question: 'How hard did it feel?',
       hint: '1 is very easy, and 10 is all you had.',
-      rating: '{{effort}} of 10: {{words}}',
+      rating: '{{effort}} of 10',
     },
     edit: {
       title: 'This workout',
       addNote: 'Add a note',
-      notePlaceholder: 'Legs, weather, shoes, anything worth remembering',
-      sport: 'Sport',
+      notePrompt: 'Legs, weather, shoes: anything worth remembering',
       countsFor: 'Counts for',
       extra: 'An extra workout',
       automatic: 'Automatic',
       automaticDetail: 'The session of the same day and sport, if there is one',
-      noSessions: 'No other session of that week is open for this workout.',
       exclude: 'Exclude from training',
       excludeDetail: 'It stays in your list, but not in your load or plan.',
     },

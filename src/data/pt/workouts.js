@@ -1,21 +1,8 @@
 export default {
-  fields: { workoutDay: 'Data', workoutTime: 'Hora de início', workoutDuration: 'Duração' },
+  fields: { workoutDay: 'Data', workoutTime: 'Hora de início' },
   invalid: { duration: '{{field}} deve estar em números, como 45 minutos.' },
   workouts: {
     map: 'Mapa do percurso',
-    titles: {
-      morning: '{{sport}} de manhã',
-      afternoon: '{{sport}} à tarde',
-      evening: '{{sport}} à noite',
-      night: '{{sport}} de madrugada',
-    },
-    sportNouns: {
-      run: 'corrida',
-      walk: 'caminhada',
-      cycle: 'pedalada',
-      strength: 'força',
-      other: 'atividade',
-    },
     list: {
       add: 'Adicionar',
       progress: 'Evolução',
@@ -33,6 +20,7 @@ export default {
     add: {
       title: 'Adicionar treino',
       intro: 'Para a esteira, o rolo ou um dia sem o celular.',
+      offline: 'Você está sem conexão. O treino fica neste celular e será enviado depois.',
       hours: 'Horas',
       minutes: 'Minutos',
       seconds: 'Segundos',
@@ -62,28 +50,26 @@ export default {
       unmeasured: 'Ficamos sem batimentos por {{time}}, então essa parte da carga é estimada.',
       range: '{{low}} a {{high}}',
       reading: '{{value}} em {{time}}',
-      splits: 'Parciais',
+      splits: { metric: 'Parciais por quilômetro', imperial: 'Parciais por milha' },
       allSplits: 'Ver as {{total}} parciais',
       ask: 'Perguntar ao treinador',
-      question: 'Como foi meu treino ({{sport}}) de {{date}}?',
+      question: 'Como foi minha {{sport}} de {{date}}?',
       pending:
         'Está guardado neste celular e será enviado sozinho. Depois você poderá avaliar e editar.',
     },
     effort: {
       question: 'Como foi o esforço?',
       hint: '1 é muito leve, e 10 é tudo o que você tinha.',
-      rating: '{{effort}} de 10: {{words}}',
+      rating: '{{effort}} de 10',
     },
     edit: {
       title: 'Este treino',
       addNote: 'Fazer uma anotação',
-      notePlaceholder: 'Pernas, clima, tênis, o que valer a pena lembrar',
-      sport: 'Esporte',
+      notePrompt: 'Pernas, clima, tênis: o que valer a pena lembrar',
       countsFor: 'Conta como',
       extra: 'Um treino extra',
       automatic: 'Automático',
       automaticDetail: 'A sessão do mesmo dia e esporte, se houver',
-      noSessions: 'Nenhuma outra sessão daquela semana está livre para este treino.',
       exclude: 'Deixar fora do treinamento',
       excludeDetail: 'Continua na lista, mas não entra na carga nem no plano.',
     },

@@ -30,9 +30,11 @@ export function createQueue({ storage, store, clock, signedIn, onSent }) {
 
   function load() {
     loading ??= shelf.load().then(
-      (stored) => store.setState({ items: stored.sort((a, b) => a.addedAt - b.addedAt) }),
+      (stored) =>
+        store.setState({ isLoaded: true, items: stored.sort((a, b) => a.addedAt - b.addedAt) }),
       (error) => {
         loading = null;
+        store.setState({ isLoaded: true });
         throw error;
       },
     );

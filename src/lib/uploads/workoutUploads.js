@@ -7,8 +7,10 @@ import { copyFromPhone } from '@passada/domain/workouts/input';
 import { packWorkout, unpackWorkout } from '@passada/domain/workouts/packing';
 
 /** The same analysis that the server will make of this payload. */
-export const analysePayload = (payload) =>
-  analyseCopy(normalCopy(copyFromPhone(unpackWorkout(payload))));
+export function analysePayload(payload) {
+  const body = unpackWorkout(payload);
+  return { ...analyseCopy(normalCopy(copyFromPhone(body))), effort: body.effort };
+}
 
 /** The queue item and payload for a body as `POST /v1/workouts` takes it. */
 export function workoutUpload(body) {

@@ -1,0 +1,29 @@
+// The two buttons above the list of workouts.
+import { useNavigation } from '@react-navigation/native';
+
+import Button from '../../../src/components/ui/Button';
+import Row from '../../../src/components/ui/Row';
+import { useText } from '../../../src/hooks/useText';
+
+export default function ListActions() {
+  const { t } = useText();
+  const { navigate } = useNavigation();
+  return (
+    <Row>
+      <Button
+        grow
+        variant="secondary"
+        icon="add"
+        label={t('workouts.list.add')}
+        onPress={() => navigate('AddWorkout')}
+      />
+      <Button
+        grow
+        variant="secondary"
+        icon="trending-up"
+        label={t('workouts.list.progress')}
+        onPress={() => navigate('Progress')}
+      />
+    </Row>
+  );
+}
