@@ -45,3 +45,5 @@ export const postLarge = (app, path, schema, handler) =>
       return handler(request, reply);
     });
   });
+
+export { waitForRoom };
