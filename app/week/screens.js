@@ -1,3 +1,15 @@
+import CalendarScreen from './CalendarScreen';
+import ProposalScreen from './ProposalScreen';
+import RaceScreen from './RaceScreen';
+import SessionScreen from './SessionScreen';
 import WeekScreen from './WeekScreen';
 
-export default { tab: { name: 'Week', path: '', icon: 'calendar', component: WeekScreen } };
+export default {
+  tab: { name: 'Week', path: '', icon: 'calendar', component: WeekScreen },
+  screens: [
+    { name: 'Proposal', path: 'proposals/:id', component: ProposalScreen },
+    { name: 'Session', path: 'sessions/:date/:index', component: SessionScreen },
+    { name: 'Calendar', path: 'calendar', component: CalendarScreen },
+    { name: 'Race', path: 'race', component: RaceScreen },
+  ],
+};

@@ -1,0 +1,36 @@
+// The figures that sized a proposed week, and its load beside that of the weeks before it.
+import Columns from '../../../src/components/charts/Columns';
+import Card from '../../../src/components/ui/Card';
+import Figure from '../../../src/components/ui/Figure';
+import Row from '../../../src/components/ui/Row';
+import Text from '../../../src/components/ui/Text';
+import { useTheme } from '../../../src/context/theme';
+import { useText } from '../../../src/hooks/useText';
+
+export default function LoadFigures({ proposal }) {
+  const { t, format } = useText();
+  const { decisionFill } = useTheme();
+  const { acuteLoad, chronicLoad, factor, targetLoad, plannedLoad } = proposal.figures;
+
+  const column = (load, label, colour) => ({ value: load, text: format.load(load), label, colour });
+  const columns = [
+    ...proposal.recentWeeks.map(({ weekStart, load }) =>
+      column(load, format.dayMonthShort(weekStart)),
+    ),
+    column(plannedLoad, t('review.proposed'), decisionFill),
+  ];
+
+  return (
+    <Card large>
+      <Row spread wrap top>
+        <Figure {...format.parts.load(acuteLoad)} label={t('review.acute')} />
+        <Figure {...format.parts.load(chronicLoad)} label={t('review.chronic')} />
+        {factor && <Figure value={`× ${format.factor(factor)}`} label={t('review.factor')} />}
+      </Row>
+      <Columns columns={columns} />
+      <Text variant="caption" tone="secondary">
+        {t('review.loadIs')} {factor && t('review.target', { load: format.load(targetLoad) })}
+      </Text>
+    </Card>
+  );
+}

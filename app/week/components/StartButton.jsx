@@ -1,0 +1,27 @@
+// Starts one of today's sessions: a guided recording, or the guided strength screen.
+import { useNavigation } from '@react-navigation/native';
+
+import Button from '../../../src/components/ui/Button';
+import { useText } from '../../../src/hooks/useText';
+
+export default function StartButton({ day, index }) {
+  const { t } = useText();
+  const navigation = useNavigation();
+  const { date, sessions } = day;
+  const { sport } = sessions[index];
+  const isNext = index === sessions.findIndex((session) => session.status === 'planned');
+
+  const start = () =>
+    sport === 'strength'
+      ? navigation.navigate('Strength', { date })
+      : navigation.popTo('Tabs', { screen: 'Record', params: { date, sessionIndex: index } });
+
+  return (
+    <Button
+      icon="play"
+      variant={isNext ? 'primary' : 'secondary'}
+      label={t(`thisWeek.start.${sport}`)}
+      onPress={start}
+    />
+  );
+}
