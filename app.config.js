@@ -1,6 +1,34 @@
 // The app's identity, native configuration and build settings.
 const GROUND = '#0f172a';
 const APP_ID = 'app.passada';
+const MAPBOX_TILES =
+  'https://api.mapbox.com/styles/v1/mapbox/{theme}-v11/tiles/256/{z}/{x}/{y}{density}';
+
+const HEALTH_READS = [
+  'EXERCISE',
+  'HEART_RATE',
+  'DISTANCE',
+  'POWER',
+  'ELEVATION_GAINED',
+  'ACTIVE_CALORIES_BURNED',
+  'TOTAL_CALORIES_BURNED',
+  'SLEEP',
+  'RESTING_HEART_RATE',
+  'HEART_RATE_VARIABILITY',
+  'OXYGEN_SATURATION',
+  'RESPIRATORY_RATE',
+  'SKIN_TEMPERATURE',
+  'STEPS',
+  'NUTRITION',
+  'HYDRATION',
+  'BLOOD_PRESSURE',
+  'WEIGHT',
+  'BODY_FAT',
+  'BODY_TEMPERATURE',
+  'VO2_MAX',
+  'HEALTH_DATA_HISTORY',
+  'HEALTH_DATA_IN_BACKGROUND',
+];
 
 /** `assets` is the folder's path from the project root, which differs for the dev entry. */
 export const passadaConfig = (assets) => ({
@@ -17,6 +45,7 @@ export const passadaConfig = (assets) => ({
     package: APP_ID,
     adaptiveIcon: { foregroundImage: `${assets}/mark.png`, backgroundColor: GROUND },
     allowBackup: false,
+    permissions: HEALTH_READS.map((name) => `android.permission.health.READ_${name}`),
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -38,8 +67,23 @@ export const passadaConfig = (assets) => ({
         microphonePermission: 'Passada listens only while voice mode is open, and keeps no audio.',
       },
     ],
+    'react-native-health-connect',
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Passada reads your workouts, sleep and health readings to plan your training.',
+        NSHealthUpdateUsageDescription: 'Passada never writes to Health.',
+      },
+    ],
+    'expo-notifications',
+    'expo-background-task',
   ],
-  extra: { apiUrl: process.env.API_URL },
+  extra: {
+    apiUrl: process.env.API_URL,
+    tileUrl: process.env.MAPBOX_TOKEN && `${MAPBOX_TILES}?access_token=${process.env.MAPBOX_TOKEN}`,
+  },
 });
 
 export default passadaConfig('./assets');

@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import TabBar from '../src/components/ui/TabBar';
+import { useReminders } from '../src/hooks/reminders/useReminders';
 import { useText } from '../src/hooks/useText';
 import { TABS } from './screens';
 
@@ -11,6 +12,7 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function Tabs() {
   const { t } = useText();
+  useReminders();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       {TABS.map(({ name, component, icon }) => (

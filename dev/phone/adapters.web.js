@@ -1,5 +1,8 @@
 // What a browser is handed in place of a phone's hardware.
+import { backgroundTask } from './backgroundTask';
+import { healthStore } from './healthStore';
+import { notifier } from './notifier';
 import { secureStore } from './secureStore';
 import { speaker } from './speaker';
 
-export const adapters = { secureStore, speaker };
+export const adapters = { secureStore, speaker, backgroundTask, healthStore, notifier };

@@ -1,3 +1,4 @@
 // The stand-ins for outside servers that `npm run dev` and the browser tests start, besides mail.
+import { startTiles } from './tiles.js';
 
-export const STAND_INS = {};
+export const STAND_INS = { tiles: startTiles };

@@ -4,8 +4,12 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { createApi } from '../services/api';
 import { onForeground, watchPresence } from '../services/presence';
 import { useSession } from '../stores/session';
+import { keepUpInBackground } from './background';
 import { createCache } from './cache';
+import { createHealthSync } from './healthSync/createHealthSync';
+import { createReminders } from './reminders/createReminders';
 import { createSession } from './session';
+import { createUploads } from './uploads/createUploads';
 
 export function createServices(adapters) {
   watchPresence();
@@ -21,6 +25,11 @@ export function createServices(adapters) {
       token === useSession.getState().token && services.session.end('expired'),
   });
   services.session = createSession(services);
+  services.uploads = createUploads(services);
+  services.healthSync = createHealthSync(services);
+  services.reminders = createReminders(services);
+  keepUpInBackground(services);
+
   services.sessionRestored = services.session.restore();
   // Launched in the background before the phone's first unlock, the keychain gave nothing.
   onForeground(services.session.restore);

@@ -1,5 +1,8 @@
 // The phone's real hardware and stores, each behind the small interface that the app uses.
+import { backgroundTask } from './backgroundTask';
+import { healthStore } from './healthStore';
+import { notifier } from './notifier';
 import { secureStore } from './secureStore';
 import { speaker } from './speaker';
 
-export const phoneAdapters = { secureStore, speaker };
+export const phoneAdapters = { secureStore, speaker, backgroundTask, healthStore, notifier };
