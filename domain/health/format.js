@@ -1,4 +1,5 @@
 // Writes a reading of any kind in the athlete's language and units.
+import { joinUnit } from '../format/index.js';
 import { KINDS } from './kinds.js';
 
 /** The reading's `{ value, unit }`, for showing the two apart. */
@@ -13,7 +14,4 @@ export function readingParts({ kind, value, value2, method }, format) {
 }
 
 /** Such as '7 h 10 min', '185/112 mmHg' or '+0.3 °C'. */
-export function formatReading(reading, format) {
-  const { value, unit } = readingParts(reading, format);
-  return unit && unit !== '%' ? `${value} ${unit}` : value + unit;
-}
+export const formatReading = (reading, format) => joinUnit(readingParts(reading, format));

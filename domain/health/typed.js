@@ -24,8 +24,9 @@ const onlyFor = (kind, field) =>
 const isBelowSystolic = (diastolic, { parent }) =>
   !Number.isFinite(parent.systolic) || !(diastolic >= parent.systolic);
 
-/** Without a date and a time, the reading was taken just now. */
+/** Without a date and a time, the reading was taken just now. `clientId` makes a retry safe. */
 export const typedReadingSchema = yup.object({
+  clientId: yup.string().uuid(problem('form')),
   kind: choiceField(TYPED_KINDS).required(REQUIRED),
   systolic: onlyFor('bpSys', integerField(...KINDS.bpSys.range)),
   diastolic: onlyFor(

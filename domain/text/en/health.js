@@ -27,14 +27,15 @@ export default {
   },
   health: {
     warning:
-      'Your blood pressure was very high on {{date}}: {{reading}}. Please seek medical care. With chest pain, shortness of breath, weakness or changes in vision or speech, call emergency services now. Passada is not a medical device.',
+      'Your blood pressure was {{reading}} on {{date}}. Please seek medical care. With chest pain, shortness of breath, weakness or changes in vision or speech, call emergency services now. Passada is not a medical device.',
   },
   fields: { systolic: 'Systolic', diastolic: 'Diastolic', date: 'Date', time: 'Time' },
   invalid: {
     diastolic: 'Diastolic is the lower of the two numbers.',
-    takenAt: 'Choose the day and time when you took the reading. It can’t be in the future.',
   },
   errors: {
+    takenAt: 'Choose the day and time when you took the reading. It can’t be in the future.',
+    excludedSource: 'Passada doesn’t use records that Strava wrote.',
     impossibleValue: 'A reading has a value that a body can’t have.',
     impossibleTime: 'A reading has a time that can’t be right. Check the device’s clock.',
     syncedReading: 'This reading comes from another app. Delete it there, and it goes here too.',

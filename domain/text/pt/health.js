@@ -27,14 +27,15 @@ export default {
   },
   health: {
     warning:
-      'Sua pressão esteve muito alta em {{date}}: {{reading}}. Por favor, procure atendimento médico. Se tiver dor no peito, falta de ar, fraqueza ou alterações na visão ou na fala, ligue agora para a emergência. O Passada não é um dispositivo médico.',
+      'Sua pressão chegou a {{reading}} em {{date}}. Por favor, procure atendimento médico. Se tiver dor no peito, falta de ar, fraqueza ou alterações na visão ou na fala, ligue agora para a emergência. O Passada não é um dispositivo médico.',
   },
   fields: { systolic: 'Sistólica', diastolic: 'Diastólica', date: 'Data', time: 'Horário' },
   invalid: {
     diastolic: 'A diastólica é o menor dos dois números.',
-    takenAt: 'Escolha o dia e o horário em que você fez a medição. Não pode ser no futuro.',
   },
   errors: {
+    takenAt: 'Escolha o dia e o horário em que você fez a medição. Não pode ser no futuro.',
+    excludedSource: 'O Passada não usa registros gravados pelo Strava.',
     impossibleValue: 'Uma medição tem um valor impossível para o corpo humano.',
     impossibleTime: 'Uma medição tem um horário impossível. Confira o relógio do aparelho.',
     syncedReading: 'Esta medição vem de outro app. Exclua-a lá, e ela some daqui também.',

@@ -1,1 +1,89 @@
-export default {};
+export default {
+  sources: { noReadings: 'Ainda sem medições' },
+  health: {
+    warningTitle: 'Pressão muito alta',
+    notMedical: 'Apenas informativo. O Passada não é um dispositivo médico.',
+    guideline: 'Faixas da diretriz brasileira de 2020',
+    segments: { night: 'Noite', day: 'Dia', body: 'Saúde' },
+    short: { restHr: 'FC em repouso', hrv: 'VFC', spo2: 'Oxigênio' },
+    needsWearable: {
+      title: 'Precisa de um relógio ou pulseira',
+      night:
+        'Durma com um deles para comparar seu sono, sua frequência em repouso e sua recuperação com o seu normal.',
+      day: 'Conecte o app de saúde do celular para ver passos e calorias, além da alimentação e da água que você anota em outros apps.',
+      action: 'Conectar um dispositivo',
+    },
+    lastNight: 'Sono da última noite',
+    sleepOn: 'Sono · {{date}}',
+    nap: 'Mais {{length}} de cochilo',
+    soFar: 'Hoje, até agora',
+    fromProfile: 'Do seu perfil',
+    noReadings: 'Ainda sem medições',
+    normal: 'Normal {{value}}',
+    aboveNormal: '{{amount}} acima do normal',
+    belowNormal: '{{amount}} abaixo do normal',
+    atNormal: 'No seu normal',
+    needed_one: 'Falta {{count}} medição para comparar',
+    needed_other: 'Faltam {{count}} medições para comparar',
+    weeklyAverage_one: 'Média semanal de {{value}}, em {{count}} medição',
+    weeklyAverage_other: 'Média semanal de {{value}}, em {{count}} medições',
+    noWeeklyAverage: 'Nenhuma medição nos últimos 7 dias',
+    stages: { awake: 'Desperto', rem: 'REM', light: 'Leve', deep: 'Profundo', asleep: 'Dormindo' },
+    stagesSummary: 'Fases do sono: {{stages}}.',
+    typed: {
+      add: { bpSys: 'Anotar pressão', weight: 'Anotar peso' },
+      earlier: 'Medi em outro momento',
+      kept: 'Fica na sua conta do Passada. Nada é gravado no app de saúde do celular.',
+      list: 'Medições',
+      delete: 'Excluir {{reading}}',
+      deleteTitle: 'Excluir esta medição?',
+      deleteMessage: 'A medição de {{reading}}, feita em {{date}}, será removida de vez.',
+    },
+    chart: {
+      periods: { week: 'Semana', month: 'Mês', year: 'Ano' },
+      earlier: 'Período anterior',
+      later: 'Período seguinte',
+      weekFrom: 'Média dos 7 dias desde {{date}}',
+      noReading: 'Sem medição',
+      touch: 'Toque no gráfico para ler um valor.',
+      normalKey: 'Linha tracejada: seu normal, {{value}}.',
+      average: 'Média',
+      lowest: 'Mínimo',
+      highest: 'Máximo',
+      summary_one: '{{name}}, {{dates}}: {{count}} dia com medição, {{average}}.',
+      summary_other:
+        '{{name}}, {{dates}}: {{count}} dias com medições. Média de {{average}}, mínimo de {{lowest}}, máximo de {{highest}}.',
+      emptyTitle: 'Nada neste período',
+      empty: 'Experimente um período mais longo ou veja um anterior.',
+      stagesOn: 'Fases · {{date}}',
+      about: 'O que é isto',
+    },
+    about: {
+      sleep:
+        'O tempo dormindo, sem contar despertares nem cochilos. Cada noite vale para o dia em que você acordou.',
+      restHr:
+        'Seu pulso em repouso completo. Tende a cair conforme o condicionamento melhora, e a subir por um tempo com cansaço, estresse ou doença.',
+      hrv: 'Quanto varia o intervalo entre os batimentos. Muda muito de pessoa para pessoa, então compare só com o seu normal: bem abaixo dele, talvez você precise de mais descanso.',
+      spo2: 'Quanto oxigênio seu sangue transporta durante o sono. Pulseira frouxa ou pulso frio podem fazer o relógio marcar menos.',
+      resp: 'Respirações por minuto durante o sono. Costuma mudar muito pouco de uma noite para outra.',
+      skinTemp:
+        'Medida no pulso ou no dedo durante a noite, por isso é menor que a temperatura do corpo. Alguns aparelhos informam só a variação.',
+      steps:
+        'Quando o celular e o relógio contam ao mesmo tempo, o Passada fica com a maior contagem e nunca soma as duas.',
+      caloriesOut:
+        'A estimativa do seu aparelho para a energia gasta no dia. A tendência diz mais que um número isolado.',
+      food: 'A energia das refeições que você anotou em outro app.',
+      water: 'As bebidas que você anotou em outro app.',
+      bpSys:
+        'O gráfico mostra a última medição de cada dia. Vale a faixa mais alta entre os dois números. Sente-se, descanse cinco minutos antes de medir e evite medir logo após o treino.',
+      weight:
+        'Varia de um dia para o outro com a água e as refeições. Pese-se sempre no mesmo horário e observe a tendência.',
+      bmi: 'Seu peso em quilos dividido pelo quadrado da sua altura em metros. Ele não distingue músculo de gordura.',
+      bodyFat:
+        'A estimativa da sua balança para a parte do peso que é gordura. A hidratação interfere, então observe a tendência.',
+      temp: 'A temperatura do corpo, de um termômetro ligado ao app de saúde do celular.',
+      vo2max:
+        'A estimativa do seu aparelho para o máximo de oxigênio que você consegue usar. Muda devagar, ao longo de semanas de treino.',
+    },
+  },
+};

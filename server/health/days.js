@@ -1,0 +1,60 @@
+// Keeps and reads the one value a day of each kind, so that no read grows with the raw samples.
+import { addDays, datesFrom } from '@passada/domain/calendar';
+import { normalStart } from '@passada/domain/health/cards';
+import { daysOf, seriesOf, withBmi } from '@passada/domain/health/days';
+import { OVERNIGHT_KINDS, READING_KINDS } from '@passada/domain/health/kinds';
+
+const around = (dates, reach) => [
+  ...new Set(dates.flatMap((date) => datesFrom(addDays(date, -reach), 2 * reach + 1))),
+];
+
+const relatedKinds = (kind) => (OVERNIGHT_KINDS.includes(kind) ? OVERNIGHT_KINDS : [kind]);
+
+/** Derives anew the days that the `touched` readings can bear on. */
+export async function refreshDays({ db, athlete }, touched) {
+  const userId = athlete.id;
+  const kinds = [...new Set(touched.flatMap(({ kind }) => relatedKinds(kind)))];
+  const on = (table, dates) =>
+    db(table).where({ userId }).whereIn('kind', kinds).whereIn('date', dates);
+
+  // A night spans midnight, so a reading bears on the dates beside its own, and they on theirs.
+  const dates = around([...new Set(touched.map(({ date }) => date))], 1);
+  const readings = await on('readings', around(dates, 2)).orderBy(['at', 'source', 'externalId']);
+  const days = daysOf(readings)
+    .filter(({ date }) => dates.includes(date))
+    .map((day) => ({ ...day, userId }));
+
+  await on('readingDays', dates).delete();
+  await db.batchInsert('readingDays', days);
+}
+
+const RECENT_DAYS = `
+  select days.*
+  from unnest(:kinds::text[]) as wanted (kind),
+  lateral (
+    select date from reading_days
+    where user_id = :userId and kind = wanted.kind and date <= :today
+    order by date desc limit 1
+  ) as latest,
+  lateral (
+    select * from reading_days
+    where user_id = :userId and kind = wanted.kind
+      and date between least(latest.date, :from) and latest.date
+    order by date
+  ) as days`;
+
+/** The days that today's normals are made of and, for a kind with none, its last day. */
+export async function recentDays({ db, athlete, today }) {
+  const values = { kinds: READING_KINDS, userId: athlete.id, today, from: normalStart(today) };
+  const { rows } = await db.raw(RECENT_DAYS, values);
+  return withBmi(rows, athlete.profile.heightCm);
+}
+
+/** One reading a day of a kind, oldest first, from one plain date to another. */
+export async function readingsBetween({ db, athlete }, kind, from, to) {
+  const days = await db('readingDays')
+    .where({ userId: athlete.id })
+    .whereIn('kind', kind === 'bmi' ? ['bmi', 'weight'] : [kind])
+    .whereBetween('date', [from, to]);
+  return seriesOf(withBmi(days, athlete.profile.heightCm), kind);
+}
