@@ -1,5 +1,5 @@
 export default {
-  sources: { noReadings: 'Ainda sem medições' },
+  sources: { noReadings: 'Sem medições' },
   health: {
     warningTitle: 'Pressão muito alta',
     notMedical: 'Apenas informativo. O Passada não é um dispositivo médico.',
@@ -27,14 +27,20 @@ export default {
     needed_other: 'Faltam {{count}} medições para comparar',
     weeklyAverage_one: 'Média semanal de {{value}}, em {{count}} medição',
     weeklyAverage_other: 'Média semanal de {{value}}, em {{count}} medições',
+    noPressure: 'Ainda sem medições. Anote uma do seu aparelho para ver a faixa.',
     noWeeklyAverage: 'Nenhuma medição nos últimos 7 dias',
     stages: { awake: 'Desperto', rem: 'REM', light: 'Leve', deep: 'Profundo', asleep: 'Dormindo' },
     stagesSummary: 'Fases do sono: {{stages}}.',
     typed: {
       add: { bpSys: 'Anotar pressão', weight: 'Anotar peso' },
-      earlier: 'Medi em outro momento',
+      short: { bpSys: 'Pressão', weight: 'Peso' },
+      hints: {
+        systolic: 'O número maior. Em “12 por 8”, é 120.',
+        diastolic: 'O número menor. Em “12 por 8”, é 80.',
+      },
+      offline: 'Você está sem internet. Para salvar uma medição é preciso conexão.',
       kept: 'Fica na sua conta do Passada. Nada é gravado no app de saúde do celular.',
-      list: 'Medições',
+      list: 'Últimas medições',
       delete: 'Excluir {{reading}}',
       deleteTitle: 'Excluir esta medição?',
       deleteMessage: 'A medição de {{reading}}, feita em {{date}}, será removida de vez.',

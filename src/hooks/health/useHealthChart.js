@@ -5,9 +5,11 @@ import { useState } from 'react';
 
 import { useServerData } from '../useServer';
 import { useToday } from '../useToday';
+import { useHealth } from './useHealth';
 
-/** It opens on today's period, or on that of `lastDate` if the last reading is older. */
-export function useHealthChart(kind, lastDate) {
+/** It opens on today's period, or on that of the last reading if it is older. */
+export function useHealthChart(kind) {
+  const lastDate = useHealth().data?.cards[kind]?.date;
   const today = useToday();
   const [{ period, pagedTo }, setView] = useState({ period: 'month', pagedTo: null });
   const until = pagedTo ?? (lastDate < periodStart(period, today) ? lastDate : today);

@@ -1,0 +1,40 @@
+// A small card: the latest value, its date if that isn't today, the normal and two weeks' trend.
+import { isRunningTotal } from '@passada/domain/health/kinds';
+import { StyleSheet } from 'react-native';
+
+import Stack from '../../../src/components/ui/Stack';
+import Text from '../../../src/components/ui/Text';
+import { SPACE } from '../../../src/constants/layout';
+import { useReadingWords } from '../useReadingWords';
+import KindCard from './KindCard';
+import ReadingFigure from './ReadingFigure';
+import Trend from './Trend';
+
+function notesOn(card, { t, today, dayOf, normalOf }) {
+  if (!card) return [t('health.noReadings')];
+  if (card.isFromProfile) return [t('health.fromProfile')];
+  if (card.date !== today) return [dayOf(card.date), normalOf(card)];
+  return isRunningTotal(card.kind) ? [t('health.soFar'), normalOf(card)] : [normalOf(card)];
+}
+
+export default function ReadingCard({ kind, card }) {
+  const notes = notesOn(card, useReadingWords());
+  return (
+    <KindCard kind={kind} style={styles.card}>
+      <Stack gap="none" style={styles.figures}>
+        {card && <ReadingFigure reading={card} />}
+        {notes.map((note) => (
+          <Text key={note} variant="caption" tone="secondary">
+            {note}
+          </Text>
+        ))}
+      </Stack>
+      {card && <Trend card={card} />}
+    </KindCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: '40%', gap: SPACE.xs, padding: SPACE.md },
+  figures: { flexGrow: 1 },
+});
