@@ -2,6 +2,8 @@
 import { addDays, datesFrom, daysBetween, MINUTE_MS, weekdayOf } from '@passada/domain/calendar';
 import { roundTo, sum } from '@passada/domain/numbers';
 
+import { seededRandom } from './outing.js';
+
 const WATCH = 'com.garmin.android.apps.connectmobile';
 const SCALE = 'com.withings.wiscale2';
 const DIARY = 'com.myfitnesspal.android';
@@ -10,8 +12,7 @@ const SLEEP_CYCLES = 5;
 
 /** Gives `around(middle, spread)`, which draws values that crowd near the middle. */
 function drawFrom(seed) {
-  let drawn = 0;
-  const random = () => Math.abs(Math.sin(seed * 12.9 + (drawn += 1) * 78.2) * 43_758) % 1;
+  const random = seededRandom(seed);
   return (middle, spread) => middle + spread * (random() + random() - 1);
 }
 

@@ -44,31 +44,31 @@ function replacing(stored, row) {
   return isSameMoment ? { ...row, id, date, offsetMin, startOffsetMin } : { ...row, id };
 }
 
-/** Adds the rows that are new and replaces those that were edited, inside an open change. */
-export async function storeRows(scope, source, rows) {
+/** Adds the rows that are new and replaces those that were edited. Gives both versions of each. */
+async function writeRows(scope, source, rows) {
   const externalIds = rows.map((row) => row.externalId);
   const known = byIdentity(await withExternalIds(scope, source, externalIds));
   const changed = [...byIdentity(rows)]
     .map(([identity, row]) => replacing(known.get(identity), row))
     .filter((row) => !isDeepStrictEqual(row, known.get(identityOf(row))));
   if (changed.length) await scope.db('readings').insert(changed).onConflict('id').merge();
-
-  const replaced = changed.flatMap((row) => known.get(identityOf(row)) ?? []);
-  await followChange(scope, [...changed, ...replaced]);
+  return [...changed, ...changed.flatMap((row) => known.get(identityOf(row)) ?? [])];
 }
 
-/** Takes readings in the shape of a sync. Those that can't be kept are listed in `skipped`. */
-export const storeReadings = (outerScope, source, inputs) =>
+/** Removes readings by their external ids, then stores checked rows. Gives the number removed. */
+export const changeReadings = (outerScope, source, { deletions = [], rows = [] }) =>
   change(outerScope, async (scope) => {
-    const { kept, skipped } = sift(scope, inputs, (input) => rowOf(scope, source, input));
-    await storeRows(scope, source, kept);
-    return { stored: kept.length, skipped };
-  });
-
-/** Gives the number of readings that were removed. */
-export const removeReadings = (outerScope, source, externalIds) =>
-  change(outerScope, async (scope) => {
-    const removed = await withExternalIds(scope, source, externalIds).delete(['kind', 'date']);
-    await followChange(scope, removed);
+    const removed = await withExternalIds(scope, source, deletions).delete(['kind', 'date']);
+    await followChange(scope, [...removed, ...(await writeRows(scope, source, rows))]);
     return removed.length;
   });
+
+/** Takes readings in the shape of a sync. Those that can't be kept are listed in `skipped`. */
+export async function storeReadings(scope, source, inputs) {
+  const { kept, skipped } = sift(scope, inputs, (input) => rowOf(scope, source, input));
+  await changeReadings(scope, source, { rows: kept });
+  return { stored: kept.length, skipped };
+}
+
+export const removeReadings = (scope, source, externalIds) =>
+  changeReadings(scope, source, { deletions: externalIds });

@@ -2,7 +2,7 @@
 import { change, changeAthlete } from '../core/scope.js';
 import { readBody } from '../http/largeBodies.js';
 import { removeCopies, storeCopies } from '../workouts/copies.js';
-import { removeReadings, storeRows } from './readings.js';
+import { changeReadings } from './readings.js';
 import { copyIdsOf } from './incomingWorkouts.js';
 
 const SOURCE = 'healthStore';
@@ -22,26 +22,23 @@ async function storeWorkouts(scope, workouts) {
   );
 }
 
-async function removeRecords(scope, externalIds) {
-  if (!externalIds.length) return 0;
-  const readings = await removeReadings(scope, SOURCE, externalIds);
-  return readings + (await removeCopies(scope, SOURCE, externalIds.flatMap(copyIdsOf)));
-}
+const removeWorkouts = (scope, externalIds) =>
+  externalIds.length ? removeCopies(scope, SOURCE, externalIds.flatMap(copyIdsOf)) : 0;
 
 export async function syncHealthStore(outerScope, bytes) {
   const input = { bytes, source: SOURCE, athlete: outerScope.athlete, now: outerScope.now };
   const { workouts, readings, deletions } = await readBody(BATCH_READER, 'readBatch', input);
 
   return change(outerScope, async (scope) => {
-    const removed = await removeRecords(scope, deletions);
-    await storeRows(scope, SOURCE, readings.kept);
+    const goneWorkouts = await removeWorkouts(scope, deletions);
+    const goneReadings = await changeReadings(scope, SOURCE, { deletions, rows: readings.kept });
     // The athlete is read again, since the readings may have moved their resting rate and zones.
     await changeAthlete(scope, scope.athlete.id, (fresh) => storeWorkouts(fresh, workouts.kept));
 
     return {
       workouts: workouts.kept.length,
       readings: readings.kept.length,
-      deletions: removed,
+      deletions: goneWorkouts + goneReadings,
       skipped: [
         ...workouts.skipped.map((item) => ({ type: 'workout', ...item })),
         ...readings.skipped.map((item) => ({ type: 'reading', ...item })),
