@@ -35,7 +35,8 @@ function stagesOfNight(around, scale) {
 
 function readingsOn(date, { seed, utcOffsetMin, poorNights, now }) {
   const dayNumber = daysBetween('2000-01-01', date);
-  const around = drawFrom(seed * 1009 + dayNumber);
+  // Seeds that rise evenly would give days that repeat in a visible pattern.
+  const around = drawFrom(seed * 1009 + dayNumber ** 2);
   const midnight = Date.parse(date) - utcOffsetMin * MINUTE_MS;
   const instant = (minute) => new Date(midnight + minute * MINUTE_MS).toISOString();
   const reading = (kind, origin, minute, value, decimals = 0) => ({
