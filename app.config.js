@@ -30,6 +30,15 @@ const HEALTH_READS = [
   'HEALTH_DATA_IN_BACKGROUND',
 ];
 
+const google = {
+  webClientId: process.env.GOOGLE_WEB_CLIENT_ID,
+  iosClientId: process.env.GOOGLE_IOS_CLIENT_ID,
+};
+const googlePlugin = google.iosClientId && [
+  '@react-native-google-signin/google-signin',
+  { iosUrlScheme: google.iosClientId.split('.').reverse().join('.') },
+];
+
 /** `assets` is the folder's path from the project root, which differs for the dev entry. */
 export const passadaConfig = (assets) => ({
   name: 'Passada',
@@ -40,7 +49,11 @@ export const passadaConfig = (assets) => ({
   userInterfaceStyle: 'automatic',
   backgroundColor: GROUND,
   icon: `${assets}/icon.png`,
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: `${assets}/mark.png`, backgroundColor: GROUND },
@@ -79,8 +92,11 @@ export const passadaConfig = (assets) => ({
     ],
     'expo-notifications',
     'expo-background-task',
-  ],
+    'expo-apple-authentication',
+    googlePlugin,
+  ].filter(Boolean),
   extra: {
+    google,
     apiUrl: process.env.API_URL,
     tileUrl: process.env.MAPBOX_TOKEN && `${MAPBOX_TILES}?access_token=${process.env.MAPBOX_TOKEN}`,
   },

@@ -15,7 +15,11 @@ const projectFor = (platform, otherPlatform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/app/**/*.test.{js,jsx}'],
   testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/setup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
+    '<rootDir>/test/app/setup.js',
+  ],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',

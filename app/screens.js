@@ -1,6 +1,7 @@
 // Every screen behind sign-in, by area. An area lists its `tab`, if it has one, and its `screens`.
 import coach from './coach/screens';
 import devices from './devices/screens';
+import files from './files/screens';
 import health from './health/screens';
 import progress from './progress/screens';
 import record from './record/screens';
@@ -9,7 +10,7 @@ import strength from './strength/screens';
 import week from './week/screens';
 import workouts from './workouts/screens';
 
-const AREAS = [week, workouts, record, coach, health, strength, progress, devices, settings];
+const AREAS = [week, workouts, record, coach, health, strength, progress, devices, files, settings];
 
 export const TABS = AREAS.flatMap((area) => area.tab ?? []);
 export const SCREENS = AREAS.flatMap((area) => area.screens ?? []);

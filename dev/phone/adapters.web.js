@@ -1,8 +1,18 @@
 // What a browser is handed in place of a phone's hardware.
 import { backgroundTask } from './backgroundTask';
+import { files } from './files';
 import { healthStore } from './healthStore';
+import { identity } from './identity';
 import { notifier } from './notifier';
 import { secureStore } from './secureStore';
 import { speaker } from './speaker';
 
-export const adapters = { secureStore, speaker, backgroundTask, healthStore, notifier };
+export const adapters = {
+  secureStore,
+  speaker,
+  backgroundTask,
+  healthStore,
+  notifier,
+  files,
+  identity,
+};

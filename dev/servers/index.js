@@ -1,4 +1,5 @@
 // The stand-ins for outside servers that `npm run dev` and the browser tests start, besides mail.
+import { startIdentity } from './identity.js';
 import { startTiles } from './tiles.js';
 
-export const STAND_INS = { tiles: startTiles };
+export const STAND_INS = { tiles: startTiles, identity: startIdentity };

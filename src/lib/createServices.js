@@ -6,6 +6,8 @@ import { onForeground, watchPresence } from '../services/presence';
 import { useSession } from '../stores/session';
 import { keepUpInBackground } from './background';
 import { createCache } from './cache';
+import { createExports } from './files/createExports';
+import { createImports } from './files/createImports';
 import { createHealthSync } from './healthSync/createHealthSync';
 import { createReminders } from './reminders/createReminders';
 import { createSession } from './session';
@@ -26,6 +28,8 @@ export function createServices(adapters) {
   });
   services.session = createSession(services);
   services.uploads = createUploads(services);
+  services.fileImports = createImports(services);
+  services.fileExports = createExports(services);
   services.healthSync = createHealthSync(services);
   services.reminders = createReminders(services);
   keepUpInBackground(services);

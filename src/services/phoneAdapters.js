@@ -1,8 +1,18 @@
 // The phone's real hardware and stores, each behind the small interface that the app uses.
 import { backgroundTask } from './backgroundTask';
+import { files } from './files';
 import { healthStore } from './healthStore';
+import { identity } from './identity';
 import { notifier } from './notifier';
 import { secureStore } from './secureStore';
 import { speaker } from './speaker';
 
-export const phoneAdapters = { secureStore, speaker, backgroundTask, healthStore, notifier };
+export const phoneAdapters = {
+  secureStore,
+  speaker,
+  backgroundTask,
+  healthStore,
+  notifier,
+  files,
+  identity,
+};
