@@ -10,8 +10,8 @@ import { STAND_INS } from '../../dev/servers/index.js';
 import { WEB_BUILD } from './buildWebApp.js';
 import { startTestServer } from './server.js';
 
-export async function startWebApp() {
-  const server = await startTestServer({ standIns: STAND_INS });
+export async function startWebApp(options) {
+  const server = await startTestServer({ standIns: STAND_INS, ...options });
   const panel = await startPanel(server);
   const page = await readFile(path.join(WEB_BUILD, 'index.html'), 'utf8');
 

@@ -16,7 +16,10 @@ test('7. missed sessions are dropped, and the plan changes only on Approve', asy
   for (const { date, sessions } of planned.slice(2))
     await addRuns(athlete, [date], sessions[0].durationMin);
   await app.open();
-  await expect(app.text(/^Missed/)).toHaveCount(2);
+  const missedRuns = app
+    .role('listitem')
+    .filter({ hasText: /Missed/, hasNotText: 'Strength · Z1' });
+  await expect(missedRuns).toHaveCount(2);
 
   const before = (await athlete.get('/v1/plan')).body;
   const [proposal] = before.proposals;
