@@ -5,8 +5,8 @@ import { textFor } from '@passada/domain/text';
 test.each([
   ['en', '7.21 km in 40:12', '7.21 kilometres in 40 minutes and 12 seconds'],
   ['en', 'at 5:35 /km.', 'at 5 minutes and 35 seconds per kilometre.'],
-  ['en', '1.00 mi at 9:00 /mi', '1 mile at 9 minutes per mile'],
-  ['en', '1:05:09', '1 hour, 5 minutes and 9 seconds'],
+  ['en', '1.00 mi at 9:00 /mi', 'one mile at 9 minutes per mile'],
+  ['en', '1:05:09', 'one hour, 5 minutes and 9 seconds'],
   ['en', 'Z2 is 134–147 bpm', 'Zone 2 is 134 to 147 beats a minute'],
   [
     'en',
