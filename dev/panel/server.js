@@ -48,7 +48,8 @@ export async function startPanel(
   app.post('/samples', async ({ body }) => {
     const client = await stack.signIn(body.email);
     const { profile } = (await client.get('/v1/me')).body;
-    if (!profile) await SAMPLES.find(({ email }) => email === body.email).fill(client, stack);
+    if (!profile)
+      await SAMPLES.find(({ email }) => email === body.email).fill(client, stack.clock.now());
     return state();
   });
 

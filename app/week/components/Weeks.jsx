@@ -17,13 +17,14 @@ export default function Weeks({ plan }) {
     value,
     label: t(`thisWeek.weeks.${value}`),
   }));
+  const explanation = <Banner title={week.label ?? t('thisWeek.why')} message={week.reason} />;
 
   return (
     <>
       {plan.nextWeek && <Segmented options={options} value={shown} onChange={setChosen} />}
-      {week.label && <Banner title={week.label} message={week.reason} />}
+      {week.isRepeated && explanation}
       <DoneOfPlanned
-        label={t(`thisWeek.load.${shown}`)}
+        label={[t(`thisWeek.load.${shown}`), week.label].filter(Boolean).join(' · ')}
         done={week.doneLoad}
         planned={week.plannedLoad}
         write={format.load}
@@ -33,7 +34,7 @@ export default function Weeks({ plan }) {
           <DayCard key={day.date} day={day} isToday={day.date === plan.today} />
         ))}
       </Stack>
-      {!week.label && <Banner title={t('thisWeek.why')} message={week.reason} />}
+      {!week.isRepeated && explanation}
     </>
   );
 }

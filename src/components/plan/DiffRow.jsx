@@ -9,11 +9,15 @@ import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 import DayChip from './DayChip';
 
+const unbroken = (text) => text.replace(' ', '\u00a0');
+
 /** Of the old day, only the parts that change are kept: "35 min → Easy run 38 min". */
 function wordsFor(day, oldDay, format) {
   const isRetimed = Boolean(oldDay?.durationMin && day.durationMin) && oldDay.time !== day.time;
   const partsOf = ({ title, durationMin, time }) =>
-    [title, durationMin && format.minutes(durationMin), isRetimed && time].filter(Boolean);
+    [title, durationMin && unbroken(format.minutes(durationMin)), isRetimed && time].filter(
+      Boolean,
+    );
   const parts = partsOf(day);
   const oldParts = oldDay ? partsOf(oldDay).filter((part) => !parts.includes(part)) : [];
   return { now: parts.join(' '), before: oldParts.join(' ') };
