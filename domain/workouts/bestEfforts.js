@@ -7,6 +7,9 @@ export const STANDARD_DISTANCES_M = {
   cycle: [10_000, 20_000, 40_000, 100_000],
 };
 
+// Past these, the athlete was on wheels or in a car, and the time would stand as a best for ever.
+const FASTEST_MPS = { run: 7.5, walk: 4.5, cycle: 22 };
+
 const ALL_DISTANCES_M = [...new Set(Object.values(STANDARD_DISTANCES_M).flat())];
 
 function fastestOver(lengthM, progress) {
@@ -34,4 +37,5 @@ export const bestEffortsOf = ({ sport, distanceM, durationS, fastest }) =>
     .map((lengthM) => ({
       distanceM: lengthM,
       durationS: fastest?.[lengthM] ?? Math.round((durationS * lengthM) / distanceM),
-    }));
+    }))
+    .filter((best) => best.distanceM <= best.durationS * FASTEST_MPS[sport]);

@@ -97,8 +97,10 @@ export async function refreshEntries(scope, spans) {
   const entries = new Map();
   const links = [];
   for (const group of groups.sort(([a], [b]) => byArrival(a, b))) {
-    const former = formerIds(group);
-    const id = [...former, ...column(group, 'id')].find((candidate) => !entries.has(candidate));
+    const shown = group.filter((copy) => !copy.isReplaced);
+    // A replaced copy hands its entry only to a leg that has none yet.
+    const former = formerIds(formerIds(shown).length ? shown : group);
+    const id = [...former, ...column(shown, 'id')].find((candidate) => !entries.has(candidate));
     entries.set(
       id,
       entryRow(

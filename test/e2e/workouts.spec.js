@@ -1,0 +1,63 @@
+// The list of workouts, the report and manual entry, as an athlete uses them.
+import { randomUUID } from 'node:crypto';
+
+import { inventOuting } from '../../dev/samples/outing.js';
+import { expect, test } from './fixtures.js';
+
+const storedBy = async (athlete) => (await athlete.get('/v1/workouts')).body.items;
+
+test('a workout typed in offline has its report at once, and uploads once', async ({
+  app,
+  context,
+}) => {
+  const athlete = await app.signInAsNew();
+  await app.openTab('Workouts');
+  await expect(app.text('Record or connect a device')).toBeVisible();
+
+  await context.setOffline(true);
+  await app.tap('Add workout');
+  await app.field('Distance').fill('6,25');
+  await app.tap('Save workout');
+  await expect(app.text('Duration is needed.')).toBeVisible();
+  await app.field('Minutes').fill('35');
+  await app.tap('Save workout');
+
+  await app.tap(/Morning run.*Pending upload/);
+  await expect(app.text('Load (estimated)')).toBeVisible();
+  await expect(app.text('5:36 /km')).toBeVisible();
+  await expect(app.text(/Average HR|Time in zones|Ascent/)).toHaveCount(0);
+
+  await context.setOffline(false);
+  await expect(app.button('Ask the coach')).toBeVisible();
+  await expect(app.text('Pending upload')).toHaveCount(0);
+  expect(await storedBy(athlete)).toMatchObject([{ distanceM: 6250, durationS: 2100 }]);
+});
+
+test('a recording is rated, annotated, trimmed, corrected and deleted', async ({ app }) => {
+  const athlete = await app.signInAsNew();
+  const sent = { clientId: randomUUID(), startAt: '2027-01-04T10:00:00Z', ...inventOuting() };
+  const { body } = await athlete.post('/v1/workouts', sent);
+  await app.open(`/workouts/${body.id}`);
+  await expect(app.text('Source: Phone recording')).toBeVisible();
+  await expect(app.role('img', 'Map of the route')).toBeVisible();
+  await expect(app.text('Time in zones')).toBeVisible();
+
+  await app.choose('7 of 10');
+  await app.tap(/Add a note/);
+  await app.field(/Legs, weather/).fill('Windy by the lake');
+  await app.tap('Save');
+  await app.tap(/Trim the end/);
+  await app.field('Minutes').fill('20');
+  await app.tap('Trim');
+  await app.tap(/^Sport/);
+  await app.choose('Ride');
+  await expect(app.role('heading', 'Morning ride')).toBeVisible();
+  expect(await storedBy(athlete)).toMatchObject([
+    { effort: 7, note: 'Windy by the lake', durationS: 1200, sport: 'cycle' },
+  ]);
+
+  await app.tap('Delete workout');
+  await app.tap('Delete');
+  await app.openTab('Workouts');
+  await expect(app.text('Record or connect a device')).toBeVisible();
+});
