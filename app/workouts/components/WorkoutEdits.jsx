@@ -1,6 +1,7 @@
 // What the athlete can change about a stored workout. Each row opens its own sheet.
 import { useState } from 'react';
 
+import ExportGpxButton from '../../../src/components/files/ExportGpxButton';
 import ErrorBanner from '../../../src/components/ui/ErrorBanner';
 import List from '../../../src/components/ui/List';
 import ListRow from '../../../src/components/ui/ListRow';
@@ -68,6 +69,7 @@ export default function WorkoutEdits({ workout }) {
         />
       </List>
       <ErrorBanner error={edit.error} />
+      <ExportGpxButton workout={workout} />
       {OpenSheet && <OpenSheet workout={workout} onClose={() => setOpen(null)} />}
     </>
   );
