@@ -1,11 +1,11 @@
 // Background jobs on pg-boss. A job sent inside a transaction exists only if that commits.
 import PgBoss from 'pg-boss';
 
-// pg-boss numbers its parameters ($1), where Knex takes them in order of appearance (?).
-const throughKnex = (db) => ({
-  executeSql(text, values) {
-    const bindings = [...text.matchAll(/\$(\d+)/g)].map(([, place]) => values[place - 1] ?? null);
-    return db.raw(text.replace(/\$\d+/g, '?'), bindings);
+// pg-boss' SQL needs pg's own numbered parameters, so it runs on the transaction's connection.
+const throughKnex = ({ client }) => ({
+  async executeSql(text, values) {
+    const connection = await client.acquireConnection();
+    return connection.query(text, values).finally(() => client.releaseConnection(connection));
   },
 });
 
