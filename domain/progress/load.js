@@ -1,0 +1,33 @@
+// Acute against chronic load over the weeks, by the planner's own rules.
+import { addDays } from '../calendar.js';
+import { isSpike } from '../plan/formulaWeek.js';
+import { historyOf, wholeWeeksBetween } from '../plan/history.js';
+import { THRESHOLDS } from '../plan/thresholds.js';
+
+const LIGHT_RATIO = 0.8;
+
+/** How many weeks before a period its first chronic load looks back to. */
+export const LEAD_IN_WEEKS = THRESHOLDS.history.chronicWeeks;
+
+/** Today's loads from the planner's situation, and each past Sunday's. `weeks` have their lead-in. */
+export function loadOverWeeks(weeks, { history, firstWorkoutOn: firstOn }) {
+  const { acuteLoad, chronicLoad, ratio, end } = history;
+  const past = weeks.slice(LEAD_IN_WEEKS, -1).map(({ weekStart }, index) => {
+    const workouts = weeks.slice(index, index + LEAD_IN_WEEKS + 1).flatMap((week) => week.workouts);
+    return { weekStart, ...historyOf({ workouts, today: addDays(weekStart, 6), firstOn }) };
+  });
+  const isComparable = chronicLoad > 0 && firstOn && wholeWeeksBetween(firstOn, end) > 0;
+  return {
+    acuteLoad,
+    chronicLoad,
+    ratio: isComparable ? ratio : null,
+    weeks: [...past, { weekStart: weeks.at(-1).weekStart, acuteLoad, chronicLoad }],
+  };
+}
+
+export function loadBalance(ratio) {
+  if (ratio === null) return 'unknown';
+  if (isSpike({ ratio })) return 'spike';
+  if (ratio > THRESHOLDS.factor.risingRatio) return 'rising';
+  return ratio < LIGHT_RATIO ? 'light' : 'steady';
+}
