@@ -1,1 +1,3 @@
-export default {};
+import ProgressScreen from './ProgressScreen';
+
+export default { screens: [{ name: 'Progress', path: 'progress', component: ProgressScreen }] };

@@ -1,0 +1,21 @@
+// Where the period's time went, zone by zone.
+import { easyShareOf } from '@passada/domain/progress/easyPace';
+
+import Card from '../../../src/components/ui/Card';
+import Text from '../../../src/components/ui/Text';
+import ZoneBar from '../../../src/components/workouts/ZoneBar';
+import { useText } from '../../../src/hooks/useText';
+import WaitingCard from './WaitingCard';
+
+export default function ZonesCard({ zoneSeconds }) {
+  const { t, format } = useText();
+  if (!zoneSeconds) return <WaitingCard topic="zones" icon="heart" />;
+
+  const share = format.percent(100 * easyShareOf(zoneSeconds));
+  return (
+    <Card title={t('progress.zones.title')}>
+      <ZoneBar zoneSeconds={zoneSeconds} />
+      <Text tone="soft">{t('progress.zones.easyShare', { share })}</Text>
+    </Card>
+  );
+}
