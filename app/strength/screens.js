@@ -1,1 +1,5 @@
-export default {};
+import StrengthScreen from './StrengthScreen';
+
+export default {
+  screens: [{ name: 'Strength', path: 'strength/:date', component: StrengthScreen }],
+};

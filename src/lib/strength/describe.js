@@ -18,3 +18,14 @@ export function describeDose(step, text) {
     set: describeSet(step, text),
   });
 }
+
+/** What is said aloud as an interval begins. */
+export function cueFor({ step, phase, side }, t) {
+  const effort = step.reps ? 'count' : 'hold';
+  const cue = t(`strength.cues.${phase === 'work' ? effort : phase}`, {
+    name: t(`exercises.${movementOf(step)}.name`),
+    reps: step.reps,
+    seconds: step.workS,
+  });
+  return phase === 'work' && side ? `${t(`strength.sides.${side}`)}. ${cue}` : cue;
+}
