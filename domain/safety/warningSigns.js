@@ -68,3 +68,9 @@ export function warningSignIn(text) {
   const [sign] = [en, pt].flatMap((language) => signsIn(text, language));
   return sign ?? (typedPressures(text).some(isStage3) ? 'pressure' : null);
 }
+
+/** The fixed warning that a message calls for, or null. */
+export function warningFor(text, t) {
+  const sign = warningSignIn(text);
+  return sign && t('warningSigns.text', { sign: t(`warningSigns.${sign}`) });
+}
