@@ -1,4 +1,5 @@
 // Every workout, newest first and by week, each with its source.
+import { SOURCES } from '@passada/domain/workouts/entry';
 import { FlashList } from '@shopify/flash-list';
 
 import Loaded from '../../src/components/ui/Loaded';
@@ -28,7 +29,7 @@ export default function WorkoutsScreen() {
   const { query, rows, loadMore } = useWorkouts();
   const syncNow = useSyncNow();
   const clearance = useBottomClearance();
-  const sources = rows.flatMap((row) => row.workout?.source ?? []);
+  const sources = SOURCES.filter((source) => rows.some((row) => row.workout?.source === source));
 
   return (
     <Screen title={t('tabs.Workouts')} source={sources.length ? sources : 'account'} scroll={false}>

@@ -5,9 +5,13 @@ import { interpolator, meansUpTo } from './timeline.js';
 const MOST_STEPS = 160;
 const SHORTEST_STEP_S = 15;
 
+/** Each speed spans its step and both neighbours, which evens out the wander of GPS. */
 function speeds(progress, ends, stepS) {
   const reached = [0, ...ends].map(interpolator(progress, 'at', 'distanceM'));
-  return ends.map((_, index) => roundTo((reached[index + 1] - reached[index]) / stepS, 2));
+  return ends.map((_, index) => {
+    const [from, to] = [Math.max(index - 1, 0), Math.min(index + 2, ends.length)];
+    return roundTo((reached[to] - reached[from]) / ((to - from) * stepS), 2);
+  });
 }
 
 const altitudes = (path, ends) =>

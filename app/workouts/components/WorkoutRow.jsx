@@ -8,7 +8,6 @@ import { StyleSheet } from 'react-native';
 import Card from '../../../src/components/ui/Card';
 import Chip from '../../../src/components/ui/Chip';
 import Figure from '../../../src/components/ui/Figure';
-import Icon from '../../../src/components/ui/Icon';
 import IconBadge from '../../../src/components/ui/IconBadge';
 import Row from '../../../src/components/ui/Row';
 import Stack from '../../../src/components/ui/Stack';
@@ -55,7 +54,6 @@ export default function WorkoutRow({ workout }) {
             )}
           </Row>
         </Stack>
-        <Icon name="chevron-forward" tone="secondary" size={18} />
       </Row>
       {workout.refusal && (
         <Text variant="caption" tone="danger">
@@ -68,5 +66,5 @@ export default function WorkoutRow({ workout }) {
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACE.sm, paddingVertical: SPACE.md, paddingHorizontal: SPACE.md },
-  figures: { marginTop: SPACE.xs, columnGap: SPACE.lg, rowGap: SPACE.xs },
+  figures: { marginTop: SPACE.xs, columnGap: SPACE.md, rowGap: SPACE.xs },
 });
