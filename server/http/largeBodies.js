@@ -45,5 +45,3 @@ export const postLarge = (app, path, schema, handler) =>
       return handler(request, reply);
     });
   });
-
-export { waitForRoom };
