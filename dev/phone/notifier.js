@@ -3,7 +3,7 @@ import { clock, onClockMoved, switches } from './panel';
 
 const STORAGE_KEY = 'notifier.scheduled';
 const CHECK_MS = 1000;
-const SHOWN_MS = 8000;
+const SHOWN_MS = 5000;
 
 const tapListeners = new Set();
 const scheduled = () => JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '[]');
@@ -26,7 +26,8 @@ function show({ title, body, opens }) {
   };
   tray.append(banner);
   document.body.append(tray);
-  setTimeout(() => banner.remove(), SHOWN_MS);
+  // A hidden tab gets no frames, so the banner waits while the panel's tab is in front.
+  requestAnimationFrame(() => setTimeout(() => banner.remove(), SHOWN_MS));
 }
 
 function showThoseDue() {

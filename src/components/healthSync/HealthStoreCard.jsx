@@ -54,7 +54,7 @@ export default function HealthStoreCard() {
             {chip && <Chip tone={chip.tone} label={t(`healthSync.chips.${chip.name}`)} />}
           </Row>
           <Text variant="caption" tone="secondary">
-            {link?.lastSyncAt ? <LastSync at={link.lastSyncAt} /> : t('healthSync.readOnly')}
+            {link?.lastSyncAt ? <LastSync at={link.lastSyncAt} /> : t('healthSync.subtitle')}
           </Text>
         </Stack>
       </Row>

@@ -5,8 +5,13 @@ import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 
-export default function SkippedRecords({ count, reasons, onClose }) {
+const EXPLAINED = ['excludedSource', 'impossibleValue', 'impossibleTime'];
+
+const reasonKey = (code) => (EXPLAINED.includes(code) ? `errors.${code}` : 'healthSync.unusable');
+
+export default function SkippedRecords({ count, codes, onClose }) {
   const { t, format } = useText();
+  const reasons = [...new Set(codes.map((code) => t(reasonKey(code))))];
   return (
     <Row top role="status">
       <Stack gap="xs" grow>

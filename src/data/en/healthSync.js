@@ -5,7 +5,7 @@ export default {
       healthConnect: 'App permissions › Passada',
       appleHealth: 'your picture › Apps › Passada',
     },
-    readOnly: 'Your phone’s health store',
+    subtitle: 'Your phone’s health store',
     syncedToday: 'Last sync today at {{time}}',
     syncedOn: 'Last sync {{day}} at {{time}}',
     chips: {
@@ -35,7 +35,7 @@ export default {
     },
     actions: {
       install: 'Get {{store}}',
-      unconnected: 'Connect {{store}}',
+      unconnected: 'Connect and import',
       refused: 'Allow access',
       open: 'Open {{store}}',
       sync: 'Sync now',
@@ -51,6 +51,7 @@ export default {
     readings_other: '{{amount}} readings',
     skipped_one: '{{amount}} record was skipped',
     skipped_other: '{{amount}} records were skipped',
+    unusable: 'A record is incomplete, or its figures don’t add up.',
     closeSkipped: 'Close the list of skipped records',
   },
 };

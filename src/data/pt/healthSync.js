@@ -5,7 +5,7 @@ export default {
       healthConnect: 'Permissões de apps › Passada',
       appleHealth: 'sua foto › Apps › Passada',
     },
-    readOnly: 'Os dados de saúde do celular',
+    subtitle: 'Os dados de saúde do celular',
     syncedToday: 'Sincronizado hoje às {{time}}',
     syncedOn: 'Sincronizado em {{day}} às {{time}}',
     chips: {
@@ -37,7 +37,7 @@ export default {
     },
     actions: {
       install: 'Baixar {{store}}',
-      unconnected: 'Conectar {{store}}',
+      unconnected: 'Conectar e importar',
       refused: 'Permitir acesso',
       open: 'Abrir {{store}}',
       sync: 'Sincronizar agora',
@@ -53,6 +53,7 @@ export default {
     readings_other: '{{amount}} medições',
     skipped_one: '{{amount}} registro foi ignorado',
     skipped_other: '{{amount}} registros foram ignorados',
+    unusable: 'Um registro está incompleto, ou seus números não batem.',
     closeSkipped: 'Fechar a lista de registros ignorados',
   },
 };

@@ -7,7 +7,7 @@ export default {
     switches: {
       sessions: 'Antes do treino',
       sessionsDetail: 'Uma hora antes do seu horário habitual',
-      greeting: 'Mensagem de bom-dia',
+      greeting: 'Saudação da manhã',
       greetingDetail: 'O sono da noite, quando um relógio ou pulseira registrou',
       review: 'Plano da próxima semana',
       reviewDetail: 'No domingo, se ainda aguardar sua aprovação',
@@ -24,7 +24,7 @@ export default {
       usual: 'Você dormiu {{sleep}}, perto do seu normal.',
       more: 'Você dormiu {{sleep}}, {{difference}} a mais que o seu normal.',
       less: 'Você dormiu {{sleep}}, {{difference}} a menos que o seu normal.',
-      close: 'Fechar a mensagem de bom-dia',
+      close: 'Fechar a saudação',
     },
     review: {
       title: 'A próxima semana está pronta para revisão',

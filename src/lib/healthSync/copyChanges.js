@@ -1,5 +1,6 @@
 // One pass over the health store, which sends the server whatever it doesn't have yet.
 import { DAY_MS } from '@passada/domain/calendar';
+import { clamp } from '@passada/domain/numbers';
 
 import { ApiError } from '../../services/api';
 import { phoneTimeZone } from '../../services/locale';
@@ -12,14 +13,17 @@ export const HISTORY_DAYS = 90;
 const BATCH_SIZES = { workouts: 10, readings: 500, deletions: 500 };
 const REFUSED_FOR_ITS_CONTENT = [400, 413];
 
+const readingFeed = ({ name, changes }, { since }) => ({
+  name,
+  pages: (cursor) => changes(cursor, since),
+});
+
 /** Each feed's `pages(cursor)` yields `{ workouts?, readings?, deletions?, cursor }`. */
-async function feedsOf(healthStore, { lastSyncAt, now }) {
-  const since = new Date(new Date(lastSyncAt ?? now) - HISTORY_DAYS * DAY_MS);
-  const span = { since, now, timeZone: phoneTimeZone() };
+async function feedsOf(healthStore, span) {
   const { workouts, readings, dayTotals } = await healthStore.readers();
   return [
     ...workouts.map((log) => workoutFeed(log, span)),
-    ...readings.map((log) => ({ name: log.name, pages: (cursor) => log.changes(cursor, since) })),
+    ...readings.map((log) => readingFeed(log, span)),
     ...dayTotals.map((totals) => dayTotalFeed(totals, span)),
   ];
 }
@@ -29,6 +33,12 @@ function* batchesOf(page) {
     const items = page[list] ?? [];
     for (let at = 0; at < items.length; at += size) yield { [list]: items.slice(at, at + size) };
   }
+}
+
+// A store doesn't say how much it holds, but it gives the oldest first.
+function shareReached({ workouts, readings }, { since, now }) {
+  const reached = workouts?.at(-1).startAt ?? readings?.at(-1).at ?? since;
+  return clamp((new Date(reached) - since) / (now - since), 0, 1);
 }
 
 const stopsEveryFeed = (error) =>
@@ -43,7 +53,9 @@ export async function copyChanges(
   link,
   { now, isWanted, send, onCursor, onProgress },
 ) {
-  const feeds = await feedsOf(healthStore, { lastSyncAt: link.lastSyncAt, now });
+  const since = new Date(new Date(link.lastSyncAt ?? now) - HISTORY_DAYS * DAY_MS);
+  const span = { since, now, timeZone: phoneTimeZone() };
+  const feeds = await feedsOf(healthStore, span);
   let isComplete = true;
 
   for (const [position, feed] of feeds.entries()) {
@@ -52,6 +64,7 @@ export async function copyChanges(
         for (const batch of batchesOf(page)) {
           if (!isWanted()) return false;
           await send(batch);
+          onProgress((position + shareReached(batch, span)) / feeds.length);
         }
         onCursor(feed.name, page.cursor);
       }

@@ -18,13 +18,12 @@ import { oneAtATime } from '../oneAtATime';
 import { copyChanges } from './copyChanges';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
-const REASONS_KEPT = 3;
 const READABLE = ['granted', 'partial'];
 const NEW_LINK = { cursors: {}, lastSyncAt: null, hasData: false, isPartial: false, skipped: null };
 
 const summaryOf = (skipped) => ({
   count: skipped.length,
-  reasons: [...new Set(skipped.map(({ message }) => message))].slice(0, REASONS_KEPT),
+  codes: [...new Set(skipped.map(({ code }) => code))],
 });
 
 export function createHealthSync({ api, cache, clock, healthStore, session }) {
@@ -59,10 +58,12 @@ export function createHealthSync({ api, cache, clock, healthStore, session }) {
         send,
         onCursor: (name, cursor) =>
           change(({ cursors }) => ({ cursors: { ...cursors, [name]: cursor } })),
-        onProgress: (progress) => useSyncStatus.setState({ progress }),
+        onProgress: (share) =>
+          useSyncStatus.setState(({ progress }) => ({ progress: Math.max(progress, share) })),
       });
       if (!isWanted()) return;
-      change(() => ({ lastSyncAt: now.toISOString() }));
+      // A type that keeps failing must not leave the first import running for ever.
+      change(({ lastSyncAt }) => (isComplete || !lastSyncAt) && { lastSyncAt: now.toISOString() });
       if (!isComplete) useSyncStatus.setState({ problem: 'store' });
     } finally {
       if (hasSent) cache.refresh();

@@ -1,11 +1,6 @@
 // The notifications that the plan, last night's sleep and the settings call for at a given time.
-import {
-  addDays,
-  deviceInstant,
-  deviceWallClock,
-  HOUR_MS,
-  weekStartOf,
-} from '@passada/domain/calendar';
+import { addDays, deviceInstant, deviceWallClock, HOUR_MS } from '@passada/domain/calendar';
+import { mondayAfter } from '@passada/domain/plan/weeks';
 
 import { morningGreeting } from './greeting';
 
@@ -52,7 +47,7 @@ function greetingReminder(facts) {
 }
 
 function reviewReminder({ plan, settings, now, text: { t } }) {
-  const monday = addDays(weekStartOf(deviceWallClock(now).date), 7);
+  const monday = mondayAfter(deviceWallClock(now).date);
   const proposal = plan.proposals.find(({ weekStart }) => weekStart === monday);
   // It is set before Saturday's proposal exists, for the athlete who stays away all weekend.
   const isComing = plan.week && now < deviceInstant(addDays(monday, -2), PROPOSAL_TIME);

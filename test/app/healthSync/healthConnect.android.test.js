@@ -1,6 +1,7 @@
 // The Health Connect adapter: permissions, units, codes and paging.
 import { addDays } from '@passada/domain/calendar';
 
+import appConfig from '../../../app.config';
 import { healthStore } from '../../../src/services/healthStore';
 import { energy, length, phone } from '../doubles/healthConnect';
 import { at, connect, resetRig, syncAgain, TODAY } from './syncRig';
@@ -34,6 +35,24 @@ describe('access', () => {
     expect(phone.granted).toContain('ReadHealthDataHistory');
     expect(phone.granted).toContain('BackgroundAccessPermission');
     expect(await healthStore.access()).toBe('granted');
+  });
+
+  test('is asked for exactly what the manifest lists, since Android offers nothing else', async () => {
+    const irregular = {
+      ExerciseSession: 'Exercise',
+      CyclingPedalingCadence: 'Exercise',
+      StepsCadence: 'Steps',
+      SleepSession: 'Sleep',
+      HeartRateVariabilityRmssd: 'HeartRateVariability',
+      ReadHealthDataHistory: 'HealthDataHistory',
+      BackgroundAccessPermission: 'HealthDataInBackground',
+    };
+    await healthStore.requestAccess();
+    const asked = phone.asked
+      .map(({ recordType }) => (irregular[recordType] ?? recordType).replace(/[A-Z]/g, '_$&'))
+      .map((name) => `android.permission.health.READ${name.toUpperCase()}`);
+    const listed = appConfig.android.permissions.filter((name) => name.includes('.health.'));
+    expect(new Set(asked)).toEqual(new Set(listed));
   });
 
   test('is whole on a phone too old for skin temperature, and partial without weight', async () => {

@@ -165,11 +165,11 @@ test('in another time zone, days that are over keep their totals', async () => {
 
 test('skipped records are reported, and not sent again', async () => {
   weigh(0);
-  const skipped = [{ message: 'Too light.' }, { message: 'Too light.' }];
+  const skipped = [{ code: 'impossibleValue' }, { code: 'impossibleValue' }];
   rig.api.post.mockResolvedValue({ workouts: 0, readings: 0, deletions: 0, skipped });
   await connect();
   expect(await syncAgain()).toEqual(NOTHING);
-  expect(currentLink().skipped).toEqual({ count: 2, reasons: ['Too light.'] });
+  expect(currentLink().skipped).toEqual({ count: 2, codes: ['impossibleValue'] });
 });
 
 test('coming back to the app syncs', async () => {
