@@ -1,4 +1,4 @@
-// What Passada does while it is closed: syncs the health store, then brings reminders up to date.
+// What Passada does while it is closed: uploads and syncs, then brings reminders up to date.
 import { currentLink, useHealthLinks } from '../stores/healthSync';
 import { useSession } from '../stores/session';
 
@@ -8,11 +8,12 @@ export function keepUpInBackground({
   healthSync,
   reminders,
   session,
+  uploads,
 }) {
   async function catchUp() {
     await session.restore();
     if (!useSession.getState().token) return;
-    await healthSync.sync();
+    await Promise.all([uploads.flush(), healthSync.sync()]);
     await reminders.refresh();
   }
 

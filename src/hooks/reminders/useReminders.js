@@ -6,6 +6,7 @@ import { useNotificationPermission, useReminderMarks } from '../../stores/remind
 import { useMe } from '../account/useMe';
 import { useHealth } from '../health/useHealth';
 import { usePlan } from '../plan/usePlan';
+import { useQueued } from '../workouts/useUploadQueue';
 
 function openWhenReady(navigation, { screen, params }) {
   const open = () => navigation.navigate(screen, params, { pop: true });
@@ -21,12 +22,13 @@ export function useReminders() {
   const { data: plan, dataUpdatedAt } = usePlan();
   const health = useHealth().data;
   const profile = useMe().data?.profile;
+  const queued = useQueued('workout');
   const { permission } = useNotificationPermission();
   const hasAsked = useReminderMarks((marks) => marks.hasAsked);
 
   useEffect(() => {
-    if (plan && health && profile) reminders.follow({ plan, health, profile });
-  }, [reminders, plan, health, profile, dataUpdatedAt]);
+    if (plan && health && profile) reminders.follow({ plan, health, profile, queued });
+  }, [reminders, plan, health, profile, queued, dataUpdatedAt]);
 
   // The dialog waits for the first week, when there is something to be reminded of.
   const shouldAsk = Boolean(plan?.week) && permission === 'askable' && !hasAsked;

@@ -44,7 +44,7 @@ export function createReminders({ api, clock, notifier, session }) {
   // A failure needs no message: the next change, or the next opening of the app, tries again.
   const reconcile = oneAtATime(() => matchNotifier().catch(() => {}));
 
-  /** Takes `{ plan, health, profile }` as the server last gave them. */
+  /** Takes the latest `{ plan, health, profile, queued? }`. */
   function follow(latest) {
     facts = latest;
     return reconcile();

@@ -16,10 +16,11 @@ function describeSession(session, { t, format }) {
   });
 }
 
-function dayReminder(day, { profile, now, text }) {
+function dayReminder(day, { profile, queued = [], now, text }) {
   const { date, sessions } = day;
   const time = day.time ?? profile.usualTime;
-  const left = sessions.filter((session) => !session.completedWorkoutId);
+  const isQueued = ({ sport }) => queued.some((done) => done.date === date && done.sport === sport);
+  const left = sessions.filter((session) => !session.completedWorkoutId && !isQueued(session));
   if (!time || !left.length || deviceInstant(date, time) <= now) return [];
   return {
     id: `session:${date}`,
@@ -63,7 +64,8 @@ function reviewReminder({ plan, settings, now, text: { t } }) {
 }
 
 /**
- * From `{ plan, health, profile, settings, now, text }` to `[{ id, at, title, body, opens }]`.
+ * From `{ plan, health, profile, settings, now, text }`, and the workouts still `queued` for
+ * upload, to `[{ id, at, title, body, opens }]`.
  * One whose time has passed stays for as long as it would still be worth showing.
  */
 export const wantedReminders = (facts) =>

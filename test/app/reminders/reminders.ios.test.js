@@ -96,6 +96,7 @@ test('in the background, a sync that brings the night leads to the greeting', as
   keepUpInBackground({
     backgroundTask,
     reminders,
+    uploads: { flush: async () => {} },
     healthStore: { watch: async () => stopWatching },
     healthSync: { sync: async () => (replies['/v1/health'] = RESTED.health) },
     session: { restore: async () => useSession.setState({ token: 'token', athleteId: 'ana' }) },

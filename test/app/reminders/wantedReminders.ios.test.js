@@ -59,6 +59,13 @@ describe('a session’s reminder', () => {
     ]);
   });
 
+  test('stops for a session that was finished offline', () => {
+    const run = { ...EASY, sport: 'run' };
+    const plan = planOf(weekOf({ [TUESDAY]: [run], [THURSDAY]: [run] }));
+    const queued = [{ date: TUESDAY, sport: 'run' }];
+    expect(wanted('session', { plan, queued })).toMatchObject([{ id: `session:${THURSDAY}` }]);
+  });
+
   test('stays until the session starts, since Android may deliver it late', () => {
     expect(wanted('session', { now: deviceInstant(THURSDAY, '18:00') })).toHaveLength(1);
     expect(wanted('session', { now: deviceInstant(THURSDAY, '18:30') })).toEqual([]);
