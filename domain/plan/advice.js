@@ -1,13 +1,20 @@
 // The one piece of advice that a proposal carries, and the offers that stand beside a week.
-import { addDays } from '../calendar.js';
 import { sum } from '../numbers.js';
-import { minutesOf, trainingOf } from './days.js';
+import { isHard, loadOf, minutesOf, trainingOf } from './days.js';
 import { formulaWeek, isSpike } from './formulaWeek.js';
 import { totalOf } from './minutes.js';
 import { starterOpening } from './openingWeek.js';
 import { raisedLimit, weeklyLimitOf } from './schedule.js';
 import { THRESHOLDS } from './thresholds.js';
-import { repeatingDaysOf } from './weeks.js';
+import { mondayAfter, repeatingDaysOf } from './weeks.js';
+
+const isLightOnPurpose = ({ kind }) => ['taper', 'race', 'recovery'].includes(kind);
+
+/** A week that trades a few easy minutes for harder ones is not smaller. */
+function isSmaller(days, others) {
+  const isHarder = trainingOf(days).some(isHard) && loadOf(days) >= loadOf(others);
+  return minutesOf(days) < minutesOf(others) && !isHarder;
+}
 
 /** Whether what the athlete has lately done still supports these days. */
 function isWithinReach(days, history) {
@@ -27,18 +34,20 @@ export const isOutOfDate = (week, history) =>
 /** `week` is what the formula gives, or null when it can't fill a session. */
 export function canStartAgain(situation, week) {
   if (!week || situation.history.daysOff) return true;
-  const isLightOnPurpose = ['taper', 'race', 'recovery'].includes(week.kind);
-  return !isLightOnPurpose && minutesOf(week.days) < totalOf(starterOpening(situation).budgets);
+
+  return (
+    !isLightOnPurpose(week) && minutesOf(week.days) < totalOf(starterOpening(situation).budgets)
+  );
 }
 
 /** The formula shrinks anyone who misses a little, so keeping the current week can be wiser. */
 function isBetterKept({ current, origin, history, profile }, week) {
-  if (!origin || ['taper', 'race', 'recovery'].includes(week.kind) || isSpike(history))
-    return false;
+  if (!origin || isLightOnPurpose(week) || isSpike(history)) return false;
   const kept = repeatingDaysOf(current);
-  const isLightNow = !['first', 'ordinary'].includes(current.kind);
+
   return (
-    minutesOf(week.days) < minutesOf(isLightNow ? current.days : kept) &&
+    isSmaller(week.days, kept) &&
+    (!isLightOnPurpose(current) || isSmaller(week.days, current.days)) &&
     minutesOf(kept) <= weeklyLimitOf(profile, origin.startingMin) &&
     isWithinReach(kept, history)
   );
@@ -70,11 +79,11 @@ export function offersFor(situation) {
   const { current, profile, weeks, today } = situation;
   if (!current) return [];
   const hasJustStarted = current.kind === 'first' && Boolean(current.origin.opening);
-  const nextWeek = addDays(current.weekStart, 7);
+
   const offersRestart =
     situation.origin &&
     !hasJustStarted &&
-    canStartAgain(situation, formulaWeek(situation, nextWeek));
+    canStartAgain(situation, formulaWeek(situation, mondayAfter(today)));
   return [
     ...(current.isRepeated ? [{ kind: 'update', request: { kind: 'update' } }] : []),
     ...(offersRestart ? [restartOffer(today)] : []),

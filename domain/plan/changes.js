@@ -1,8 +1,8 @@
-// Changes to the week under way. Each touches only open days, and none adds load.
+// Changes to a week that is in force. Each touches only open days, and none adds load.
 import { addDays, daysBetween, weekdayOf } from '../calendar.js';
 import { restReason } from './dayReasons.js';
 import { holds, isHard, isLong, isRace, isTraining, summaryOf, wholeMinutes } from './days.js';
-import { hardDatesAround } from './intensity.js';
+import { hardDatesAround } from './hardWork.js';
 import { shortestOf } from './minutes.js';
 import { easedSession } from './sessions.js';
 import { THRESHOLDS } from './thresholds.js';
@@ -97,7 +97,7 @@ const away = (situation, days, { date, toDate }) => ({
       ? rest(day, { code: 'away' })
       : day,
   ),
-  reasons: [{ code: 'away', date, toDate }],
+  reasons: [{ code: 'away', date, toDate: [toDate, days.at(-1).date].sort()[0] }],
 });
 
 function poorNight(situation, days, { signs }) {

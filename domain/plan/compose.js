@@ -90,7 +90,6 @@ export function composeDays(brief, budgets, intensity) {
       ...slot,
       kind: kindOf(slot, slots, { brief, intensity, strengthDays }),
       stage: progress.runWalkStage,
-      price: situation.history.sports[slot.sport].price,
     }),
   );
   if (sessions.includes(null) || !canCarry(intensity, sessionCount, totalOf(slots))) return null;

@@ -20,6 +20,8 @@ export const minutesOf = (days, sport) => sum(trainingOf(days, sport), (one) => 
 
 export const loadOf = (days) => roundTo(sum(trainingOf(days).map(({ load }) => load)), 2);
 
+export const plannedIn = (days) => ({ plannedLoad: loadOf(days), plannedMin: minutesOf(days) });
+
 export const hardMinutesOf = ({ steps }) =>
   sum(steps, (step) => (step.zone > 2 ? step.durationS : 0)) / 60;
 

@@ -3,8 +3,9 @@ import { datesFrom, weekStartOf } from '../calendar.js';
 import { roundTo } from '../numbers.js';
 import { composeDays } from './compose.js';
 import { withReasons } from './dayReasons.js';
-import { loadOf } from './days.js';
-import { ALL_EASY, hardRoomIn, hasBase, intensitiesFor } from './intensity.js';
+import { loadOf, plannedIn } from './days.js';
+import { hardRoomIn } from './hardWork.js';
+import { ALL_EASY, hasBase, intensitiesFor } from './intensity.js';
 import { budgetsFor, limitsOf, phaseOf } from './limits.js';
 import { shrink, totalOf, withinLimit } from './minutes.js';
 import { firstDayOf, originOf, progressFor } from './origin.js';
@@ -13,7 +14,7 @@ import { THRESHOLDS } from './thresholds.js';
 
 export const isSpike = ({ ratio }) => ratio > THRESHOLDS.factor.spikeRatio;
 
-function trendOf(history) {
+export function trendOf(history) {
   if (isSpike(history)) return 'spike';
   return history.ratio > THRESHOLDS.factor.risingRatio ? 'rising' : 'steady';
 }
@@ -88,6 +89,14 @@ function hardestThatFits(brief, budgets) {
   return null;
 }
 
+/** What most shaped a week that is not light on purpose. */
+function growthReason({ history, current }, days, limits) {
+  if (history.isProvisional) return 'afterFirstWeek';
+  if (limits.some(({ code }) => code === 'weeklyTime')) return 'atTimeLimit';
+  const isSmaller = current && loadOf(days) < THRESHOLDS.factor.spike * loadOf(current.days);
+  return isSmaller && history.acuteLoad < loadOf(current.days) ? 'followsDone' : trendOf(history);
+}
+
 /** Null when the target can't pay for one session in each chosen sport. */
 export function formulaWeek(situation, weekStart) {
   const brief = briefFor(situation, weekStart);
@@ -99,13 +108,14 @@ export function formulaWeek(situation, weekStart) {
   const { history, origin } = situation;
   const { phase, mood, isFirst, planBeginsOn, startingMin } = brief;
   const target = targetOf(history);
+  const limits = limitsOf(days, brief, { allowed, timely, fitted });
   return {
     weekStart,
     beginsOn: isFirst ? planBeginsOn : weekStart,
     kind: phase?.kind ?? (isFirst ? 'first' : 'ordinary'),
     days: withReasons(days, brief),
-    reasons: [mood ?? { code: trendOf(history), ...target }],
-    figures: { ...target, limits: limitsOf(days, brief, { allowed, timely, fitted }) },
+    reasons: [mood ?? { code: growthReason(situation, days, limits), ...target }],
+    figures: { ...target, ...plannedIn(days), limits },
     taperBaseMin: phase?.kind === 'taper' ? phase.baseMin : null,
     progress: brief.progress,
     origin:

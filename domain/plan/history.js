@@ -4,7 +4,7 @@ import { median, roundTo, sum } from '../numbers.js';
 import { ENDURANCE_SPORTS } from '../sports.js';
 import { THRESHOLDS } from './thresholds.js';
 
-const { chronicWeeks, outsizeTimesNext, maxEasyPrice } = THRESHOLDS.history;
+const { chronicWeeks, outsizeTimesNext, falseStartMin, maxEasyPrice } = THRESHOLDS.history;
 const CHRONIC_DAYS = chronicWeeks * 7;
 
 /** Windows are whole days. They end yesterday, or today once today has a workout. */
@@ -34,8 +34,8 @@ export const wholeWeeksBetween = (start, end) =>
 
 /** One outsize workout counts for at most twice the next longest. */
 export function longestOf(efforts) {
-  const [longest = 0, next = longest] = efforts.map(({ minutes }) => minutes).sort((a, b) => b - a);
-  return Math.min(longest, outsizeTimesNext * next);
+  const [longest = 0, next = 0] = efforts.map(({ minutes }) => minutes).sort((a, b) => b - a);
+  return next < falseStartMin ? longest : Math.min(longest, outsizeTimesNext * next);
 }
 
 /** History begins with the plan, unless the athlete was already training when it began. */
@@ -45,29 +45,7 @@ function startOf(workouts, firstOn, origin) {
   return wasTraining ? firstOn : origin.beginsOn;
 }
 
-/** The first week's plan, with each day since it began replaced by what was done. */
-function firstWeekSoFar(efforts, { origin, end, prices }) {
-  if (!origin) return efforts;
-  const daysGone = daysBetween(origin.beginsOn, end) + 1;
-  const ahead = origin.sessions
-    .filter(({ weekday }) => (weekday - weekdayOf(origin.beginsOn) + 7) % 7 >= daysGone)
-    .map(({ sport, minutes, load }) => ({
-      sport,
-      minutes,
-      load: prices[sport] ? prices[sport] * minutes : load,
-      weeksAgo: 0,
-    }));
-  return [...efforts.filter(({ date }) => date >= origin.beginsOn), ...ahead];
-}
-
-/** The efforts that a weekly average is taken over, and how many weeks they span. */
-function usualWeeks(efforts, start, context) {
-  const weeks = start ? wholeWeeksBetween(start, context.end) : 0;
-  if (weeks < 1) return { weeks: 1, usual: firstWeekSoFar(efforts, context) };
-  return { weeks, usual: efforts.filter(({ weeksAgo }) => weeksAgo < weeks) };
-}
-
-function easyPriceOf(efforts, sport, hardIds) {
+function easyPriceOf(sport, { efforts, hardIds }) {
   const prices = efforts
     .filter((effort) => effort.sport === sport && effort.minutes >= 1 && !hardIds.has(effort.id))
     .map(({ load, minutes }) => load / minutes)
@@ -75,11 +53,33 @@ function easyPriceOf(efforts, sport, hardIds) {
   return prices.length ? roundTo(Math.max(1, median(prices)), 2) : null;
 }
 
-function sportHistory(sport, workouts, efforts, context) {
+/** The first week's plan, with each day since it began replaced by what was done. */
+function firstWeekSoFar(window) {
+  const { origin, end, efforts } = window;
+  if (!origin) return efforts;
+  const daysGone = daysBetween(origin.beginsOn, end) + 1;
+  const ahead = origin.sessions
+    .filter(({ weekday }) => (weekday - weekdayOf(origin.beginsOn) + 7) % 7 >= daysGone)
+    .map(({ sport, minutes, load }) => {
+      const price = easyPriceOf(sport, window);
+      return { sport, minutes, load: price ? price * minutes : load, weeksAgo: 0 };
+    });
+  return [...efforts.filter(({ date }) => date >= origin.beginsOn), ...ahead];
+}
+
+/** The efforts that a weekly average is taken over, and how many weeks they span. */
+function usualWeeks(workouts, firstOn, window) {
+  const start = startOf(workouts, firstOn, window.origin);
+  const weeks = start ? wholeWeeksBetween(start, window.end) : 0;
+  if (weeks < 1) return { weeks: 1, usual: firstWeekSoFar(window), isProvisional: true };
+  return { weeks, usual: window.efforts.filter(({ weeksAgo }) => weeksAgo < weeks) };
+}
+
+function sportHistory(sport, window) {
   const isOwn = (one) => one.sport === sport;
-  const own = workouts.filter(isOwn);
-  const { weeks, usual } = usualWeeks(efforts, startOf(own, own[0]?.date, context.origin), context);
-  const longestMin = longestOf([...new Set([...efforts, ...usual])].filter(isOwn));
+  const own = window.workouts.filter(isOwn);
+  const { weeks, usual } = usualWeeks(own, own[0]?.date, window);
+  const longestMin = longestOf([...new Set([...window.efforts, ...usual])].filter(isOwn));
   const byWeek = Array.from({ length: weeks }, (_, week) =>
     usual
       .filter((effort) => isOwn(effort) && effort.weeksAgo === week)
@@ -89,29 +89,43 @@ function sportHistory(sport, workouts, efforts, context) {
     chronicMin: sum(byWeek.flat()) / weeks,
     usualLongMin: median(byWeek.map((minutes) => Math.max(0, ...minutes))),
     longestMin,
-    price: context.prices[sport],
+    price: easyPriceOf(sport, window),
   };
 }
 
-const bySport = (valueOf) =>
-  Object.fromEntries(ENDURANCE_SPORTS.map((sport) => [sport, valueOf(sport)]));
+function windowOf(records) {
+  const end = windowEnd(records.workouts, records.today);
+  return { hardIds: new Set(), ...records, end, efforts: effortsUpTo(records.workouts, end) };
+}
 
-/**
- * `workouts` are those that count, oldest first, and `firstOn` is the day of the very first.
- * `origin` tells how the plan began, and `hardIds` which workouts completed a hard session.
- */
-export function historyOf({ workouts, today, firstOn, origin = null, hardIds = new Set() }) {
-  const end = windowEnd(workouts, today);
-  const efforts = effortsUpTo(workouts, end);
-  const context = { origin, end, prices: bySport((sport) => easyPriceOf(efforts, sport, hardIds)) };
-  const { weeks, usual } = usualWeeks(efforts, startOf(workouts, firstOn, origin), context);
-  const acuteLoad = sum(efforts, ({ weeksAgo, load }) => (weeksAgo === 0 ? load : 0));
+function loadsIn(window) {
+  const {
+    weeks,
+    usual,
+    isProvisional = false,
+  } = usualWeeks(window.workouts, window.firstOn, window);
+  const acuteLoad = sum(window.efforts, ({ weeksAgo, load }) => (weeksAgo === 0 ? load : 0));
   const chronicLoad = sum(usual, ({ load }) => load) / weeks;
   return {
-    end,
     acuteLoad: roundTo(acuteLoad, 2),
     chronicLoad: roundTo(chronicLoad, 2),
     ratio: chronicLoad ? roundTo(acuteLoad / chronicLoad, 6) : 0,
-    sports: bySport((sport) => sportHistory(sport, workouts, efforts, context)),
+    isProvisional,
   };
+}
+
+/**
+ * Acute and chronic load from `{ workouts, today, firstOn }`: the workouts that count, oldest
+ * first, and the day of the very first.
+ */
+export const loadsOf = (records) => loadsIn(windowOf(records));
+
+/**
+ * The loads and each sport's habits. Besides what `loadsOf` takes, `origin` tells how the plan
+ * began, and `hardIds` which workouts completed a hard session.
+ */
+export function historyOf(records) {
+  const window = windowOf(records);
+  const sports = ENDURANCE_SPORTS.map((sport) => [sport, sportHistory(sport, window)]);
+  return { ...loadsIn(window), end: window.end, sports: Object.fromEntries(sports) };
 }

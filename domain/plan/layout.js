@@ -71,9 +71,11 @@ export function placeHardSets(slots, sets, { longDay, noHardOn }) {
   for (const set of sets) {
     const taken = placed.size ? [longDay, ...placed.keys()] : [];
     const free = slots
-      .filter(({ role, weekday }) => role === 'easy' && !noHardOn.includes(weekday))
+      .filter(({ role, sport }) => role === 'easy' && sport === set.sport)
       .map(({ weekday }) => weekday)
-      .filter((day) => taken.every((other) => daysApart(day, other) > 1));
+      .filter(
+        (day) => !noHardOn.includes(day) && taken.every((other) => daysApart(day, other) > 1),
+      );
     if (!free.length) return null;
     const day = best(free.reverse(), (weekday) => daysApart(weekday, longDay));
     placed.set(day, { role: 'hard', ...set });
@@ -81,7 +83,7 @@ export function placeHardSets(slots, sets, { longDay, noHardOn }) {
   return slots.map((slot) => ({ ...slot, ...placed.get(slot.weekday) }));
 }
 
-/** Strength takes its own days first, then shares easy ones, if it can not before a demanding day. */
+/** Strength takes its own days first, then shares easy ones, avoiding the eve of a demanding day. */
 export function placeStrength(slots, { strengthOnly, longDay }, count) {
   const days = strengthOnly.slice(0, count);
   const isDemanding = ({ role, weekday }) =>

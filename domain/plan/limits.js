@@ -1,6 +1,6 @@
 // What holds a week below its target load: recovery, a taper, each sport's minutes, and time.
 import { addDays } from '../calendar.js';
-import { clamp } from '../numbers.js';
+import { clamp, sum } from '../numbers.js';
 import { loadOf, minutesOf, wholeMinutes } from './days.js';
 import { totalOf } from './minutes.js';
 import { raceLegs, racePhase } from './race.js';
@@ -20,7 +20,7 @@ function isRecoveryDue(situation, weekStart) {
 export function phaseOf(situation, weekStart) {
   const recovery = { kind: 'recovery', share: THRESHOLDS.recovery.share };
   const phase =
-    racePhase(situation.race, weekStart) ?? (isRecoveryDue(situation, weekStart) ? recovery : null);
+    racePhase(situation, weekStart) ?? (isRecoveryDue(situation, weekStart) ? recovery : null);
   if (!phase) return null;
   const { sports, history } = situation;
   // Both taper weeks are shares of the minutes from before the first.
@@ -37,23 +37,27 @@ function maxSessionMinOf(sport, longestMin) {
 }
 
 /** Load buys minutes only in its own sport, and each chosen sport keeps its shortest session. */
-export function budgetsFor(situation, { weekStart, factor, phase, schedule }) {
+export function budgetsFor(situation, { weekStart, factor, phase, schedule, limitMin }) {
   const legs = situation.race?.date > weekStart && !phase?.isAfterRace ? raceLegs(situation) : [];
   // The days that a race takes away are not made up for on the others.
   const daysShare = schedule.enduranceDays / schedule.usualEnduranceDays;
+  // A light week is light next to the plan, even for someone who does more than their time limit.
+  const planShare = phase && Math.min(1, limitMin / sum(Object.values(phase.baseMin)));
+  const easing = situation.history.daysOff ? 0 : Math.min(factor, phase?.share ?? 1);
   return situation.sports.map((sport) => {
     const { chronicMin, longestMin, usualLongMin, price } = situation.history.sports[sport];
     const { shortestMin, easyZone } = THRESHOLDS.sports[sport];
     const allowed = Math.min(
       factor * chronicMin,
-      phase ? phase.share * phase.baseMin[sport] : Infinity,
+      phase ? phase.share * planShare * phase.baseMin[sport] : Infinity,
     );
     const raceLongMin = legs.find((leg) => leg.sport === sport)?.longMin ?? 0;
-    const easing = Math.min(factor, phase?.share ?? 1);
+
     return {
       sport,
       minutes: Math.max(shortestMin, wholeMinutes(allowed * daysShare)),
       maxSessionMin: maxSessionMinOf(sport, longestMin),
+      // A lighter week takes more off its long session than off the others.
       wantedLongMin: easing < 1 ? usualLongMin * easing ** 2 : Math.max(usualLongMin, raceLongMin),
       price: price ?? easyZone,
     };

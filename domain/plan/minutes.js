@@ -50,7 +50,8 @@ export function sessionCounts(budgets, days) {
       const budget = budgets[at];
       if (count === 0) return Infinity;
       const canFillAnother = budget.minutes >= (count + 1) * shortestOf(budget);
-      return canFillAnother ? budget.minutes / (count * budget.maxSessionMin) : 0;
+      const roomMin = count * budget.maxSessionMin;
+      return canFillAnother ? budget.minutes / roomMin + Math.max(0, budget.minutes - roomMin) : 0;
     },
   );
   return budgets.map(({ sport }, at) => ({ sport, count: counts[at] }));
@@ -74,5 +75,5 @@ export function spread(budget, slots) {
   const minutes = handOut(budget.minutes - sum(least), least, (given, at) =>
     given < longMin ? slots[at].weight / given : 0,
   );
-  return slots.map((slot, at) => ({ ...slot, minutes: minutes[at] }));
+  return slots.map((slot, at) => ({ ...slot, minutes: minutes[at], price: budget.price }));
 }

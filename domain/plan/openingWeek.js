@@ -3,7 +3,7 @@ import { datesFrom } from '../calendar.js';
 import { clamp, sum } from '../numbers.js';
 import { composeDays } from './compose.js';
 import { withReasons } from './dayReasons.js';
-import { loadOf, minutesOf, wholeMinutes } from './days.js';
+import { loadOf, minutesOf, plannedIn, wholeMinutes } from './days.js';
 import { effortsUpTo, longestOf, wholeWeeksBetween } from './history.js';
 import { ALL_EASY } from './intensity.js';
 import { shortestOf, totalOf, withinLimit } from './minutes.js';
@@ -22,12 +22,15 @@ function budgetOf(sport, minutes, longestMin, wantedLongMin = 0) {
   };
 }
 
-function isNewRunner({ workouts, progress, profile, sports, current }) {
+/** New runners start with run-walk, and go back to its first stage only after a break. */
+function runWalkStageOf({ workouts, progress, history, profile, sports, current }) {
   const { continuousRunMin } = THRESHOLDS.starter;
-  if (!sports.includes('run')) return false;
-  if (progress.runWalkStage !== null) return true;
-  if (!current && profile.recentLongestMin >= continuousRunMin) return false;
-  return !workouts.some((one) => one.sport === 'run' && one.durationS >= continuousRunMin * 60);
+  if (!sports.includes('run')) return null;
+  if (progress.runWalkStage !== null) return history.daysOff ? 0 : progress.runWalkStage;
+  const hasRun = workouts.some(
+    (one) => one.sport === 'run' && one.durationS >= continuousRunMin * 60,
+  );
+  return hasRun || (!current && profile.recentLongestMin >= continuousRunMin) ? null : 0;
 }
 
 /** Up to three short easy sessions. A duathlete's sports take turns. */
@@ -43,7 +46,7 @@ export function starterOpening(situation) {
     reason: { code: 'starter' },
     budgets: withinLimit(budgets, weeklyLimitOf(profile, 0)),
     maxSessions,
-    runWalkStage: isNewRunner(situation) ? 0 : null,
+    runWalkStage: runWalkStageOf(situation),
   };
 }
 
@@ -116,7 +119,11 @@ export function openingWeek(
     spareDay: { code: reason.code === 'starter' ? 'restStarter' : 'restDropped' },
   };
   const limitMin = weeklyLimitOf(situation.profile, totalOf(opening.budgets));
-  const days = composeDays(brief, withinLimit(opening.budgets, limitMin), ALL_EASY);
+  const priced = opening.budgets.map((budget) => ({
+    ...budget,
+    price: situation.history.sports[budget.sport].price,
+  }));
+  const days = composeDays(brief, withinLimit(priced, limitMin), ALL_EASY);
   const limits = totalOf(opening.budgets) > limitMin ? [{ code: 'weeklyTime', limitMin }] : [];
   const { acuteLoad, chronicLoad, ratio } = situation.history;
   return {
@@ -125,7 +132,15 @@ export function openingWeek(
     kind: 'first',
     days: withReasons(days, brief),
     reasons: opening.isRestart ? [reason, { code: 'countsAnew' }] : [reason],
-    figures: { acuteLoad, chronicLoad, ratio, factor: null, targetLoad: loadOf(days), limits },
+    figures: {
+      acuteLoad,
+      chronicLoad,
+      ratio,
+      factor: null,
+      targetLoad: loadOf(days),
+      ...plannedIn(days),
+      limits,
+    },
     progress: brief.progress,
     origin: originOf(situation, { beginsOn, days, startingMin: minutesOf(days), opening }),
   };

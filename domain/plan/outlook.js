@@ -50,7 +50,7 @@ function weeksToRace(start) {
 }
 
 function verdictOf(readiness) {
-  if (readiness >= 1) return 'ready';
+  if (readiness >= THRESHOLDS.race.readyShare) return 'ready';
   return readiness >= THRESHOLDS.race.tightShare ? 'tight' : 'tooShort';
 }
 

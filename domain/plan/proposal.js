@@ -3,7 +3,7 @@ import { addDays, weekStartOf } from '../calendar.js';
 import { roundTo, sum } from '../numbers.js';
 import { adviceFor, canStartAgain, limitOffers, restartOffer } from './advice.js';
 import { CHANGES } from './changes.js';
-import { isSameTraining, trainingOf } from './days.js';
+import { isSameTraining, loadOf, minutesOf, plannedIn, trainingOf } from './days.js';
 import { formulaWeek, isSpike, targetOf } from './formulaWeek.js';
 import { remainderOf } from './remainder.js';
 import { THRESHOLDS } from './thresholds.js';
@@ -42,15 +42,46 @@ function proposalOf(situation, kind, week, details) {
 
 const isUnchanged = (days, old) => days.every((day, at) => isSameTraining(day, old.days[at]));
 
+const limitedBy = (code, figures) => ({
+  ...figures,
+  limits: [...figures.limits.filter((limit) => limit.code !== code), { code }],
+});
+
 /** The week in force with `changes`. What repeats after it stays as it was approved. */
 function amended({ history }, { id, ...week }, changes) {
-  const figures = week.figures ?? { ...targetOf(history), limits: [] };
-  return { ...week, figures, repeats: repeatingDaysOf(week), ...changes };
+  const { days = week.days } = changes;
+  // A repeated week was not sized by the formula, so its own load is its target.
+  const before = week.figures ?? {
+    ...targetOf(history),
+    factor: null,
+    targetLoad: loadOf(week.days),
+    ...plannedIn(week.days),
+    limits: [],
+  };
+  const figures = {
+    ...before,
+    plannedLoad: roundTo(before.plannedLoad - loadOf(week.days) + loadOf(days), 2),
+    plannedMin: before.plannedMin - minutesOf(week.days) + minutesOf(days),
+  };
+  const isLighter = figures.plannedLoad < before.plannedLoad;
+  return {
+    ...week,
+    ...changes,
+    figures: isLighter ? limitedBy('eased', figures) : figures,
+    repeats: repeatingDaysOf(week),
+  };
 }
 
-function proposeChange(situation, request) {
-  const old = weekAt(situation.weeks, situation.today);
-  const { days, reasons, refusal } = CHANGES[request.kind](situation, old.days, request);
+function proposeChange(situation, request, weekStart) {
+  const { weeks, workouts, today } = situation;
+  const old = weekAt(weeks, weekStart);
+  if (weekStart > today && !weeks.includes(old)) return { refusal: 'dayClosed' };
+  const current = matchWeek(old, workouts, today);
+  const { days, reasons, refusal } = CHANGES[request.kind](
+    { ...situation, current },
+    old.days,
+    request,
+  );
   if (refusal || isUnchanged(days, old)) return { refusal: refusal ?? 'nothingToChange' };
   return proposalOf(situation, request.kind, amended(situation, old, { days }), { reasons });
 }
@@ -68,17 +99,31 @@ function missedReasons({ current }) {
   return count ? [{ code: 'missed', count }] : [];
 }
 
+/** A newly planned week, for the days that are left of the one under way. */
+function underWay(situation, old, planned, isRestart) {
+  const { current, today } = situation;
+  const days = remainderOf(situation, old, planned, { isRestart });
+  const figures = {
+    ...planned.figures,
+    ...plannedIn(days.filter((_, at) => current.days[at].isOpen)),
+  };
+  const isPart = figures.plannedLoad < planned.figures.plannedLoad;
+  return {
+    ...planned,
+    days,
+    figures: isPart ? limitedBy('daysLeft', figures) : figures,
+    beginsOn: isRestart ? today : current.beginsOn,
+    repeats: repeatingDaysOf(planned),
+  };
+}
+
 function proposeWeek(situation, kind, planned) {
   const { current, profile, weeks, today, countsFrom } = situation;
   const isRestart = planned.origin.countsFrom !== countsFrom;
-  let week = planned;
-  if (planned.weekStart === current?.weekStart) {
-    const old = weekAt(weeks, today);
-    const days = remainderOf(situation, old, planned, { isRestart });
-    const isSame = isUnchanged(days, old) && planned.usualTime === old.usualTime;
-    if (isSame && CAUSES.includes(kind)) return { refusal: 'nothingToChange' };
-    week = { ...planned, days, beginsOn: isRestart ? today : current.beginsOn };
-  }
+  const old = planned.weekStart === current?.weekStart && weekAt(weeks, today);
+  const week = old ? underWay(situation, old, planned, isRestart) : planned;
+  const isSame = old && isUnchanged(week.days, old) && week.usualTime === old.usualTime;
+  if (isSame && CAUSES.includes(kind)) return { refusal: 'nothingToChange' };
 
   const isByFormula = planned.figures.factor !== null;
   const offersRestart = isByFormula && canStartAgain(situation, planned);
@@ -109,7 +154,7 @@ export function propose(situation, request) {
   const weekStart = kind === 'nextWeek' || date >= nextWeek ? nextWeek : thisWeek;
 
   if (!current && weekStart === thisWeek && kind !== 'first') return { refusal: 'noPlan' };
-  if (kind in CHANGES) return current ? proposeChange(situation, request) : { refusal: 'noPlan' };
+  if (kind in CHANGES) return proposeChange(situation, request, weekStart);
   if (kind === 'time') return proposeTime(situation, weekStart);
   if (kind !== 'startAgain') return proposeWeek(situation, kind, planWeek(situation, weekStart));
   if (!canStartAgain(situation, formulaWeek(situation, nextWeek))) {

@@ -29,8 +29,9 @@ export function raceLegs({ race, sports, workouts }) {
   });
 }
 
-export const isShortRace = (situation) =>
-  sum(raceLegs(situation), ({ minutes }) => minutes) <= RULES.shortMin;
+const raceMinutes = (situation) => sum(raceLegs(situation), ({ minutes }) => minutes);
+
+export const isShortRace = (situation) => raceMinutes(situation) <= RULES.shortMin;
 
 export function raceSessions(situation) {
   const zone = isShortRace(situation) ? 4 : 3;
@@ -40,15 +41,18 @@ export function raceSessions(situation) {
 }
 
 /** `{ kind: 'taper' | 'recovery', share }` for the weeks around the race, else null. */
-export function racePhase(race, weekStart) {
+export function racePhase(situation, weekStart) {
+  const { race } = situation;
   if (!race) return null;
   // A race early in its week is tapered for in the two weeks before that one.
   const lastTaperWeek = weekStartOf(addDays(race.date, -1 - RULES.restDaysBefore));
   const weeksLeft = daysBetween(weekStart, lastTaperWeek) / 7;
   if (weeksLeft >= RULES.taperShares.length) return null;
   if (weeksLeft >= 0) return { kind: 'taper', share: RULES.taperShares.at(-1 - weeksLeft) };
-  const isAfterRace = weekStart <= addDays(weekStartOf(race.date), 7);
-  return isAfterRace ? { kind: 'recovery', share: THRESHOLDS.recovery.share, isAfterRace } : null;
+  if (weekStart > addDays(race.date, 7)) return null;
+  const share =
+    raceMinutes(situation) > RULES.longMin ? RULES.shareAfterLong : THRESHOLDS.recovery.share;
+  return { kind: 'recovery', share, isAfterRace: true };
 }
 
 /** The weekdays that the race, and the rest around it, leave for training. */

@@ -36,13 +36,16 @@ export function scheduleFor({ profile, race, pastDays, today }, weekStart, begin
   const missed = pastDays
     .filter((day) => holds(day, (session) => isTraining(session) && session.status === 'missed'))
     .map(({ date }) => weekdayOf(date));
+  const usualLongDay = profile.longDay ?? (chosen.includes(SATURDAY) ? SATURDAY : chosen.at(-1));
+  // The week that ends in a race has its longest session first.
+  const isRaceWeek = clear.length < 7 && clear[0] === 0;
   const firstDay = beginsOn && weekStartOf(today) === weekStart ? weekdayOf(beginsOn) : null;
   return {
     weekdays,
     strengthDays,
     enduranceDays: Math.min(enduranceDays, weekdays.length),
     usualEnduranceDays: enduranceDays,
-    longDay: profile.longDay ?? (chosen.includes(SATURDAY) ? SATURDAY : chosen.at(-1)),
+    longDay: isRaceWeek ? weekdays[0] : usualLongDay,
     timesMissed: WEEKDAYS.map((day) => missed.filter((other) => other === day).length),
     startDays: clear.filter((day) => firstDay !== null && [0, 1].includes(day - firstDay)),
   };

@@ -35,8 +35,10 @@ const repeats = (count, work, rest) =>
 function runWalk({ totalS, stage }) {
   const [runS, walkS] = RUN_WALK_STAGES[stage];
   const roomS = totalS - WALK_IN_S - WALK_OUT_S + walkS;
-  const count = Math.max(1, Math.round(roomS / (runS + walkS)));
-  const eachS = Math.min(runS, Math.floor((roomS / count - walkS) / 15) * 15);
+  const whole = Math.floor(roomS / (runS + walkS));
+  // One more run, with all a little shorter, is better than a long walk at the end.
+  const count = !whole || roomS % (runS + walkS) > WALK_IN_S ? whole + 1 : whole;
+  const eachS = Math.min(runS, Math.floor((roomS / count - walkS) / 30) * 30);
   const main = repeats(count, step('run', eachS, 2), step('walk', walkS, 1));
   const walkOutS = totalS - WALK_IN_S - secondsOf(main);
   return [step('walkIn', WALK_IN_S, 1), ...main, step('walkOut', walkOutS, 1)];

@@ -10,16 +10,14 @@ import { matchWeek, weekAt } from './weeks.js';
 const { chronicWeeks, weeksToBeEstablished } = THRESHOLDS.history;
 const { breakDays } = THRESHOLDS.startAgain;
 
-/** A week or more without any of `dates` that is still going on, or ended in the last 7 days. */
+/** A week or more without any of `dates`: still going on, or with just one day's training since. */
 export function recentBreak(dates, end) {
-  let resumedOn = addDays(end, 1);
-  for (const lastOn of dates.filter((date) => date <= end).reverse()) {
-    const daysOff = daysBetween(lastOn, resumedOn) - 1;
-    if (daysOff >= breakDays) return { daysOff, lastOn };
-    if (daysBetween(lastOn, end) >= breakDays - 1) break;
-    resumedOn = lastOn;
-  }
-  return null;
+  const [last, before] = [...new Set(dates.filter((date) => date <= end))].reverse();
+  const breaks = [
+    { lastOn: last, daysOff: daysBetween(last, end) },
+    { lastOn: before, daysOff: daysBetween(before, last) - 1 },
+  ];
+  return breaks.find(({ daysOff }) => daysOff >= breakDays) ?? null;
 }
 
 function daysOffOf(workouts, origin, end) {

@@ -7,6 +7,8 @@ export const THRESHOLDS = {
     // The longest break that Start again sizes a week from, and the four weeks before it.
     daysRead: 91,
     outsizeTimesNext: 2,
+    // Anything shorter is a recording started by mistake, and makes no other workout outsize.
+    falseStartMin: 5,
     // A workout that averaged this load per minute says nothing about easy minutes.
     maxEasyPrice: 3.5,
   },
@@ -35,19 +37,24 @@ export const THRESHOLDS = {
     // What one and two hard days need.
     needs: [
       { sessions: 3, weekMin: 120, hardMin: 8 },
-      { sessions: 4, weekMin: 240, hardMin: 16 },
+      { sessions: 4, weekMin: 240, hardMin: 20 },
     ],
+    // Someone who began with the starter week builds minutes first.
+    beginnerWeekMin: 150,
+    fastFromWeekMin: 160,
     growthMin: 2,
     maxShare: 0.2,
+    // Hard minutes cost easy ones, so they only grow with the part of a week beyond this.
+    baseWeekMin: 100,
     maxTempoMin: 40,
     maxFastMin: 24,
-    fastFromMin: 12,
+
     fastShare: 0.4,
     stridesMin: 2,
     stridesFromWeekMin: 90,
     stridesBesideHardMin: 20,
-    // An unplanned workout was hard with this load per minute, or these minutes in zones 4 and 5.
-    workoutPrice: 3,
+    // An unplanned workout was hard above this load per minute, or with these minutes in zones 4 and 5.
+    workoutPrice: 2.9,
     workoutFastMin: 8,
   },
   recovery: { afterWeeks: 3, fromWeekMin: 150, share: 0.9 },
@@ -56,8 +63,12 @@ export const THRESHOLDS = {
     restDaysBefore: 1,
     restDaysAfter: 2,
     longShare: 0.9,
-    tightShare: 0.75,
+    readyShare: 0.9,
+    tightShare: 0.7,
     shortMin: 60,
+    longMin: 120,
+    shareAfterLong: 0.6,
+    easyDaysBefore: 2,
     duathlonRunShare: 0.27,
     defaultSpeedMps: { run: 2.5, walk: 1.4, cycle: 6.5 },
     maxDaysAhead: 365,

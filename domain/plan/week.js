@@ -10,7 +10,9 @@ const restart = (situation, weekStart) =>
 
 /** A first week that is planned again keeps its size, but a starter week follows the calendar. */
 function reopened(situation, { opening }) {
-  return opening.reason.code === 'starter' ? { ...opening, ...starterOpening(situation) } : opening;
+  const { budgets, maxSessions } =
+    opening.reason.code === 'starter' ? starterOpening(situation) : opening;
+  return { ...opening, budgets, maxSessions };
 }
 
 function sized(situation, weekStart) {

@@ -1,6 +1,6 @@
 // Puts stored weeks and proposals into words, in the athlete's language, units and present zones.
 import { roundTo, sum } from '../numbers.js';
-import { isRace, isSameTraining, loadOf, minutesOf, summaryOf } from './days.js';
+import { isRace, isSameTraining, plannedIn, summaryOf } from './days.js';
 
 const SIGN_MEASURES = { hrv: 'milliseconds', restHr: 'heartRate', sleep: 'hoursAndMinutes' };
 
@@ -75,11 +75,10 @@ function wordDay(day, usualTime, voice) {
 
 const wordDays = ({ days, usualTime }, voice) => days.map((day) => wordDay(day, usualTime, voice));
 
-const wordFigures = ({ figures, days }, voice) =>
+const wordFigures = ({ figures }, voice) =>
   figures && {
     ...figures,
-    plannedLoad: loadOf(days),
-    plannedMin: minutesOf(days),
+
     limits: figures.limits.map((limit) => ({
       code: limit.code,
       text: say(`limits.${limit.code}`, limit, voice),
@@ -91,8 +90,7 @@ export function totalsOf({ days, workouts, beginsOn }) {
   const inForce = days.filter(({ isBefore }) => !isBefore);
   const done = workouts.filter(({ date, sport }) => date >= beginsOn && sport !== 'strength');
   return {
-    plannedLoad: loadOf(inForce),
-    plannedMin: minutesOf(inForce),
+    ...plannedIn(inForce),
     doneLoad: roundTo(sum(done.map(({ load }) => load ?? 0)), 2),
     doneMin: Math.round(sum(done, ({ durationS }) => durationS) / 60),
   };

@@ -3,6 +3,8 @@ import { propose } from '@passada/domain/plan/proposal';
 
 import { ownProposals, pendingProposals, saveState } from './queries.js';
 
+const isSame = (stored, fresh) => JSON.stringify(stored) === JSON.stringify(fresh);
+
 const retire = (scope, where) =>
   ownProposals(scope)
     .where({ ...where, status: 'pending' })
@@ -20,7 +22,9 @@ async function save(scope, request, content) {
 /** Gives the stored proposal, which takes the place of its week's pending one, or `{ refusal }`. */
 export async function makeProposal(scope, situation, request) {
   const content = propose(situation, request);
-  return content.refusal ? content : save(scope, request, content);
+  if (content.refusal) return content;
+  const pending = await pendingProposals(scope).where({ weekStart: content.weekStart }).first();
+  return isSame(pending?.content, content) ? pending : save(scope, request, content);
 }
 
 /**
@@ -31,8 +35,7 @@ export async function refreshProposals(scope, situation, { renewFrom } = {}) {
   const pending = [];
   for (const row of await pendingProposals(scope)) {
     const fresh = propose(situation, row.request);
-    const isSame = JSON.stringify(fresh.week) === JSON.stringify(row.content.week);
-    if (isSame && !(row.weekStart >= renewFrom)) {
+    if (isSame(fresh.week, row.content.week) && !(row.weekStart >= renewFrom)) {
       pending.push(row);
       continue;
     }

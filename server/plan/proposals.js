@@ -64,9 +64,12 @@ async function putInForce(scope, { id, weekStart, content }) {
   await announce(scope, 'planChanged');
 }
 
-async function turnDown(scope, { id }) {
+async function turnDown(scope, { id, weekStart }) {
   await ownProposals(scope).where({ id }).update({ status: 'rejected' });
-  await saveState(scope);
+  // Saturday's proposal, if it is due but not yet made, has now been answered.
+  await (weekStart > scope.today
+    ? keepSchedule(scope, { proposedFor: weekStart })
+    : saveState(scope));
 }
 
 // Repeating a decision changes nothing, so a retry after a lost reply succeeds.

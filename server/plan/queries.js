@@ -58,18 +58,22 @@ export async function activateWeek(scope, week) {
   });
 }
 
-export async function readRecords(scope) {
-  const { today, athlete } = scope;
-  const from = addDays(today, -THRESHOLDS.history.daysRead);
+export async function firstWorkoutOn(scope) {
   const first = await own(scope, 'workouts')
     .where({ excluded: false })
     .orderBy('date')
     .first('date');
+  return first?.date ?? null;
+}
+
+export async function readRecords(scope) {
+  const { today, athlete } = scope;
+  const from = addDays(today, -THRESHOLDS.history.daysRead);
   return {
     today,
     profile: athlete.profile,
     race: (await readState(scope))?.race ?? null,
-    firstWorkoutOn: first?.date ?? null,
+    firstWorkoutOn: await firstWorkoutOn(scope),
     workouts: await workoutsBetween(scope, from, addDays(weekStartOf(today), 13)),
     weeks: oldestFirst(await activeWeeks(scope).limit(WEEKS_READ)),
   };

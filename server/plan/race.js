@@ -22,6 +22,7 @@ export const saveRace = (outer, race) =>
     const before = (await readState(scope))?.race;
     await saveState(scope, { race });
     if (before?.date === race?.date && before?.distanceM === race?.distanceM) return;
-    const isNear = [before, race].some((one) => racePhase(one, weekStartOf(scope.today)));
-    await replan(scope, await readSituation(scope), 'race', isNear);
+    const situation = await readSituation(scope);
+    const isNear = (one) => racePhase({ ...situation, race: one }, weekStartOf(scope.today));
+    await replan(scope, situation, 'race', [before, race].some(isNear));
   });

@@ -1,8 +1,8 @@
 // Routes for the plan, its proposals and the race goal.
 import { proposalRequestSchema, raceFieldsSchema, raceSchema } from '@passada/domain/plan/requests';
 
-import { change } from '../core/scope.js';
 import { idParams, object, plainDate } from '../http/shapes.js';
+import { createPlanHandler } from './planHandler.js';
 import {
   approveProposal,
   generateFirstWeek,
@@ -10,9 +10,7 @@ import {
   rejectProposal,
   requestProposal,
 } from './proposals.js';
-import { readState } from './queries.js';
 import { readRace, saveRace } from './race.js';
-import { catchUp, isProposalDue } from './saturday.js';
 import { planShape, proposalShape, raceShape, refusedDecisionShape, weekShape } from './shapes.js';
 import { readPlan, readWeek } from './view.js';
 
@@ -27,10 +25,7 @@ function planRoutes(app) {
         response,
       },
     },
-    async ({ scope }) => {
-      if (isProposalDue(scope, await readState(scope))) await change(scope, catchUp);
-      return readPlan(scope);
-    },
+    createPlanHandler(),
   );
 
   app.post(

@@ -95,6 +95,8 @@ const plan = {
     },
   },
   limits: {
+    daysLeft: 'Only the days still ahead are planned here. Earlier days are not made up for.',
+    eased: 'What was taken off this week is not made up for.',
     sportMinutes:
       'You average {{chronicMin}} of {{sport.doing}} a week, so it is held to {{allowedMin}}.',
     weeklyTime: 'Your weekly time limit is {{limitMin}}.',
@@ -129,7 +131,7 @@ const messages = {
   errors: {
     noPlan: 'You have no plan yet. Generate your first week first.',
     dayClosed:
-      'Only unfinished days from today to Sunday can be changed, and race day stays as it is.',
+      'Only unfinished days of your plan, from today on, can be changed. Race day stays as it is.',
     nothingToChange: 'Your plan already fits that, so there is nothing to change.',
     startAgainNotNeeded: 'Your training is on track, so there is no need to start again.',
     proposalOutdated: 'This proposal has been updated since you saw it. Please review the new one.',

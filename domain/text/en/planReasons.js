@@ -1,5 +1,11 @@
 export default {
   weekReasons: {
+    afterFirstWeek:
+      'Your first week is on course for a load of {{chronicLoad}}, and this one is sized from that.',
+    atTimeLimit:
+      'Your usual week has a load of {{chronicLoad}}, and this one fills all the time that you have for training.',
+    followsDone:
+      'The plan follows what you have done: a load of {{chronicLoad}} in a usual week, and {{acuteLoad}} in the last 7 days. That makes it lighter than before.',
     steady:
       'Your usual week has a load of {{chronicLoad}} and the last 7 days had {{acuteLoad}}, so there is room to aim a little above your average.',
     rising:
@@ -37,7 +43,7 @@ export default {
       'Rest today, then keep the week short and easy. Don’t train with a fever, and seek care if you get worse.',
     ill_other:
       'Rest for {{count}} days, then come back short and easy. Don’t train with a fever, and seek care if you get worse.',
-    away: 'You are away from {{date}} to {{toDate}}. Those sessions are dropped, not moved.',
+    away: 'While you are away, the sessions from {{date}} to {{toDate}} are dropped, not moved.',
     hrvSign: 'Your HRV was {{sign.value}}, against your normal of {{sign.normal}}.',
     restHrSign:
       'Your resting heart rate was {{sign.value}}, against your normal of {{sign.normal}}.',

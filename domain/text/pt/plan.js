@@ -95,6 +95,8 @@ const plan = {
     },
   },
   limits: {
+    daysLeft: 'Só os dias que faltam são planejados aqui. Os anteriores não são repostos.',
+    eased: 'O que saiu desta semana não é reposto.',
     sportMinutes:
       'Sua média é de {{chronicMin}} de {{sport.doing}} por semana, então o total fica em {{allowedMin}}.',
     weeklyTime: 'Seu limite de tempo semanal é de {{limitMin}}.',
@@ -130,7 +132,7 @@ const messages = {
   errors: {
     noPlan: 'Você ainda não tem um plano. Gere sua primeira semana antes.',
     dayClosed:
-      'Só é possível mudar dias não concluídos, de hoje até domingo, e o dia da prova fica como está.',
+      'Só é possível mudar dias não concluídos do seu plano, de hoje em diante. O dia da prova fica como está.',
     nothingToChange: 'Seu plano já atende a isso, então não há o que mudar.',
     startAgainNotNeeded: 'Seus treinos estão em dia, então não é preciso recomeçar.',
     proposalOutdated: 'Esta proposta foi atualizada depois que você a viu. Revise a nova.',

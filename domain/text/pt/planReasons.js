@@ -1,5 +1,11 @@
 export default {
   weekReasons: {
+    afterFirstWeek:
+      'Sua primeira semana caminha para uma carga de {{chronicLoad}}, e esta parte daí.',
+    atTimeLimit:
+      'Sua semana habitual tem carga {{chronicLoad}}, e esta ocupa todo o tempo que você tem para treinar.',
+    followsDone:
+      'O plano acompanha o que você fez: carga {{chronicLoad}} numa semana habitual e {{acuteLoad}} nos últimos 7 dias. Por isso fica mais leve que antes.',
     steady:
       'Sua semana habitual tem carga {{chronicLoad}} e os últimos 7 dias tiveram {{acuteLoad}}, então dá para mirar um pouco acima da sua média.',
     rising:
@@ -39,7 +45,7 @@ export default {
       'Descanse hoje e mantenha a semana curta e leve. Não treine com febre e procure atendimento se piorar.',
     ill_other:
       'Descanse por {{count}} dias e volte com treinos curtos e leves. Não treine com febre e procure atendimento se piorar.',
-    away: 'Você estará fora de {{date}} a {{toDate}}. Esses treinos ficam para trás, sem reposição.',
+    away: 'Com você fora, os treinos de {{date}} a {{toDate}} ficam para trás, sem reposição.',
     hrvSign: 'Sua VFC foi de {{sign.value}}, e o seu normal é {{sign.normal}}.',
     restHrSign:
       'Sua frequência de repouso foi de {{sign.value}}, e o seu normal é {{sign.normal}}.',
