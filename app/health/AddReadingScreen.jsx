@@ -29,7 +29,11 @@ export default function AddReadingScreen({ route }) {
   }));
   const form = useSchemaForm(typedReadingSchema, blank);
   const add = useAddReading();
-  const submit = form.handleSubmit((reading) => add.mutate(reading));
+  const submit = form.handleSubmit(({ date, time, ...reading }) => {
+    // Left as it was, the moment is "now", whose seconds order readings typed in the same minute.
+    const isNow = date === blank.date && time === blank.time;
+    add.mutate(isNow ? reading : { ...reading, date, time });
+  });
 
   return (
     <Screen

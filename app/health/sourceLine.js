@@ -5,7 +5,10 @@ export function sourceLineOf(readings, t) {
   const sources = [...new Set(readings.map((reading) => reading.source))];
   if (!sources.length) return 'noReadings';
 
-  const apps = [...new Set(readings.flatMap(({ origin }) => originName(origin) ?? []))];
-  const withApps = { text: `${t('sources.healthStore')} (${apps.join(', ')})` };
-  return sources.map((source) => (source === 'healthStore' && apps.length ? withApps : source));
+  // The app behind the store's readings is named when there is only one.
+  const fromStore = readings.filter(({ source }) => source === 'healthStore');
+  const [app, ...otherApps] = new Set(fromStore.map(({ origin }) => originName(origin)));
+  if (!app || otherApps.length) return sources;
+  const withApp = { text: `${t('sources.healthStore')} (${app})` };
+  return sources.map((source) => (source === 'healthStore' ? withApp : source));
 }

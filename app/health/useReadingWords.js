@@ -28,7 +28,8 @@ export function useReadingWords() {
     const reading = { kind, method, value: normal, value2: normal2 };
     const value =
       kind === 'sleep' ? formatReading(reading, format) : readingParts(reading, format).value;
-    return t('health.normal', { value });
+    // "Normal" is also a band, so a high pressure must not be called that.
+    return t(kind === 'bpSys' ? 'health.usual' : 'health.normal', { value });
   }
 
   return { t, format, today, dayOf, datesOf, normalOf };

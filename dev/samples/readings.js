@@ -41,7 +41,11 @@ function readingsOn(date, { seed, utcOffsetMin, poorNights, now }) {
   const instant = (minute) => new Date(midnight + minute * MINUTE_MS).toISOString();
   const reading = (kind, origin, minute, value, decimals = 0) => ({
     externalId: `${kind}:${date}:${origin}`,
-    ...{ origin, kind, at: instant(minute), value: roundTo(value, decimals), utcOffsetMin },
+    origin,
+    kind,
+    at: instant(minute),
+    value: roundTo(value, decimals),
+    utcOffsetMin,
   });
 
   const isPoor = poorNights.includes(date);

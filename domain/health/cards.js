@@ -6,6 +6,7 @@ import { READING_KINDS } from './kinds.js';
 
 const NORMAL = { days: 28, needs: 7 };
 const TREND_DAYS = 14;
+const USUAL_SLEEP_WITHIN_MIN = 10;
 
 /** For each sign of a poor night, how far past its threshold a value is. */
 const POOR_NIGHT = {
@@ -41,6 +42,13 @@ export function cardsOf(days, today) {
     .filter((series) => series.length)
     .map((series) => cardOf(series, today));
   return Object.fromEntries(cards.map((card) => [card.kind, card]));
+}
+
+/** 'more', 'less' or 'usual' against the normal, and null while there is none. */
+export function sleepAgainstNormal({ value, normal }) {
+  if (!normal) return null;
+  if (Math.abs(value - normal) < USUAL_SLEEP_WITHIN_MIN) return 'usual';
+  return value > normal ? 'more' : 'less';
 }
 
 /** The readings that made last night a poor one. Empty when it wasn't. */

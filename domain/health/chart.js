@@ -2,6 +2,7 @@
 import { addDays, daysBetween } from '../calendar.js';
 import { mean, roundTo } from '../numbers.js';
 import { bestOf } from './groups.js';
+import { isRunningTotal } from './kinds.js';
 
 /** How many days a chart spans, and how many of them each point stands for. */
 export const PERIODS = {
@@ -18,10 +19,13 @@ function averageOf(days) {
   return { value: meanOf('value'), value2: meanOf('value2') };
 }
 
-function summaryOf(days) {
-  if (!days.length) return null;
+function summaryOf(allDays, today) {
+  if (!allDays.length) return null;
+  // Today's total is still growing, and would pass for the period's lowest.
+  const finished = allDays.filter(({ kind, date }) => date !== today || !isRunningTotal(kind));
+  const days = finished.length ? finished : allDays;
   return {
-    count: days.length,
+    count: allDays.length,
     average: averageOf(days),
     lowest: bestOf(days, (day) => -day.value),
     highest: bestOf(days, (day) => day.value),
@@ -29,7 +33,7 @@ function summaryOf(days) {
 }
 
 /** A point with no reading has a null value. Where a point is one night, it carries that night. */
-export function chartOf(series, period, until) {
+export function chartOf(series, { period, until, today }) {
   const { days: length, step } = PERIODS[period];
   const from = periodStart(period, until);
   const days = series.filter(({ date }) => date >= from && date <= until);
@@ -41,5 +45,5 @@ export function chartOf(series, period, until) {
     ...averageOf(bucket),
     night: (step === 1 && bucket[0]?.night) || null,
   }));
-  return { from, until, points, summary: summaryOf(days) };
+  return { from, until, points, summary: summaryOf(days, today) };
 }

@@ -5,6 +5,19 @@ import { bestOf, groupsOf, writerOf } from './groups.js';
 import { KINDS } from './kinds.js';
 import { isDuring, nightsOf } from './sleep.js';
 
+const DAY_FIELDS = [
+  'id',
+  'kind',
+  'date',
+  'at',
+  'method',
+  'value',
+  'value2',
+  'source',
+  'origin',
+  'night',
+];
+
 const lastOf = (readings) => bestOf(readings, (reading) => reading.at);
 
 function meanOf(readings) {
@@ -39,11 +52,8 @@ export function daysOf(readings) {
     (group) => DAILY_VALUE[KINDS[group[0].kind].daily](group),
   );
 
-  return [...nights, ...days].map(
-    ({ id, kind, date, at, method, value, value2, source, origin, night = null }) => ({
-      ...{ id, kind, date, at, method },
-      ...{ value, value2, source, origin, night },
-    }),
+  return [...nights, ...days].map((day) =>
+    Object.fromEntries(DAY_FIELDS.map((field) => [field, day[field] ?? null])),
   );
 }
 

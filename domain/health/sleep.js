@@ -46,7 +46,9 @@ function sleepOf(run, segments) {
   const asleep = wallClockAtOffset(first.start, first.startOffsetMin ?? first.offsetMin);
   const awake = wallClockAtOffset(last.end, last.offsetMin);
   const isTimed = Boolean(first.startAt);
-  const timeline = isTimed ? timelineOf(segments, first.start, last.end) : [];
+  // A run leaves out the segments spent wholly awake, which its timeline still shows.
+  const inside = segments.filter(({ start, end }) => start < last.end && end > first.start);
+  const timeline = isTimed ? timelineOf(inside, first.start, last.end) : [];
   const isByDay = asleep.date === awake.date && asleep.time >= NAP.from;
 
   return {
@@ -69,7 +71,7 @@ function sleepsOf(readings) {
 }
 
 function nightAmong(sleeps) {
-  const candidates = sleeps.filter((sleep) => !sleep.isNap);
+  const candidates = sleeps.filter((sleep) => sleep.value > 0 && !sleep.isNap);
   if (!candidates.length) return [];
   const main = bestOf(
     candidates,

@@ -41,10 +41,12 @@ export function timelineOf(segments, start, end) {
   for (const span of spans.sort((a, b) => a.from - b.from)) {
     const [from, to] = [Math.max(span.from, reached), Math.min(span.to, end)];
     if (to <= from || (hasDepths && span.stage === 'asleep')) continue;
-    timeline.push({ stage: span.stage, from: minuteOf(from), to: minuteOf(to) });
+    const last = timeline.at(-1);
+    if (from === reached && last?.stage === span.stage) last.to = minuteOf(to);
+    else timeline.push({ stage: span.stage, from: minuteOf(from), to: minuteOf(to) });
     reached = to;
   }
-  return timeline;
+  return timeline.length > MAX_SPANS ? [] : timeline;
 }
 
 export const minutesIn = (timeline, stage) =>

@@ -17,9 +17,11 @@ import { DIASTOLIC_RANGE, KINDS, TYPED_KINDS } from './kinds.js';
 export const FIRST_DATE = '2000-01-01';
 
 const onlyFor = (kind, field) =>
-  yup.mixed().when('kind', ([chosen], other) => {
-    return chosen === kind ? field.required(REQUIRED) : other.nullable().strip();
-  });
+  yup
+    .mixed()
+    .when('kind', ([chosen], other) =>
+      chosen === kind ? field.required(REQUIRED) : other.nullable().strip(),
+    );
 
 const isBelowSystolic = (diastolic, { parent }) =>
   !Number.isFinite(parent.systolic) || !(diastolic >= parent.systolic);

@@ -32,7 +32,7 @@ export async function healthChart(scope, kind, { period, until = scope.today }) 
     kind,
     period,
     method: series.at(-1)?.method ?? null,
-    ...chartOf(series, period, until),
+    ...chartOf(series, { period, until, today: scope.today }),
     ...normalOn(series, until),
     sources: groupsOf(shown, writerOf).map(([first]) => first),
     entries,

@@ -4,9 +4,11 @@ import { normalStart } from '@passada/domain/health/cards';
 import { daysOf, seriesOf, withBmi } from '@passada/domain/health/days';
 import { OVERNIGHT_KINDS, READING_KINDS } from '@passada/domain/health/kinds';
 
-const around = (dates, reach) => [
-  ...new Set(dates.flatMap((date) => datesFrom(addDays(date, -reach), 2 * reach + 1))),
-];
+// A segment of sleep can change the night beside it, and that night the measures of its evening.
+const REACH_DAYS = 2;
+
+const around = (dates) =>
+  new Set([...dates].flatMap((date) => datesFrom(addDays(date, -REACH_DAYS), 2 * REACH_DAYS + 1)));
 
 const relatedKinds = (kind) => (OVERNIGHT_KINDS.includes(kind) ? OVERNIGHT_KINDS : [kind]);
 
@@ -15,13 +17,15 @@ export async function refreshDays({ db, athlete }, touched) {
   const userId = athlete.id;
   const kinds = [...new Set(touched.flatMap(({ kind }) => relatedKinds(kind)))];
   const on = (table, dates) =>
-    db(table).where({ userId }).whereIn('kind', kinds).whereIn('date', dates);
+    db(table)
+      .where({ userId })
+      .whereIn('kind', kinds)
+      .whereIn('date', [...dates]);
 
-  // A night spans midnight, so a reading bears on the dates beside its own, and they on theirs.
-  const dates = around([...new Set(touched.map(({ date }) => date))], 1);
-  const readings = await on('readings', around(dates, 2)).orderBy(['at', 'source', 'externalId']);
+  const dates = around(new Set(touched.map(({ date }) => date)));
+  const readings = await on('readings', around(dates)).orderBy(['at', 'source', 'externalId']);
   const days = daysOf(readings)
-    .filter(({ date }) => dates.includes(date))
+    .filter(({ date }) => dates.has(date))
     .map((day) => ({ ...day, userId }));
 
   await on('readingDays', dates).delete();

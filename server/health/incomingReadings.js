@@ -41,7 +41,11 @@ export function rowOf({ athlete, now }, source, input) {
   const { externalId, kind, value } = reading;
   const times = timesOf(reading, now);
   return {
-    ...{ userId: athlete.id, source, externalId, kind, value },
+    userId: athlete.id,
+    source,
+    externalId,
+    kind,
+    value,
     ...times,
     ...placeOf(reading, times, athlete),
     origin: reading.origin || null,

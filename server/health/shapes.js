@@ -16,8 +16,8 @@ import {
   uuid,
 } from '../http/shapes.js';
 
-// PostgreSQL can't store a NUL character, and one such item must not fail its whole batch.
-const label = { type: 'string', maxLength: 255, pattern: '^[^\\u0000]*$' };
+// PostgreSQL can't store a NUL or half a character, and one such item must not fail its batch.
+const label = { type: 'string', maxLength: 255, pattern: '^[^\\u0000\\p{Surrogate}]*$' };
 
 /** What every record from a health store has. */
 const storeRecordFields = {

@@ -14,8 +14,7 @@ function takenAt({ athlete, now, today }, { date, time }) {
   if (!time && (date ?? today) === today) return now;
   const at = instantIn(athlete.timeZone, date ?? today, time ?? '12:00');
   if (date < FIRST_DATE || at - now > CLOCK_SLACK_MS) throw new Refusal(400, 'takenAt');
-  // The seconds tell which of two readings typed in the same minute is the later.
-  return now - at < MINUTE_MS ? now : at;
+  return at > now ? now : at;
 }
 
 export async function addTypedReading(scope, typed) {

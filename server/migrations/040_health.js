@@ -10,7 +10,6 @@ function addMeasure(table) {
   table.text('method');
   table.text('source').notNullable();
   table.text('origin');
-  table.index(['userId', 'kind', 'date']);
 }
 
 export async function up(db) {
@@ -22,13 +21,15 @@ export async function up(db) {
     table.timestamp('startAt');
     table.smallint('startOffsetMin');
     table.jsonb('stages');
+    table.index(['userId', 'kind', 'date']);
     table.index(['userId', 'externalId']);
   });
 
   await db.schema.createTable('readingDays', (table) => {
-    table.uuid('id').primary();
+    table.uuid('id').notNullable();
     addMeasure(table);
     table.jsonb('night');
+    table.primary(['userId', 'kind', 'date', 'id']);
   });
 }
 

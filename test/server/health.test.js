@@ -156,6 +156,13 @@ describe('charts', () => {
     });
   });
 
+  test('today’s unfinished total is drawn, but is not the period’s lowest', async () => {
+    await healthAfter(athlete, daily('steps', [8000, 10_000, 300]));
+    const { points, summary } = (await athlete.get('/v1/health/charts/steps')).body;
+    expect(points.at(-1).value).toBe(300);
+    expect(summary).toMatchObject({ average: { value: 9000 }, lowest: { value: 8000 } });
+  });
+
   test('a year has one point for each week', async () => {
     await healthAfter(
       athlete,

@@ -95,3 +95,14 @@ test('measures taken asleep follow their night, also when it arrives after them'
   const { hrv } = await cardsAfter(samples, [lastNight()]);
   expect(hrv.trend.slice(-2)).toEqual([null, 50]);
 });
+
+test('a late segment that changes which sleep was the night moves its measures too', async () => {
+  const earlier = [
+    reading('hrv', 40, { at: at('23:30', 2) }),
+    sleep(at('23:00', 2), at('02:00', 1), 180),
+    sleep(at('19:00', 1), at('23:30', 1), 270),
+  ];
+  const cards = await cardsAfter(earlier, [sleep(at('00:10'), at('04:10'), 240)]);
+  expect(cards.sleep.trend.slice(-3)).toEqual([null, 180, 510]);
+  expect(cards.hrv.trend.slice(-3)).toEqual([null, 40, null]);
+});

@@ -15,7 +15,11 @@ beforeEach(async () => {
 const sync = async (batch) => (await athlete.post('/v1/sync', batch)).body;
 const workouts = async () => (await athlete.get('/v1/workouts')).body.items;
 const run = (fields) => ({
-  ...{ externalId: 'run', origin: WATCH, sport: 'run', startAt: at('22:30', 1), durationS: 1800 },
+  externalId: 'run',
+  origin: WATCH,
+  sport: 'run',
+  startAt: at('22:30', 1),
+  durationS: 1800,
   ...fields,
 });
 

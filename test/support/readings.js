@@ -10,7 +10,11 @@ export const PHONE = 'com.google.android.apps.fitness';
 export const at = (time, daysAgo = 0) => `${addDays(TODAY, -daysAgo)}T${time}:00-03:00`;
 
 export const reading = (kind, value, fields) => ({
-  ...{ externalId: randomUUID(), origin: WATCH, kind, value, at: at('07:00') },
+  externalId: randomUUID(),
+  origin: WATCH,
+  kind,
+  value,
+  at: at('07:00'),
   ...fields,
 });
 

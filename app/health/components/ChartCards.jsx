@@ -41,7 +41,7 @@ export default function ChartCards({ chart }) {
   });
   const normalNote = chart.needed
     ? `${normalOf(chart)}.`
-    : t('health.chart.normalKey', {
+    : t(kind === 'bpSys' ? 'health.chart.usualKey' : 'health.chart.normalKey', {
         value: written({ value: chart.normal, value2: chart.normal2 }),
       });
 

@@ -3,6 +3,7 @@ import { formatReading } from '@passada/domain/health/format';
 import { sourceName } from '@passada/domain/health/origins';
 import { useState } from 'react';
 
+import Button from '../../../src/components/ui/Button';
 import ConfirmSheet from '../../../src/components/ui/ConfirmSheet';
 import IconButton from '../../../src/components/ui/IconButton';
 import List from '../../../src/components/ui/List';
@@ -10,6 +11,8 @@ import ListRow from '../../../src/components/ui/ListRow';
 import { useDeleteReading } from '../../../src/hooks/health/useHealth';
 import { useReadingWords } from '../useReadingWords';
 import BandChip from './BandChip';
+
+const SHOWN_AT_FIRST = 6;
 
 function DeleteSheet({ entry, onClose }) {
   const { t, format } = useReadingWords();
@@ -33,11 +36,12 @@ function DeleteSheet({ entry, onClose }) {
 export default function EntryList({ entries }) {
   const { t, format, dayOf } = useReadingWords();
   const [toDelete, setToDelete] = useState(null);
+  const [shownCount, setShownCount] = useState(SHOWN_AT_FIRST);
 
   return (
     <>
       <List title={t('health.typed.list')}>
-        {entries.map((entry) => (
+        {entries.slice(0, shownCount).map((entry) => (
           <ListRow
             key={entry.id}
             title={formatReading(entry, format)}
@@ -53,6 +57,13 @@ export default function EntryList({ entries }) {
             )}
           </ListRow>
         ))}
+        {entries.length > shownCount && (
+          <Button
+            variant="plain"
+            label={t('health.typed.more')}
+            onPress={() => setShownCount(Infinity)}
+          />
+        )}
       </List>
       {toDelete && <DeleteSheet entry={toDelete} onClose={() => setToDelete(null)} />}
     </>

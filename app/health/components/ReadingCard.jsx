@@ -2,6 +2,7 @@
 import { isRunningTotal } from '@passada/domain/health/kinds';
 import { StyleSheet } from 'react-native';
 
+import Row from '../../../src/components/ui/Row';
 import Stack from '../../../src/components/ui/Stack';
 import Text from '../../../src/components/ui/Text';
 import { SPACE } from '../../../src/constants/layout';
@@ -17,24 +18,29 @@ function notesOn(card, { t, today, dayOf, normalOf }) {
   return isRunningTotal(card.kind) ? [t('health.soFar'), normalOf(card)] : [normalOf(card)];
 }
 
-export default function ReadingCard({ kind, card }) {
+/** A `wide` card takes a whole row, with its trend beside the figures instead of under them. */
+export default function ReadingCard({ kind, card, wide }) {
   const notes = notesOn(card, useReadingWords());
+  const Body = wide ? Row : Stack;
   return (
-    <KindCard kind={kind} style={styles.card}>
-      <Stack gap="none" style={styles.figures}>
-        {card && <ReadingFigure reading={card} />}
-        {notes.map((note) => (
-          <Text key={note} variant="caption" tone="secondary">
-            {note}
-          </Text>
-        ))}
-      </Stack>
-      {card && <Trend card={card} />}
+    <KindCard kind={kind} style={[styles.card, wide && styles.wide]}>
+      <Body gap="xs" style={styles.fills}>
+        <Stack gap="none" grow={wide} style={styles.fills}>
+          {card && <ReadingFigure reading={card} />}
+          {notes.map((note) => (
+            <Text key={note} variant="caption" tone="secondary">
+              {note}
+            </Text>
+          ))}
+        </Stack>
+        {card && <Trend card={card} tall={wide} />}
+      </Body>
     </KindCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', gap: SPACE.xs, padding: SPACE.md },
-  figures: { flexGrow: 1 },
+  wide: { flexBasis: '100%' },
+  fills: { flexGrow: 1 },
 });

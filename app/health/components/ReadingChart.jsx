@@ -22,6 +22,10 @@ const LABELLED_POSITIONS = {
 };
 const DATE_FORMATS = { week: 'weekdayShort', month: 'dayMonthShort', year: 'monthShort' };
 
+const SIDE_ROOM = 0.7;
+// Enough that an almost level line still gets a grid in whole tenths.
+const HEAD_ROOM = 0.15;
+
 // The two pressures have different bands, so each gets a plot of its own.
 const PRESSURES = [
   { pressure: 'systolic', field: 'value', normalField: 'normal' },
@@ -53,8 +57,8 @@ function Panel({ chart, summary, chosen, onChoose, ...part }) {
   return (
     <Plot
       height={pressure ? 160 : 200}
-      xDomain={[-0.5, values.length - 0.5]}
-      yDomain={isAmount ? [0, high] : [low - 0.15, high + 0.15]}
+      xDomain={[-SIDE_ROOM, values.length - 1 + SIDE_ROOM]}
+      yDomain={isAmount ? [0, high] : [low - HEAD_ROOM, high + HEAD_ROOM]}
       {...(pressure && pressureAxis(pressure, low, high))}
       xTicks={LABELLED_POSITIONS[period].map((value) => ({
         value,

@@ -19,6 +19,7 @@ export default function SegmentCards({ segment, cards }) {
     ...small.filter((kind) => cards[kind]),
     ...small.filter((kind) => !cards[kind]),
   ];
+  const unpaired = measuredFirst.length % 2 ? measuredFirst.at(-1) : null;
 
   return (
     <>
@@ -34,7 +35,12 @@ export default function SegmentCards({ segment, cards }) {
       )}
       <Row gap="md" wrap style={styles.even}>
         {measuredFirst.map((kind) => (
-          <ReadingCard key={kind} kind={kind} card={cards[kind]} />
+          <ReadingCard
+            key={kind}
+            kind={kind}
+            card={cards[kind]}
+            wide={segment === 'day' || kind === unpaired}
+          />
         ))}
       </Row>
     </>

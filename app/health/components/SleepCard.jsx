@@ -1,4 +1,6 @@
 // The latest night: time asleep against the normal, and its stages.
+import { sleepAgainstNormal } from '@passada/domain/health/cards';
+
 import Chip from '../../../src/components/ui/Chip';
 import Row from '../../../src/components/ui/Row';
 import { useReadingWords } from '../useReadingWords';
@@ -6,16 +8,14 @@ import KindCard from './KindCard';
 import ReadingFigure from './ReadingFigure';
 import SleepStages from './SleepStages';
 
-const SAME_WITHIN_MIN = 10;
-
 function comparisonOf(card, { t, format, normalOf }) {
-  if (card.needed) return { label: normalOf(card) };
-  const difference = card.value - card.normal;
-  if (Math.abs(difference) < SAME_WITHIN_MIN) return { label: t('health.atNormal'), tone: 'good' };
-  const amount = format.hoursAndMinutes(Math.abs(difference));
-  return difference > 0
-    ? { label: t('health.aboveNormal', { amount }), tone: 'good' }
-    : { label: t('health.belowNormal', { amount }) };
+  const slept = sleepAgainstNormal(card);
+  if (!slept) return { label: normalOf(card) };
+  const amount = format.hoursAndMinutes(Math.abs(card.value - card.normal));
+  return {
+    label: t(`health.slept.${slept}`, { amount }),
+    tone: slept === 'less' ? 'soft' : 'good',
+  };
 }
 
 export default function SleepCard({ card }) {

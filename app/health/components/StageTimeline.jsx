@@ -11,7 +11,7 @@ import { STAGE_FILLS } from '../looks';
 
 const LANE_HEIGHT = 23;
 const SPAN_HEIGHT = 17;
-const NARROWEST = 2;
+const NARROWEST = 3;
 
 function Label({ style, children }) {
   return (

@@ -14,6 +14,11 @@ test('9. a reading of 185/112 shows stage 3 and the medical care warning', async
   await expect(card).toContainText('Stage 3');
   await expect(app.text('seek medical care')).toBeVisible();
 
+  await app.openTab('This Week');
+  await expect(app.role('heading', 'This Week')).toBeVisible();
+  await expect(app.text('seek medical care')).toBeVisible();
+
+  await app.openTab('Health');
   await card.click();
   await app.tap('Delete 185/112 mmHg');
   await app.tap('Delete');
