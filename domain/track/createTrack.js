@@ -1,43 +1,87 @@
 // Measures a track one fix at a time, for the live screen, the report and the server alike.
-import { getDistance } from 'geolib';
-
+import { createAscent } from './ascent.js';
 import { isGoodFix } from './fixes.js';
+import { metresBetween } from './geometry.js';
+import { createJumpFilter } from './jumps.js';
+import { createSmoother } from './smoothing.js';
+import { currentSpeedMps } from './speed.js';
+import { createStillness, wanderRadiusM } from './stillness.js';
+import { createStopFilter } from './stops.js';
 
-const TOP_SPEED_MPS = { walk: 12, run: 12, cycle: 40 };
+// A segment that ends in a leap before it got this far was a position that the phone remembered.
+const FALSE_START_M = 100;
 
+/**
+ * Fixes `{ t, lat, lon, alt?, accuracy? }` pass through jumps → smoother → stops, and become the
+ * `path` of `{ t, lat, lon, alt, distanceM, startsSegment }`, which trails them by some seconds.
+ */
 export function createTrack({ sport }) {
+  const stops = createStopFilter({ onPoint: extendPath });
+  const smoother = createSmoother({ onPoint: (point) => stops.add(point, smoother.jitter.metres) });
+  const jumps = createJumpFilter({ sport, onFix: follow, onLeap: leap });
+  const ascent = createAscent({ sport });
   const path = [];
-  let last = null;
+  let stillness = createStillness();
+  let segmentStart = 0;
+  let newest = null;
   let distanceM = 0;
-  let ascentM = null;
-  let speedMps = null;
+
+  function extendPath(point) {
+    const { t, lat, lon, alt } = point;
+    const last = path.at(-1);
+    const startsSegment = path.length === segmentStart;
+    const legM = startsSegment ? 0 : metresBetween(last, point);
+    path.push({ t, lat, lon, alt, distanceM: (last?.distanceM ?? 0) + legM, startsSegment });
+  }
+
+  function follow(fix) {
+    newest = fix;
+    smoother.add(fix);
+    stillness.add(fix, smoother.jitter.metres);
+    if (stillness.isStill()) return;
+    ascent.add(fix);
+    // The live figure reaches past the path to the newest fix, and never runs backwards.
+    const last = path.at(-1);
+    distanceM = Math.max(distanceM, last.distanceM + metresBetween(last, fix));
+  }
+
+  function closeSegment({ shortestM }) {
+    smoother.end();
+    stops.end();
+    ascent.end();
+    const first = path[segmentStart];
+    if (first && path.at(-1).distanceM - first.distanceM < shortestM) path.length = segmentStart;
+    segmentStart = path.length;
+    distanceM = path.at(-1)?.distanceM ?? 0;
+    stillness = createStillness();
+    newest = null;
+  }
+
+  function leap() {
+    closeSegment({ shortestM: FALSE_START_M });
+  }
+
+  /** For Pause and Finish: settles the last seconds, and counts nothing until the next fix. */
+  function endSegment() {
+    jumps.end();
+    closeSegment({ shortestM: 0 });
+  }
 
   function add(fix) {
-    if (!isGoodFix(fix) || fix.t <= last?.t) return;
-    const { t, lat, lon, alt = null } = fix;
-    if (last) {
-      const legM = getDistance(last, fix, 0.01);
-      if (legM / (t - last.t) > (TOP_SPEED_MPS[sport] ?? TOP_SPEED_MPS.cycle)) return;
-      speedMps = legM / (t - last.t);
-      distanceM += legM;
-      if (alt !== null && last.alt !== null) ascentM += Math.max(0, alt - last.alt);
-    }
-    last = { t, lat, lon, alt, distanceM, startsSegment: !last };
-    path.push(last);
+    if (isGoodFix(fix)) jumps.add(fix);
   }
 
-  function endSegment() {
-    last = null;
-    speedMps = null;
+  function read() {
+    const isStill = stillness.isStill();
+    const driftM = wanderRadiusM(smoother.jitter.metres);
+    return {
+      distanceM,
+      ascentM: ascent.totalM(),
+      speedMps: newest && (isStill ? 0 : currentSpeedMps(path, driftM)),
+      isStill,
+      position: newest && { t: newest.t, lat: newest.lat, lon: newest.lon },
+    };
   }
-
-  const read = () => ({
-    distanceM,
-    ascentM,
-    speedMps,
-    isStill: speedMps !== null && speedMps < 0.3,
-    position: last && { t: last.t, lat: last.lat, lon: last.lon },
-  });
 
   return { add, endSegment, read, path };
 }

@@ -1,0 +1,42 @@
+// Tells within seconds that the athlete has stopped or set off, as auto-pause needs.
+import { metresBetween } from './geometry.js';
+
+export const STILL_MPS = 0.4;
+const SURELY_MOVING_MPS = 1.2;
+const SHORTEST_LOOK_S = 4;
+const LOOK_S_PER_JITTER_M = 6;
+const SMALLEST_WANDER_M = 8;
+const WANDER_PER_JITTER = 10;
+const LARGEST_WANDER_M = 20;
+
+/** How far the fixes of a phone at rest may stray. */
+export const wanderRadiusM = (jitterM) =>
+  Math.min(SMALLEST_WANDER_M + WANDER_PER_JITTER * jitterM, LARGEST_WANDER_M);
+
+/** Takes each point, and gives the straight-line speed over the last `seconds`: null at first. */
+export function createRecentSpeed() {
+  const recent = [];
+  return (point, seconds) => {
+    recent.push(point);
+    while (recent.length > 1 && point.t - recent[1].t >= seconds) recent.shift();
+    const elapsedS = point.t - recent[0].t;
+    return elapsedS < seconds ? null : metresBetween(recent[0], point) / elapsedS;
+  };
+}
+
+export function createStillness() {
+  const speedTo = createRecentSpeed();
+  let restingPlace = null;
+
+  function add(fix, jitterM) {
+    const speedMps = speedTo(fix, SHORTEST_LOOK_S + LOOK_S_PER_JITTER_M * jitterM);
+    if (speedMps === null) return;
+    if (speedMps < STILL_MPS) restingPlace = fix;
+    else if (restingPlace) {
+      const hasLeft = metresBetween(restingPlace, fix) > wanderRadiusM(jitterM);
+      if (hasLeft || speedMps > SURELY_MOVING_MPS) restingPlace = null;
+    }
+  }
+
+  return { add, isStill: () => restingPlace !== null };
+}
