@@ -93,6 +93,7 @@ export function composeDays(brief, budgets, intensity) {
     }),
   );
   if (sessions.includes(null) || !canCarry(intensity, sessionCount, totalOf(slots))) return null;
+  if (intensity.hasStrides && !sessions.some(({ kind }) => kind === 'strides')) return null;
 
   return dates.map((date, weekday) => ({
     date,

@@ -130,5 +130,7 @@ export function intensitiesFor(situation, { weekStart, weekMin, maxHardDays, tap
     hasStrides: true,
     needs: { sessions: 2, weekMin: RULES.stridesFromWeekMin },
   };
-  return canStride ? [...withHardDays, stridesOnly] : withHardDays;
+  return canStride && inTurn([false, true], weekStart)
+    ? [...withHardDays, stridesOnly]
+    : withHardDays;
 }

@@ -8,7 +8,7 @@ import { formulaWeek, isSpike, targetOf } from './formulaWeek.js';
 import { remainderOf } from './remainder.js';
 import { THRESHOLDS } from './thresholds.js';
 import { planRestart, planWeek } from './week.js';
-import { mondayAfter, repeatingDaysOf, weekAt } from './weeks.js';
+import { matchWeek, mondayAfter, repeatingDaysOf, weekAt } from './weeks.js';
 
 /** Requests that plan a week afresh because something about the athlete changed. */
 const CAUSES = ['calendar', 'race', 'history'];

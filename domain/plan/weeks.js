@@ -4,6 +4,9 @@ import { sum } from '../numbers.js';
 import { isStrength } from './days.js';
 import { THRESHOLDS } from './thresholds.js';
 
+/** When next week is proposed, on Saturday. */
+export const PROPOSAL_TIME = '18:00';
+
 export const mondayAfter = (date) => addDays(weekStartOf(date), 7);
 
 /** The days that repeat after `week`: its own, unless it was special or changed on the way. */

@@ -1,13 +1,12 @@
 // Proposes next week on Saturday evening, for each athlete in their own time zone.
 import { addDays, instantIn } from '@passada/domain/calendar';
-import { mondayAfter } from '@passada/domain/plan/weeks';
+import { mondayAfter, PROPOSAL_TIME } from '@passada/domain/plan/weeks';
 
 import { Refusal } from '../core/refusal.js';
 import { changeAthlete } from '../core/scope.js';
 import { makeProposal, refreshProposals } from './pending.js';
 import { readSituation, readState, saveState } from './queries.js';
 
-const PROPOSAL_TIME = '18:00';
 const BATCH_SIZE = 200;
 // Leaves most of the connection pool to requests.
 const ATHLETES_AT_ONCE = 3;
