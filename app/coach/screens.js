@@ -1,1 +1,5 @@
-export default {};
+import CoachScreen from './CoachScreen';
+
+export default {
+  tab: { name: 'Coach', path: 'coach', icon: 'chatbubbles', component: CoachScreen },
+};
