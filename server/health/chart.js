@@ -9,6 +9,9 @@ import { readingsBetween } from './days.js';
 
 const MAX_ENTRIES = 60;
 
+// A year's points are weekly averages, which have no use for each night's stages.
+const YEAR_COLUMNS = ['kind', 'date', 'value', 'value2', 'method', 'source', 'origin'];
+
 async function entriesOf({ db, athlete }, kind, from, until) {
   const readings = await db('readings')
     .where({ userId: athlete.id, kind })
@@ -24,7 +27,8 @@ async function entriesOf({ db, athlete }, kind, from, until) {
 export async function healthChart(scope, kind, { period, until = scope.today }) {
   const from = periodStart(period, until);
   const [earliest] = [from, normalStart(until)].sort();
-  const series = await readingsBetween(scope, kind, earliest, until);
+  const columns = period === 'year' ? YEAR_COLUMNS : '*';
+  const series = await readingsBetween(scope, kind, earliest, until, columns);
   const entries = TYPED_KINDS.includes(kind) ? await entriesOf(scope, kind, from, until) : [];
   const shown = [...series.filter(({ date }) => date >= from), ...entries];
 

@@ -32,6 +32,7 @@ export async function refreshDays({ db, athlete }, touched) {
   await db.batchInsert('readingDays', days);
 }
 
+// Times and nights are the costly columns to parse, and only a card's own day shows them.
 const RECENT_DAYS = `
   select days.*
   from unnest(:kinds::text[]) as wanted (kind),
@@ -41,7 +42,10 @@ const RECENT_DAYS = `
     order by date desc limit 1
   ) as latest,
   lateral (
-    select * from reading_days
+    select id, kind, date, value, value2, method, source, origin,
+      case when date = latest.date then at end as at,
+      case when date = latest.date then night end as night
+    from reading_days
     where user_id = :userId and kind = wanted.kind
       and date between least(latest.date, :from) and latest.date
     order by date
@@ -55,10 +59,11 @@ export async function recentDays({ db, athlete, today }) {
 }
 
 /** One reading a day of a kind, oldest first, from one plain date to another. */
-export async function readingsBetween({ db, athlete }, kind, from, to) {
+export async function readingsBetween({ db, athlete }, kind, from, to, columns = '*') {
   const days = await db('readingDays')
     .where({ userId: athlete.id })
     .whereIn('kind', kind === 'bmi' ? ['bmi', 'weight'] : [kind])
-    .whereBetween('date', [from, to]);
+    .whereBetween('date', [from, to])
+    .select(columns);
   return seriesOf(withBmi(days, athlete.profile.heightCm), kind);
 }

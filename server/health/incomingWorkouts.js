@@ -4,7 +4,7 @@ import { sum } from '@passada/domain/numbers';
 import { checkerFor } from '../http/validation.js';
 import { prepareCopy } from '../workouts/prepare.js';
 import { offsetMinOf, usableRecord } from './records.js';
-import { MAX_LEGS, workoutInput } from './shapes.js';
+import { MAX_LEGS, TOTALS, workoutInput } from './shapes.js';
 
 const checkShape = checkerFor(workoutInput);
 
@@ -16,7 +16,9 @@ export const copyIdsOf = (externalId) => [
   ...Array.from({ length: MAX_LEGS }, (_, position) => legId(externalId, position)),
 ];
 
-function measuresOf({ sport, startAt, heartRate, pauses, ...totals }) {
+function measuresOf(part) {
+  const { sport, startAt, heartRate, pauses } = part;
+  const totals = Object.fromEntries(['durationS', ...TOTALS].map((name) => [name, part[name]]));
   const pausedS = sum(pauses ?? [], ({ from, to }) => Math.max(0, to - from));
   return { sport, startAt, heartRate, pauses, totals, elapsedS: totals.durationS + pausedS };
 }

@@ -43,7 +43,15 @@ export const readingInput = object(
 
 export const MAX_LEGS = 12;
 
-const TOTALS = ['distanceM', 'avgHr', 'maxHr', 'avgPowerW', 'cadence', 'ascentM', 'calories'];
+export const TOTALS = [
+  'distanceM',
+  'avgHr',
+  'maxHr',
+  'avgPowerW',
+  'cadence',
+  'ascentM',
+  'calories',
+];
 
 const leg = object(
   {

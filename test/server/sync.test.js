@@ -101,7 +101,7 @@ test('bad items are skipped and reported, and the rest are kept', async () => {
     ['invalid', run({ externalId: 'c', startAt: 'yesterday' })],
   ];
   const reply = await sync({
-    workouts: [...badWorkouts.map(([, item]) => item), run()],
+    workouts: [...badWorkouts.map(([, item]) => item), run({ __defineGetter__: 'ignored' })],
     readings: [...badReadings.map(([, item]) => item), reading('spo2', 97)],
   });
 
