@@ -1,10 +1,8 @@
 // The notifications that the plan, last night's sleep and the settings call for at a given time.
 import { addDays, deviceInstant, deviceWallClock, HOUR_MS } from '@passada/domain/calendar';
-import { mondayAfter } from '@passada/domain/plan/weeks';
+import { mondayAfter, PROPOSAL_TIME } from '@passada/domain/plan/weeks';
 
 import { morningGreeting } from './greeting';
-
-const PROPOSAL_TIME = '18:00';
 
 const tab = (screen) => ({ screen: 'Tabs', params: { screen } });
 
