@@ -3,6 +3,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 
 import { createApi } from '../services/api';
 import { onForeground, watchPresence } from '../services/presence';
+import { speechFiles } from '../services/speechFiles';
 import { useSession } from '../stores/session';
 import { keepUpInBackground } from './background';
 import { createCache } from './cache';
@@ -15,6 +16,8 @@ import { createUploads } from './uploads/createUploads';
 
 export function createServices(adapters) {
   watchPresence();
+  // A crash in voice mode can leave its take behind.
+  speechFiles.deleteAll();
 
   const services = {
     ...adapters,
