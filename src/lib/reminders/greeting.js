@@ -1,14 +1,8 @@
 // The morning greeting with last night's sleep, for the notification and for This Week.
 import { deviceInstant, deviceWallClock, HOUR_MS } from '@passada/domain/calendar';
+import { sleepAgainstNormal } from '@passada/domain/health/cards';
 
 const MORNING_MS = 5 * HOUR_MS;
-const NEAR_NORMAL_MIN = 10;
-
-function comparisonOf({ value, normal }) {
-  if (!normal) return 'alone';
-  if (Math.abs(value - normal) < NEAR_NORMAL_MIN) return 'usual';
-  return value > normal ? 'more' : 'less';
-}
 
 /** Null when last night has no sleep reading, and once the morning is over. */
 export function morningGreeting({ health, settings, now, text: { t, format } }) {
@@ -21,7 +15,7 @@ export function morningGreeting({ health, settings, now, text: { t, format } }) 
     date,
     at,
     title: t('reminders.greeting.title'),
-    body: t(`reminders.greeting.${comparisonOf(sleep)}`, {
+    body: t(`reminders.greeting.${sleepAgainstNormal(sleep) ?? 'alone'}`, {
       sleep: format.hoursAndMinutes(sleep.value),
       difference: format.hoursAndMinutes(Math.abs(sleep.value - sleep.normal)),
     }),
