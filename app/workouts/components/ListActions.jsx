@@ -1,5 +1,6 @@
 // The two buttons above the list of workouts.
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../../src/components/ui/Button';
 import Row from '../../../src/components/ui/Row';
@@ -9,16 +10,16 @@ export default function ListActions() {
   const { t } = useText();
   const { navigate } = useNavigation();
   return (
-    <Row>
+    <Row wrap>
       <Button
-        grow
+        style={styles.button}
         variant="secondary"
         icon="add"
         label={t('workouts.list.add')}
         onPress={() => navigate('AddWorkout')}
       />
       <Button
-        grow
+        style={styles.button}
         variant="secondary"
         icon="trending-up"
         label={t('workouts.list.progress')}
@@ -27,3 +28,5 @@ export default function ListActions() {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
