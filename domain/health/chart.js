@@ -1,5 +1,5 @@
 // A week, a month or a year of one kind of reading, as the points of a chart.
-import { addDays, daysBetween } from '../calendar.js';
+import { addDays } from '../calendar.js';
 import { mean, roundTo } from '../numbers.js';
 import { bestOf } from './groups.js';
 import { isRunningTotal } from './kinds.js';
@@ -38,12 +38,13 @@ export function chartOf(series, { period, until, today }) {
   const from = periodStart(period, until);
   const days = series.filter(({ date }) => date >= from && date <= until);
 
-  const buckets = Array.from({ length: length / step }, () => []);
-  for (const day of days) buckets[Math.floor(daysBetween(from, day.date) / step)].push(day);
-  const points = buckets.map((bucket, position) => ({
-    date: addDays(from, position * step),
-    ...averageOf(bucket),
-    night: (step === 1 && bucket[0]?.night) || null,
-  }));
+  let taken = 0;
+  const points = Array.from({ length: length / step }, (_, position) => {
+    const [first, nextDate] = [taken, addDays(from, (position + 1) * step)];
+    while (taken < days.length && days[taken].date < nextDate) taken += 1;
+    const own = days.slice(first, taken);
+    const night = (step === 1 && own[0]?.night) || null;
+    return { date: addDays(from, position * step), ...averageOf(own), night };
+  });
   return { from, until, points, summary: summaryOf(days, today) };
 }
