@@ -1,5 +1,5 @@
 // Gathers an athlete's progress over a period of whole weeks.
-import { addDays } from '@passada/domain/calendar';
+import { addDays, weekStartOf } from '@passada/domain/calendar';
 import { easyPaces } from '@passada/domain/progress/easyPace';
 import { LEAD_IN_WEEKS, loadOverWeeks } from '@passada/domain/progress/load';
 import {
@@ -19,7 +19,7 @@ export async function readProgress(scope, weekCount) {
   const start = periodStart(today, weekCount);
   const leadInStart = addDays(start, -7 * LEAD_IN_WEEKS);
   const [workouts, situation, completion, bests] = await Promise.all([
-    workoutsBetween(scope, leadInStart, today),
+    workoutsBetween(scope, leadInStart, addDays(weekStartOf(today), 6)),
     readSituation(scope),
     completionByWeek(scope, start, today),
     readBests(scope),

@@ -1,17 +1,20 @@
 // The end of a strength session: saved, or still here to be saved again.
+import Banner from '../../../src/components/ui/Banner';
 import Button from '../../../src/components/ui/Button';
 import EmptyState from '../../../src/components/ui/EmptyState';
 import ErrorBanner from '../../../src/components/ui/ErrorBanner';
 import Figure from '../../../src/components/ui/Figure';
 import Screen from '../../../src/components/ui/Screen';
 import Skeleton from '../../../src/components/ui/Skeleton';
+import { useStrengthSession } from '../../../src/hooks/strength/useStrengthSession';
 import { useIsOnline } from '../../../src/hooks/useIsOnline';
 import { useText } from '../../../src/hooks/useText';
 import WeekButton from './WeekButton';
 
-export default function Finished({ saving }) {
+export default function Finished({ date, saving }) {
   const { t, format } = useText();
   const isOnline = useIsOnline();
+  const { outcome } = useStrengthSession(date);
   const workout = saving.variables;
 
   return (
@@ -37,6 +40,7 @@ export default function Finished({ saving }) {
           <WeekButton />
         </EmptyState>
       )}
+      {outcome === 'partlyDone' && <Banner message={t('strength.partlyDone')} />}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export default function Overview({ date, onStart, onMarkDone }) {
   const { t, format } = useText();
   const { clock } = useServices();
   const today = useToday();
-  const { plan, session, outcome } = useStrengthSession(date);
+  const { query, session, outcome } = useStrengthSession(date);
 
   const actions = session && (
     <>
@@ -40,7 +40,7 @@ export default function Overview({ date, onStart, onMarkDone }) {
 
   return (
     <Screen title={t('sports.strength')} source="calculated" footer={actions}>
-      <Loaded query={plan} skeleton={[170, 420]}>
+      <Loaded query={query} skeleton={[170, 420]}>
         {() =>
           session ? (
             <>

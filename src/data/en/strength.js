@@ -19,7 +19,7 @@ const screens = {
     markDone: 'I did it without the timer',
     outcomes: { done: 'Done', partlyDone: 'Partly done', queued: 'Saved, pending upload' },
     otherDay:
-      'This is planned for {{day}}. Done now, it is saved as today’s workout, and its report lets you count it for this session.',
+      'This is planned for {{day}}. Done now, it is saved as today’s workout, and its report lets you count it for another day of this week.',
     noneTitle: 'No strength on this day',
     none: 'Your week shows which days have it. Strength joins the plan from three training days a week.',
     toWeek: 'See my week',
@@ -63,6 +63,7 @@ const screens = {
       save: 'Save and end',
       discard: 'Leave without saving',
     },
+    partlyDone: 'It took under half the planned time, so your week shows it as partly done.',
     savedTitle: 'Nice work',
     saved: 'Your strength session is saved with your workouts.',
     savedOffline:

@@ -3,7 +3,7 @@ import exercises from './exercises';
 const screens = {
   strength: {
     exercises: 'Exercícios',
-    sets: 'Séries de cada',
+    sets: 'Séries',
     time: 'Tempo',
     noEquipment: 'Sem equipamento',
     reps: '{{reps}} repetições',
@@ -18,7 +18,7 @@ const screens = {
     markDone: 'Já fiz, sem o cronômetro',
     outcomes: { done: 'Feito', partlyDone: 'Feito em parte', queued: 'Salvo, envio pendente' },
     otherDay:
-      'Este treino está planejado para {{day}}. Se fizer agora, ele fica salvo como treino de hoje, e no relatório você pode contá-lo para esta sessão.',
+      'Este treino está planejado para {{day}}. Se fizer agora, ele fica salvo como treino de hoje, e no relatório você pode contá-lo para outro dia desta semana.',
     noneTitle: 'Sem treino de força neste dia',
     none: 'Sua semana mostra em quais dias ele está. A força entra no plano a partir de três dias de treino por semana.',
     toWeek: 'Ver minha semana',
@@ -62,6 +62,8 @@ const screens = {
       save: 'Salvar e encerrar',
       discard: 'Sair sem salvar',
     },
+    partlyDone:
+      'Como durou menos da metade do tempo planejado, ele aparece na semana como feito em parte.',
     savedTitle: 'Mandou bem',
     saved: 'Seu treino de força está salvo com os outros treinos.',
     savedOffline:

@@ -1,20 +1,17 @@
 // The strength session planned for a date, and what became of it.
-import { usePlan } from '../plan/usePlan';
-import { useQueued } from '../workouts/useUploadQueue';
+import { isStrength } from '@passada/domain/plan/days';
 
-const isStrength = ({ sport }) => sport === 'strength';
+import { usePlanDay } from '../plan/usePlanDay';
+import { useQueued } from '../workouts/useUploadQueue';
 
 /** `outcome` is 'done', 'partlyDone', 'queued' while its workout is still on the phone, or null. */
 export function useStrengthSession(date) {
-  const plan = usePlan();
+  const { query, day } = usePlanDay(date);
+  const session = day?.sessions.find(isStrength);
   const isQueued = useQueued('workout').some(
     (workout) => isStrength(workout) && workout.date === date,
   );
-  const session = [plan.data?.week, plan.data?.nextWeek]
-    .flatMap((week) => week?.days ?? [])
-    .find((day) => day.date === date)
-    ?.sessions.find(isStrength);
 
-  if (session?.completedWorkoutId) return { plan, session, outcome: session.status };
-  return { plan, session, outcome: isQueued ? 'queued' : null };
+  if (session?.completedWorkoutId) return { query, session, outcome: session.status };
+  return { query, session, outcome: isQueued ? 'queued' : null };
 }
