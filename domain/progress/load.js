@@ -1,7 +1,7 @@
 // Acute against chronic load over the weeks, by the planner's own rules.
 import { addDays } from '../calendar.js';
-import { isSpike } from '../plan/formulaWeek.js';
-import { historyOf, wholeWeeksBetween } from '../plan/history.js';
+import { trendOf } from '../plan/formulaWeek.js';
+import { loadsOf, wholeWeeksBetween } from '../plan/history.js';
 import { THRESHOLDS } from '../plan/thresholds.js';
 
 const LIGHT_RATIO = 0.8;
@@ -14,7 +14,7 @@ export function loadOverWeeks(weeks, { history, firstWorkoutOn: firstOn }) {
   const { acuteLoad, chronicLoad, ratio, end } = history;
   const past = weeks.slice(LEAD_IN_WEEKS, -1).map(({ weekStart }, index) => {
     const workouts = weeks.slice(index, index + LEAD_IN_WEEKS + 1).flatMap((week) => week.workouts);
-    return { weekStart, ...historyOf({ workouts, today: addDays(weekStart, 6), firstOn }) };
+    return { weekStart, ...loadsOf({ workouts, today: addDays(weekStart, 6), firstOn }) };
   });
   const isComparable = chronicLoad > 0 && firstOn && wholeWeeksBetween(firstOn, end) > 0;
   return {
@@ -27,7 +27,5 @@ export function loadOverWeeks(weeks, { history, firstWorkoutOn: firstOn }) {
 
 export function loadBalance(ratio) {
   if (ratio === null) return 'unknown';
-  if (isSpike({ ratio })) return 'spike';
-  if (ratio > THRESHOLDS.factor.risingRatio) return 'rising';
-  return ratio < LIGHT_RATIO ? 'light' : 'steady';
+  return ratio < LIGHT_RATIO ? 'light' : trendOf({ ratio });
 }
