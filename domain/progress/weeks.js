@@ -4,7 +4,7 @@ import { roundTo, sum } from '../numbers.js';
 import { WORKOUT_SPORTS } from '../sports.js';
 import { ZONE_INDEXES } from '../zones.js';
 
-export const PERIODS_IN_WEEKS = [12, 26, 52];
+export const PERIODS_IN_WEEKS = [12, 26];
 
 /** The Monday that begins a period ending with today's week. */
 export const periodStart = (today, weekCount) => addDays(weekStartOf(today), -7 * (weekCount - 1));

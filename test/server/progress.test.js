@@ -31,8 +31,8 @@ test('a new athlete has twelve empty weeks and nothing made up', async () => {
   expect(rest.load).toMatchObject({ acuteLoad: 0, chronicLoad: 0, ratio: null });
 });
 
-test('a year can be asked for, but not any period at all', async () => {
-  expect((await progress('?weeks=52')).weeks).toHaveLength(52);
+test('six months can be asked for, but not any period at all', async () => {
+  expect((await progress('?weeks=26')).weeks).toHaveLength(26);
   expect((await athlete.get('/v1/progress?weeks=5000')).status).toBe(400);
 });
 

@@ -1,7 +1,7 @@
 export default {
   progress: {
     title: 'Progress',
-    periods: { 12: '12 weeks', 26: '6 months', 52: '1 year' },
+    periods: { 12: '12 weeks', 26: '6 months' },
     emptyTitle: 'Progress starts with one workout',
     empty: 'Your weekly totals, load and personal bests will grow here as you train.',
     record: 'Record a workout',

@@ -1,7 +1,7 @@
 export default {
   progress: {
     title: 'Evolução',
-    periods: { 12: '12 semanas', 26: '6 meses', 52: '1 ano' },
+    periods: { 12: '12 semanas', 26: '6 meses' },
     emptyTitle: 'A evolução começa com um treino',
     empty: 'Seus totais semanais, sua carga e seus recordes vão crescer aqui conforme você treina.',
     record: 'Gravar um treino',
