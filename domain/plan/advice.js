@@ -3,7 +3,7 @@ import { sum } from '../numbers.js';
 import { isHard, loadOf, minutesOf, trainingOf } from './days.js';
 import { formulaWeek, isSpike } from './formulaWeek.js';
 import { totalOf } from './minutes.js';
-import { starterOpening } from './openingWeek.js';
+import { restartOpening, starterOpening } from './openingWeek.js';
 import { raisedLimit, weeklyLimitOf } from './schedule.js';
 import { THRESHOLDS } from './thresholds.js';
 import { mondayAfter, repeatingDaysOf } from './weeks.js';
@@ -74,15 +74,21 @@ export function limitOffers(profile, week) {
   return weeklyLimitMin > limitMin ? [{ kind: 'raiseLimit', limitMin, weeklyLimitMin }] : [];
 }
 
+/** Whether this week is already a fresh start, and as big as starting again would make it. */
+function hasJustStarted(situation) {
+  const { kind, origin } = situation.current;
+  const opening = kind === 'first' && origin.opening;
+  return opening && totalOf(opening.budgets) >= totalOf(restartOpening(situation).budgets);
+}
+
 /** What This Week offers beside the plan. */
 export function offersFor(situation) {
   const { current, profile, weeks, today } = situation;
   if (!current) return [];
-  const hasJustStarted = current.kind === 'first' && Boolean(current.origin.opening);
 
   const offersRestart =
     situation.origin &&
-    !hasJustStarted &&
+    !hasJustStarted(situation) &&
     canStartAgain(situation, formulaWeek(situation, mondayAfter(today)));
   return [
     ...(current.isRepeated ? [{ kind: 'update', request: { kind: 'update' } }] : []),

@@ -4,7 +4,8 @@ import { median, roundTo, sum } from '../numbers.js';
 import { ENDURANCE_SPORTS } from '../sports.js';
 import { THRESHOLDS } from './thresholds.js';
 
-const { chronicWeeks, outsizeTimesNext, falseStartMin, maxEasyPrice } = THRESHOLDS.history;
+const { chronicWeeks, outsizeTimesNext, falseStartMin, maxEasyPrice, easyPriceSpread } =
+  THRESHOLDS.history;
 const CHRONIC_DAYS = chronicWeeks * 7;
 
 /** Windows are whole days. They end yesterday, or today once today has a workout. */
@@ -45,12 +46,17 @@ function startOf(workouts, firstOn, origin) {
   return wasTraining ? firstOn : origin.beginsOn;
 }
 
+const priceOf = (...efforts) =>
+  sum(efforts, ({ load }) => load) / sum(efforts, ({ minutes }) => minutes);
+
+/** Load per minute over the easy workouts: those not much above the athlete's middling one. */
 function easyPriceOf(sport, { efforts, hardIds }) {
-  const prices = efforts
+  const unforced = efforts
     .filter((effort) => effort.sport === sport && effort.minutes >= 1 && !hardIds.has(effort.id))
-    .map(({ load, minutes }) => load / minutes)
-    .filter((price) => price <= maxEasyPrice);
-  return prices.length ? roundTo(Math.max(1, median(prices)), 2) : null;
+    .filter((effort) => priceOf(effort) <= maxEasyPrice);
+  const middling = median(unforced.map((effort) => priceOf(effort)));
+  const easy = unforced.filter((effort) => priceOf(effort) < middling + easyPriceSpread);
+  return easy.length ? roundTo(Math.max(1, priceOf(...easy)), 3) : null;
 }
 
 /** The first week's plan, with each day since it began replaced by what was done. */

@@ -124,7 +124,9 @@ export function openingWeek(
     price: situation.history.sports[budget.sport].price,
   }));
   const days = composeDays(brief, withinLimit(priced, limitMin), ALL_EASY);
-  const limits = totalOf(opening.budgets) > limitMin ? [{ code: 'weeklyTime', limitMin }] : [];
+  const limit =
+    minutesOf(days) === limitMin ? { code: 'weeklyTime', limitMin } : { code: 'fewDays' };
+  const limits = minutesOf(days) < totalOf(priced) ? [limit] : [];
   const { acuteLoad, chronicLoad, ratio } = situation.history;
   return {
     weekStart,

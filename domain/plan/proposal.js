@@ -127,7 +127,7 @@ function proposeWeek(situation, kind, planned) {
 
   const isByFormula = planned.figures.factor !== null;
   const offersRestart = isByFormula && canStartAgain(situation, planned);
-  const canKeep = kind === 'nextWeek' || (kind === 'update' && current.isRepeated);
+  const canKeep = kind === 'nextWeek' || (kind === 'update' && current?.isRepeated);
   return proposalOf(situation, isRestart ? 'startAgain' : kind, week, {
     reasons: [
       ...(CAUSES.includes(kind) ? [{ code: kind }] : []),

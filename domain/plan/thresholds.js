@@ -11,6 +11,7 @@ export const THRESHOLDS = {
     falseStartMin: 5,
     // A workout that averaged this load per minute says nothing about easy minutes.
     maxEasyPrice: 3.5,
+    easyPriceSpread: 0.5,
   },
   factor: { spikeRatio: 1.3, spike: 0.9, risingRatio: 1.2, rising: 1.05, steady: 1.1 },
   sports: {

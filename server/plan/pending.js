@@ -1,7 +1,10 @@
 // Keeps the one pending proposal of each week true to the athlete's records. Runs inside a change.
+import { addDays } from '@passada/domain/calendar';
 import { propose } from '@passada/domain/plan/proposal';
 
 import { ownProposals, pendingProposals, saveState } from './queries.js';
+
+const UNANSWERED_KEPT_DAYS = 28;
 
 const isSame = (stored, fresh) => JSON.stringify(stored) === JSON.stringify(fresh);
 
@@ -44,4 +47,14 @@ export async function refreshProposals(scope, situation, { renewFrom } = {}) {
   }
   await saveState(scope);
   return pending;
+}
+
+/** Marks what has lapsed, and forgets old proposals that were never answered. */
+export async function tidyProposals(scope) {
+  const { today } = scope;
+  await retire(scope, {}).where('expiresOn', '<=', today);
+  await ownProposals(scope)
+    .where({ status: 'expired' })
+    .where('weekStart', '<', addDays(today, -UNANSWERED_KEPT_DAYS))
+    .delete();
 }

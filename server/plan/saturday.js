@@ -4,7 +4,7 @@ import { mondayAfter, PROPOSAL_TIME } from '@passada/domain/plan/weeks';
 
 import { Refusal } from '../core/refusal.js';
 import { changeAthlete } from '../core/scope.js';
-import { makeProposal, refreshProposals } from './pending.js';
+import { makeProposal, refreshProposals, tidyProposals } from './pending.js';
 import { readSituation, readState, saveState } from './queries.js';
 
 const BATCH_SIZE = 200;
@@ -20,6 +20,7 @@ export const isProposalDue = ({ now }, state) =>
 async function proposeNextWeek(scope, monday) {
   const situation = await readSituation(scope);
   if (!situation.current) return;
+  await tidyProposals(scope);
   const pending = await refreshProposals(scope, situation);
   const isCovered = [...pending, ...situation.weeks].some(({ weekStart }) => weekStart === monday);
   if (!isCovered) await makeProposal(scope, situation, { kind: 'nextWeek' });

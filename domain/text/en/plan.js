@@ -95,6 +95,7 @@ const plan = {
     },
   },
   limits: {
+    fewDays: 'Your training days can’t hold more without sessions longer than you are used to.',
     daysLeft: 'Only the days still ahead are planned here. Earlier days are not made up for.',
     eased: 'What was taken off this week is not made up for.',
     sportMinutes:

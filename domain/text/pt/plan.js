@@ -95,6 +95,7 @@ const plan = {
     },
   },
   limits: {
+    fewDays: 'Não cabe mais nos seus dias sem treinos mais longos do que você costuma fazer.',
     daysLeft: 'Só os dias que faltam são planejados aqui. Os anteriores não são repostos.',
     eased: 'O que saiu desta semana não é reposto.',
     sportMinutes:
