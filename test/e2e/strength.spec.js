@@ -55,3 +55,12 @@ test('leaving midway asks first, and saves only the time spent', async ({ app, s
   expect(durationS).toBeGreaterThanOrEqual(235);
   expect(durationS).toBeLessThan(300);
 });
+
+test('a session done without the timer can be marked the day after', async ({ app, server }) => {
+  const { status } = await openStrength(app);
+  await app.travelTo(secondsLater(server, 24 * 3600));
+  expect(await status()).toBe('missed');
+
+  await app.tap('I did it without the timer');
+  await expect.poll(status).toBe('done');
+});

@@ -28,7 +28,8 @@ export default {
       ratio: 'Ratio',
       summary: 'The 7-day load and the 28-day average at the end of each week.',
       balances: {
-        unknown: 'After a week of training, you’ll see how it compares with what you’re used to.',
+        unknown:
+          'Comparing these takes a week of recent training. In your first week, the average also counts the sessions still planned.',
         light: 'Your last 7 days were lighter than you’re used to.',
         steady: 'Your last 7 days are in line with what you’re used to.',
         rising: 'Your last 7 days were heavier than you’re used to, so the plan grows more gently.',

@@ -28,7 +28,8 @@ export default {
       ratio: 'Razão',
       summary: 'A carga de 7 dias e a média de 28 dias ao fim de cada semana.',
       balances: {
-        unknown: 'Depois de uma semana de treino, você verá como ela se compara ao seu habitual.',
+        unknown:
+          'Para comparar, é preciso uma semana de treinos recentes. Na primeira semana, a média também conta as sessões ainda planejadas.',
         light: 'Seus últimos 7 dias foram mais leves que o habitual.',
         steady: 'Seus últimos 7 dias estão dentro do seu habitual.',
         rising:
