@@ -30,7 +30,10 @@ export async function startJobs(connectionString, log) {
     async work(context, queues) {
       for (const [name, { handle, ...options }] of Object.entries(queues)) {
         await boss.createQueue(name, options);
-        await boss.work(name, ([job]) => run(handle, context, job));
+        // Unless it is woken, a worker sleeps after every job, however many are waiting.
+        const worker = await boss.work(name, ([job]) =>
+          run(handle, context, job).finally(() => boss.notifyWorker(worker)),
+        );
       }
     },
     everyMinute: (queue) => boss.schedule(queue, '* * * * *'),
