@@ -1,0 +1,26 @@
+import { fitFile, gpxFile, outingAt } from '../support/workoutFiles.js';
+import { expect, test } from './fixtures.js';
+
+const run = { ...outingAt('2027-01-03T10:00:00Z'), distanceM: 5400 };
+const named = (name, content) => ({ name, mimeType: '', buffer: Buffer.from(content) });
+
+test('files picked offline wait, then each shows its result', async ({ app, page, context }) => {
+  await app.signInAsNew();
+  await app.open('/import');
+  await app.button('Choose files').waitFor();
+  await context.setOffline(true);
+  const chooser = page.waitForEvent('filechooser');
+  await app.tap('Choose files');
+  const route = gpxFile({ ...run, at: () => null });
+  await (await chooser).setFiles([named('Sunday.FIT', fitFile([run])), named('route.gpx', route)]);
+  await expect(app.text('Waiting to be sent')).toHaveCount(2);
+
+  await context.setOffline(false);
+  await expect(app.text('1 imported')).toBeVisible();
+  await expect(app.text('This is a route to follow')).toBeVisible();
+
+  await app.tap(/^Run · 5.40 km/);
+  const download = page.waitForEvent('download');
+  await app.tap('Export GPX');
+  expect((await download).suggestedFilename()).toBe('passada-2027-01-03.gpx');
+});
