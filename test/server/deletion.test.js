@@ -10,7 +10,7 @@ import { fitFile, importFile, outingAt } from '../support/workoutFiles.js';
 
 const server = serverForTests({ standIns: STAND_INS });
 
-const NOT_ABOUT_ATHLETES = /^pgboss\.|^public\.(knex_|rate_limits$|sign_in_nonces$)/;
+const NOT_ABOUT_ATHLETES = /^pgboss\.|^public\.(knex_|sign_in_nonces$)/;
 
 const remove = (athlete, confirm = 'DELETE') => athlete.delete('/v1/me', { confirm });
 

@@ -24,7 +24,7 @@ export default function MaxHrSuggestion() {
         <Button grow variant="secondary" label={t('settings.maxHr.decline')} onPress={decline} />
         <Button
           grow
-          label={t('settings.maxHr.accept', { rate })}
+          label={t('settings.maxHr.accept', { bpm: format.number(suggestion.maxHr) })}
           busy={change.isPending}
           onPress={accept}
         />

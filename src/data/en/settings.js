@@ -11,7 +11,7 @@ export default {
       title: 'Raise your maximum heart rate?',
       message:
         'You reached {{rate}} on {{date}}, above the maximum that your zones are built from. Past workouts stay as they are.',
-      accept: 'Use {{rate}}',
+      accept: 'Use {{bpm}}',
       decline: 'Keep mine',
     },
     account: 'Account',

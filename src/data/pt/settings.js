@@ -11,7 +11,7 @@ export default {
       title: 'Aumentar sua frequência máxima?',
       message:
         'Você chegou a {{rate}} em {{date}}, acima da máxima usada nas suas zonas. Os treinos passados ficam como estão.',
-      accept: 'Usar {{rate}}',
+      accept: 'Usar {{bpm}}',
       decline: 'Manter',
     },
     account: 'Conta',
