@@ -6,10 +6,16 @@ import { readWorkout, workoutsWithIds } from '../workouts/queries.js';
 
 const TASKS = new URL('./tasks.js', import.meta.url);
 
-const read = (task) =>
-  inWorker(TASKS, 'readUpload', task).catch((error) => {
+let lastRead = Promise.resolve();
+
+/** A large file can fill a thread's memory, so files take turns. That leaves recordings a thread. */
+function read(task) {
+  const result = lastRead.then(() => inWorker(TASKS, 'readUpload', task));
+  lastRead = Promise.allSettled([result]).then(() => {});
+  return result.catch((error) => {
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(413, 'tooManySamples') : error;
   });
+}
 
 async function store(scope, name, copies) {
   const stored = await storeCopies(scope, copies);
