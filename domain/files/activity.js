@@ -57,7 +57,9 @@ function copyOf(activity) {
 
 /** Copies as `normalCopy` takes them, but for their source. An activity of no length gives none. */
 export function copiesOfActivity(activity) {
-  const timed = activity.samples.filter(({ time }) => time > 0).sort((a, b) => a.time - b.time);
+  const timed = activity.samples
+    .filter(({ time }) => Number.isFinite(time))
+    .sort((a, b) => a.time - b.time);
   const isOneOuting = activity.start || activity.totals.durationS;
   return (isOneOuting ? [timed] : outingsIn(timed))
     .map((samples) => copyOf({ ...activity, samples }))

@@ -1,6 +1,8 @@
 // The parts of an import that run in a worker thread. Uploads wait on disk, not in memory.
 import { readFileSync } from 'node:fs';
 
+import { startProblem } from '@passada/domain/workouts/copy';
+
 import { prepareCopy } from '../workouts/prepare.js';
 import { isArchive, unpack, workoutFilesIn } from './archive.js';
 import { readWorkoutFile } from './read.js';
@@ -10,5 +12,7 @@ export async function readUpload({ path, entry, now }) {
   const upload = readFileSync(path);
   if (!entry && isArchive(upload)) return { entries: workoutFilesIn(upload) };
   const copies = await readWorkoutFile(entry ? unpack(upload, entry) : upload);
-  return { copies: copies.map((copy) => prepareCopy(copy, now)) };
+  // A logger's first fixes, from before its clock was set, must not keep the real outing out.
+  const dated = copies.filter(({ startAt }) => !startProblem(startAt, now));
+  return { copies: (dated.length ? dated : copies).map((copy) => prepareCopy(copy, now)) };
 }

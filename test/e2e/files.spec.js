@@ -1,4 +1,5 @@
-import { fitFile, gpxFile, outingAt } from '../support/workoutFiles.js';
+import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
+import { gpxFile } from '../support/workoutFiles.js';
 import { expect, test } from './fixtures.js';
 
 const run = { ...outingAt('2027-01-03T10:00:00Z'), distanceM: 5400 };

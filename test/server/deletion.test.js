@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
 import { STAND_INS } from '../../dev/servers/index.js';
 import { fingerprint } from '../../server/core/secrets.js';
 import { everyTable, rowsMentioning } from '../support/catalogue.js';
 import { newFullAccount } from '../support/fillAccount.js';
 import { serverForTests } from '../support/serverForTests.js';
-import { fitFile, importFile, outingAt } from '../support/workoutFiles.js';
+import { importFile } from '../support/workoutFiles.js';
 
 const server = serverForTests({ standIns: STAND_INS });
 

@@ -2,8 +2,9 @@ import { gzipSync } from 'node:zlib';
 
 import { sum } from '@passada/domain/numbers';
 
+import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
 import { serverForTests } from '../support/serverForTests.js';
-import { fitFile, gpxFile, importFile, outingAt, tcxFile } from '../support/workoutFiles.js';
+import { gpxFile, importFile, tcxFile } from '../support/workoutFiles.js';
 
 const server = serverForTests();
 
@@ -150,6 +151,12 @@ test('a log of two days gives two workouts', async () => {
   const nextDay = run.samples.map((sample) => ({ ...sample, t: sample.t + 86_400 }));
   const workouts = await workoutsIn(gpxFile({ ...run, samples: [...run.samples, ...nextDay] }));
   expect(workouts).toMatchObject([{ durationS: 1200 }, { durationS: 1200 }]);
+});
+
+test.each(WRITERS)('%s samples from before the clock was set are left out', async (_, write) => {
+  const strays = run.samples.slice(0, 5).map((sample) => ({ ...sample, t: sample.t - 1.1e9 }));
+  const workouts = await workoutsIn(write({ ...run, samples: [...strays, ...run.samples] }));
+  expect(workouts).toMatchObject([{ startAt: START, durationS: 1200 }]);
 });
 
 test('two devices on one outing give one entry', async () => {

@@ -3,9 +3,10 @@ import { gzipSync } from 'node:zlib';
 
 import { zipSync } from 'fflate';
 
+import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
 import { seededRandom } from '../../dev/samples/outing.js';
 import { serverForTests } from '../support/serverForTests.js';
-import { fitFile, gpxFile, importFile, outingAt, tcxFile } from '../support/workoutFiles.js';
+import { gpxFile, importFile, tcxFile } from '../support/workoutFiles.js';
 
 const server = serverForTests();
 

@@ -1,13 +1,15 @@
 // Uses every feature once, so that each table holds something of the athlete.
 import { randomUUID } from 'node:crypto';
 
+import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
 import { inventOuting } from '../../dev/samples/outing.js';
-import { fitFile, importFile, outingAt } from './workoutFiles.js';
+import { importFile } from './workoutFiles.js';
 
 export const PERSONAL = {
   note: '=HYPERLINK("https://example.com","knee, again")',
   place: { lat: -22.9711, lon: -43.1822 },
   weightKg: 71.37,
+  question: 'My knee aches. How was my last run?',
 };
 
 async function succeeding(request) {
@@ -51,7 +53,10 @@ function weighIn(_, athlete) {
   );
 }
 
-const STEPS = [signInEveryWay, train, plan, weighIn];
+const chat = (_, athlete) =>
+  succeeding(athlete.post('/v1/messages', { clientId: randomUUID(), text: PERSONAL.question }));
+
+const STEPS = [signInEveryWay, train, plan, weighIn, chat];
 
 /** Takes a server with every stand-in. */
 export async function newFullAccount(server) {

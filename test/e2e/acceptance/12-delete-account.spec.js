@@ -1,4 +1,5 @@
-import { fitFile, importFile, outingAt } from '../../support/workoutFiles.js';
+import { fitFile, outingAt } from '../../../dev/samples/fitFile.js';
+import { importFile } from '../../support/workoutFiles.js';
 import { expect, test } from '../fixtures.js';
 
 test('12. typing DELETE signs out, and signing in again starts empty onboarding', async ({
