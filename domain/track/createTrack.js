@@ -18,7 +18,11 @@ const FALSE_START_M = 100;
 export function createTrack({ sport }) {
   const stops = createStopFilter({ onPoint: extendPath });
   const smoother = createSmoother({ onPoint: (point) => stops.add(point, smoother.jitter.metres) });
-  const jumps = createJumpFilter({ sport, onFix: follow, onLeap: leap });
+  const jumps = createJumpFilter({
+    sport,
+    onFix: follow,
+    onLeap: () => closeSegment({ shortestM: FALSE_START_M }),
+  });
   const ascent = createAscent({ sport });
   const path = [];
   let stillness = createStillness();
@@ -45,6 +49,7 @@ export function createTrack({ sport }) {
     distanceM = Math.max(distanceM, last.distanceM + metresBetween(last, fix));
   }
 
+  /** Takes the segment off the path again if it is shorter than `shortestM`. */
   function closeSegment({ shortestM }) {
     smoother.end();
     stops.end();
@@ -55,10 +60,6 @@ export function createTrack({ sport }) {
     distanceM = path.at(-1)?.distanceM ?? 0;
     stillness = createStillness();
     newest = null;
-  }
-
-  function leap() {
-    closeSegment({ shortestM: FALSE_START_M });
   }
 
   /** For Pause and Finish: settles the last seconds, and counts nothing until the next fix. */

@@ -6,31 +6,33 @@ const PRECISION_M = 0.001;
 // About a kilometre: so small a patch is flat, and one measurement serves every fix in it.
 const PATCH_DEGREES = 0.01;
 
-let patch = { row: NaN, northM: 0, eastM: 0 };
+const scales = new Map();
 
 /** The metres in a degree north and in a degree east. */
-function scaleAt(latitude) {
-  const row = Math.round(latitude / PATCH_DEGREES);
-  if (row !== patch.row) {
-    const lat = row * PATCH_DEGREES;
-    const perDegree = (to) => getPreciseDistance({ lat, lon: 0 }, to, PRECISION_M) / PATCH_DEGREES;
-    patch = {
-      row,
-      northM: perDegree({ lat: lat + PATCH_DEGREES, lon: 0 }),
-      eastM: perDegree({ lat, lon: PATCH_DEGREES }),
-    };
-  }
-  return patch;
+function measureScale(lat) {
+  const perDegree = (to) => getPreciseDistance({ lat, lon: 0 }, to, PRECISION_M) / PATCH_DEGREES;
+  return {
+    northM: perDegree({ lat: lat + PATCH_DEGREES, lon: 0 }),
+    eastM: perDegree({ lat, lon: PATCH_DEGREES }),
+  };
 }
 
+function scaleAt(lat) {
+  const row = Math.round(lat / PATCH_DEGREES);
+  if (!scales.has(row)) scales.set(row, measureScale(row * PATCH_DEGREES));
+  return scales.get(row);
+}
+
+const square = (value) => value * value;
 const wrapLongitude = (lon) => (Math.abs(lon) > 180 ? lon - Math.sign(lon) * 360 : lon);
 
 export function metresBetween(from, to) {
   const north = to.lat - from.lat;
   const east = wrapLongitude(to.lon - from.lon);
-  if (Math.abs(north) > 1 || Math.abs(east) > 1) return getDistance(from, to, PRECISION_M);
+  const isFar = Math.abs(north) > 1 || Math.abs(east) > 1;
+  if (isFar) return getDistance(from, to, PRECISION_M);
   const { northM, eastM } = scaleAt(from.lat + north / 2);
-  return Math.sqrt((north * northM) ** 2 + (east * eastM) ** 2);
+  return Math.sqrt(square(north * northM) + square(east * eastM));
 }
 
 /** How far `middle` lies to the side of the line from `from` to `to`. */

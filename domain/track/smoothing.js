@@ -46,7 +46,8 @@ export function createSmoother({ onPoint }) {
 
   function windowS() {
     // Drifting error grows with the root of time. Whatever bends the track more than that is real.
-    const noiseShare = (jitter.metres ** 2 * BEND_SPACING_S) / bends.metres ** 2;
+    const ratio = jitter.metres / bends.metres;
+    const noiseShare = BEND_SPACING_S * ratio * ratio;
     const wantedS = WINDOW_S_PER_JITTER_M * jitter.metres * noiseShare;
     return Math.min(wantedS, LONGEST_WINDOW_S, LONGEST_WINDOW_M / speedMps);
   }

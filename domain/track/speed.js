@@ -13,7 +13,7 @@ function startOfLongestStretch(path) {
   return start;
 }
 
-/** The index of the point that an even pace from `start` explains worst, or null if it explains all. */
+/** The index of the point furthest from an even pace since `start`, if drift cannot explain it. */
 function findChangeOfPace(path, start, driftM) {
   const from = path[start];
   const speedMps = speedBetween(from, path.at(-1));
@@ -30,11 +30,15 @@ function findChangeOfPace(path, start, driftM) {
   return change;
 }
 
+function speedSinceLastChange(path, start, driftM) {
+  const change = findChangeOfPace(path, start, driftM);
+  if (change === null) return speedBetween(path[start], path.at(-1));
+  return speedSinceLastChange(path, change, driftM);
+}
+
 /** Being more than `driftM` ahead of or behind an even pace is a change of pace. */
 export function currentSpeedMps(path, driftM) {
-  let start = startOfLongestStretch(path);
+  const start = startOfLongestStretch(path);
   if (path.at(-1).t - path[start].t < SHORTEST_STRETCH_S) return null;
-  for (let change = start; change !== null; change = findChangeOfPace(path, start, driftM))
-    start = change;
-  return speedBetween(path[start], path.at(-1));
+  return speedSinceLastChange(path, start, driftM);
 }

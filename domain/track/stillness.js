@@ -6,7 +6,7 @@ const SURELY_MOVING_MPS = 1.2;
 const SHORTEST_LOOK_S = 4;
 const LOOK_S_PER_JITTER_M = 6;
 const SMALLEST_WANDER_M = 8;
-const WANDER_PER_JITTER = 10;
+const WANDER_PER_JITTER = 16;
 const LARGEST_WANDER_M = 20;
 
 /** How far the fixes of a phone at rest may stray. */

@@ -1,6 +1,8 @@
 // Invented outings with a known answer, and seeded GPS error to lay over them.
 import { getPreciseDistance } from 'geolib';
 
+import { seededRandom } from '../../../dev/samples/outing.js';
+
 export const START = { lat: -23.5874, lon: -46.6576 };
 
 const metresPerDegree = (lat, lon) =>
@@ -30,8 +32,7 @@ export function outing(...legs) {
 }
 
 function seededNormal(seed) {
-  let state = (seed * 2654435761) % 2147483647;
-  const uniform = () => (state = (state * 48271) % 2147483647) / 2147483647;
+  const uniform = seededRandom(seed);
   return () => Math.sqrt(-2 * Math.log(uniform())) * Math.cos(2 * Math.PI * uniform());
 }
 
