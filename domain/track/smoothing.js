@@ -5,7 +5,7 @@ import { createRoughness } from './roughness.js';
 const BEND_SPACING_S = 10;
 const WINDOW_S_PER_JITTER_M = 22;
 const LONGEST_WINDOW_S = 12;
-const LONGEST_WINDOW_M = 20;
+const LONGEST_WINDOW_M = 17;
 
 // Only sideways error lengthens a track. Between sparse samples most of a miss is the route's own.
 const sidewaysPerSecond = (before, middle, after) =>
