@@ -10,7 +10,7 @@ import { fitMessagesIn } from './fitMessages.js';
 const WORKOUT_FILE_TYPES = ['activity', 'activity_summary', undefined];
 const SHORTEST_UNFINISHED_LEG_S = 300;
 
-const seconds = (date) => date / 1000;
+const seconds = (date) => (date instanceof Date ? date.getTime() / 1000 : NaN);
 
 const sampleOf = (record) => ({
   time: seconds(record.timestamp),
@@ -49,7 +49,7 @@ function pausesIn(events = []) {
 
 // Some watches write UTC as their local time, so an offset of zero says nothing.
 const offsetMinOf = ({ local_timestamp: local, timestamp } = {}) =>
-  Math.round(seconds(local - timestamp) / 900) * 15 || null;
+  Math.round((seconds(local) - seconds(timestamp)) / 900) * 15 || null;
 
 /** A device that dies mid-workout leaves records that no session sums up. */
 function sessionsIn({ session = [], sport = [], lap = [], record = [] }) {
