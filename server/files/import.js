@@ -3,19 +3,14 @@ import { Refusal } from '../core/refusal.js';
 import { inWorker } from '../core/workers.js';
 import { storeCopies } from '../workouts/copies.js';
 import { readWorkout, workoutsWithIds } from '../workouts/queries.js';
+import { inTurn } from './turns.js';
 
 const TASKS = new URL('./tasks.js', import.meta.url);
 
-let lastRead = Promise.resolve();
-
-/** A large file can fill a thread's memory, so files take turns. That leaves recordings a thread. */
-function read(task) {
-  const result = lastRead.then(() => inWorker(TASKS, 'readUpload', task));
-  lastRead = Promise.allSettled([result]).then(() => {});
-  return result.catch((error) => {
+const read = ({ athlete, now }, file) =>
+  inTurn(athlete.id, () => inWorker(TASKS, 'readUpload', { ...file, now })).catch((error) => {
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(413, 'tooManySamples') : error;
   });
-}
 
 async function store(scope, name, copies) {
   const stored = await storeCopies(scope, copies);
@@ -29,7 +24,7 @@ async function store(scope, name, copies) {
 
 /** One bad file doesn't keep the rest of its archive out. */
 const importEntry = (scope, path, entry) =>
-  read({ path, entry, now: scope.now }).then(
+  read(scope, { path, entry }).then(
     ({ copies }) => store(scope, entry.name, copies),
     (refusal) => {
       if (!(refusal instanceof Refusal)) throw refusal;
@@ -48,7 +43,7 @@ async function importArchive(scope, path, entries) {
 }
 
 export async function importUpload(scope, { name, path }) {
-  const { copies, entries } = await read({ path, now: scope.now });
+  const { copies, entries } = await read(scope, { path });
   if (entries) return importArchive(scope, path, entries);
   const file = await store(scope, name, copies);
   const workouts = await Promise.all(file.workoutIds.map((id) => readWorkout(scope, id)));
