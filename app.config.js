@@ -1,4 +1,7 @@
 // The app's identity, native configuration and build settings.
+import { PERMISSION_TEXTS } from './plugins/permissionTexts.js';
+import { withStorageSize } from './plugins/withStorageSize.js';
+
 const GROUND = '#0f172a';
 const APP_ID = 'app.passada';
 const MAPBOX_TILES =
@@ -49,16 +52,26 @@ export const passadaConfig = (assets) => ({
   userInterfaceStyle: 'automatic',
   backgroundColor: GROUND,
   icon: `${assets}/icon.png`,
+  locales: Object.fromEntries(Object.entries(PERMISSION_TEXTS).map(([tag, ios]) => [tag, { ios }])),
   ios: {
     bundleIdentifier: APP_ID,
     usesAppleSignIn: true,
+    infoPlist: {
+      ...PERMISSION_TEXTS.en,
+      UIBackgroundModes: ['audio'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: `${assets}/mark.png`, backgroundColor: GROUND },
     allowBackup: false,
-    permissions: HEALTH_READS.map((name) => `android.permission.health.READ_${name}`),
+    permissions: [
+      // Android keeps the location task's jobs through a restart, and crashes without this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      ...HEALTH_READS.map((name) => `android.permission.health.READ_${name}`),
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -74,22 +87,25 @@ export const passadaConfig = (assets) => ({
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
     '@react-native-community/datetimepicker',
+    // Cues need iOS's audio mode, set above, but not Android's media service.
+    ['expo-audio', { enableBackgroundPlayback: false }],
     [
-      'expo-audio',
+      'expo-location',
       {
-        microphonePermission: 'Passada listens only while voice mode is open, and keeps no audio.',
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        // A recording starts with the app in front, so "while using" is all that it needs.
+        isAndroidBackgroundLocationEnabled: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
       },
     ],
+    ['react-native-ble-plx', { modes: ['central'] }],
+    withStorageSize,
     'react-native-health-connect',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
-    [
-      '@kingstinct/react-native-healthkit',
-      {
-        NSHealthShareUsageDescription:
-          'Passada reads your workouts, sleep and health readings to plan your training.',
-        NSHealthUpdateUsageDescription: 'Passada never writes to Health.',
-      },
-    ],
+    '@kingstinct/react-native-healthkit',
     'expo-notifications',
     'expo-background-task',
     'expo-apple-authentication',

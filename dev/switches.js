@@ -1,6 +1,17 @@
 // What the dev panel can switch in the browser's stand-in hardware. The first option is the default.
 
 export const SWITCHES = [
+  { name: 'replaySpeed', label: 'Recording speed', options: ['1×', '10×', '60×'] },
+  { name: 'movement', label: 'The athlete is', options: ['moving', 'standing'] },
+  {
+    name: 'locationAccess',
+    label: 'Location access',
+    options: ['granted', 'denied', 'approximate', 'off'],
+  },
+  { name: 'gpsSignal', label: 'GPS signal', options: ['good', 'weak', 'lost'] },
+  { name: 'bluetooth', label: 'Bluetooth', options: ['granted', 'denied', 'off'] },
+  { name: 'strap', label: 'Heart rate strap', options: ['worn', 'dropped'] },
+  { name: 'disk', label: 'Phone storage', options: ['roomy', 'almost full'] },
   {
     name: 'healthAccess',
     label: 'Health store access',

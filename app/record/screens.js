@@ -1,1 +1,5 @@
-export default {};
+import RecordScreen from './RecordScreen';
+
+export default {
+  tab: { name: 'Record', path: 'record', icon: 'radio-button-on', component: RecordScreen },
+};

@@ -1,11 +1,15 @@
 // What a browser is handed in place of a phone's hardware.
 import { backgroundTask } from './backgroundTask';
+import { cuePlayer } from './cuePlayer';
+import { disk } from './disk';
 import { files } from './files';
 import { healthStore } from './healthStore';
 import { identity } from './identity';
+import { location } from './location';
 import { notifier } from './notifier';
 import { secureStore } from './secureStore';
 import { speaker } from './speaker';
+import { strapRadio } from './strapRadio';
 
 export const adapters = {
   secureStore,
@@ -15,4 +19,8 @@ export const adapters = {
   notifier,
   files,
   identity,
+  location,
+  strapRadio,
+  cuePlayer,
+  disk,
 };

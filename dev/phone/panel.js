@@ -17,6 +17,14 @@ export const clock = createMovableClock();
 export const switches = createStore(() => DEFAULT_SWITCHES);
 export const onClockMoved = (listener) => clockListeners.add(listener);
 
+let aheadOffsetMs = -Infinity;
+
+/** Moves the app's clock on without the server's. It stays ahead until the panel's passes it. */
+export function runAhead(ms) {
+  clock.advance(ms);
+  aheadOffsetMs = clock.now() - Date.now();
+}
+
 let followedAt = 0;
 
 function follow(state) {
@@ -25,7 +33,7 @@ function follow(state) {
   followedAt = state.realNow;
   if (JSON.stringify(state.switches) !== JSON.stringify(switches.getState()))
     switches.setState(state.switches);
-  const now = Date.now() + state.now - state.realNow;
+  const now = Date.now() + Math.max(state.now - state.realNow, aheadOffsetMs);
   if (Math.abs(now - clock.now()) < DRIFT_MS) return;
   clock.set(now);
   clockListeners.forEach((listener) => listener());

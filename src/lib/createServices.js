@@ -10,8 +10,10 @@ import { createCache } from './cache';
 import { createExports } from './files/createExports';
 import { createImports } from './files/createImports';
 import { createHealthSync } from './healthSync/createHealthSync';
+import { runRecorder } from './recorder/runRecorder';
 import { createReminders } from './reminders/createReminders';
 import { createSession } from './session';
+import { createStrap } from './strap/createStrap';
 import { createUploads } from './uploads/createUploads';
 
 export function createServices(adapters) {
@@ -31,6 +33,8 @@ export function createServices(adapters) {
   });
   services.session = createSession(services);
   services.uploads = createUploads(services);
+  services.strap = createStrap(services);
+  services.recorder = runRecorder(services);
   services.fileImports = createImports(services);
   services.fileExports = createExports(services);
   services.healthSync = createHealthSync(services);

@@ -1,1 +1,118 @@
-export default {};
+export default {
+  record: {
+    choose: 'Qual é o treino de hoje?',
+    planned: 'Planejado para hoje',
+    orFree: 'Ou vá no seu ritmo',
+    guided: '{{time}}, com orientação por áudio',
+    privacy:
+      'A localização só fica ligada do início ao fim do treino. Pode bloquear e guardar o celular.',
+    offline:
+      'Você está sem internet. A gravação funciona normalmente, e o treino é enviado depois.',
+    openSky: 'Seu percurso aparece assim que o GPS achar você. Céu aberto ajuda.',
+    start: 'Iniciar',
+    pause: 'Pausar',
+    resume: 'Retomar',
+    finish: 'Concluir',
+    average: 'Média',
+    notSaved: 'Falta espaço para salvar o treino. Libere espaço e toque em Concluir de novo.',
+    status: { paused: 'Pausado', autoPaused: 'Pausado até você se mover', finished: 'Concluído' },
+    signal: { finding: 'Buscando GPS', good: 'GPS bom', weak: 'GPS fraco', lost: 'Sem GPS' },
+    notice: { title: 'Gravando seu treino', body: 'Abra o Passada para pausar ou concluir.' },
+    step: {
+      title: 'Etapa {{at}} de {{of}} · {{name}}',
+      left: 'Faltam {{left}}',
+      leftThen: 'Faltam {{left}} · Depois: {{name}}, {{time}}',
+      allDone: 'Treino completo',
+      goOn: 'Muito bem. Conclua quando quiser.',
+    },
+    discard: {
+      action: 'Descartar',
+      title: 'Descartar esta gravação?',
+      message: 'O tempo, o percurso e a frequência cardíaca serão apagados. Não dá para desfazer.',
+      confirm: 'Descartar gravação',
+    },
+    warnings: {
+      denied: {
+        title: 'O Passada precisa da sua localização',
+        message:
+          'Ela mede distância, ritmo e percurso, e só enquanto você grava. Permita nos ajustes do celular.',
+      },
+      approximate: {
+        title: 'Ative a localização precisa',
+        message: 'Com a localização aproximada, não dá para medir distância nem ritmo.',
+      },
+      off: {
+        title: 'A localização está desligada',
+        message: 'Ligue para o Passada medir sua distância, seu ritmo e seu percurso.',
+      },
+      silent: {
+        title: 'Sem sinal de GPS',
+        message: 'A gravação continua, e a distância se atualiza quando o sinal voltar.',
+      },
+      diskLow: {
+        title: 'Seu celular está quase cheio',
+        message: 'Libere espaço para que o treino possa ser salvo.',
+      },
+      diskFull: {
+        title: 'Seu celular está cheio',
+        message: 'Nada se perdeu ainda. Libere espaço agora, sem fechar o Passada.',
+      },
+      recovered: {
+        title: 'Sua gravação está a salvo',
+        message: 'O Passada ficou fechado por um tempo. Esse intervalo não conta.',
+      },
+    },
+    settings: {
+      cues: 'Avisos por áudio',
+      autoPause: { title: 'Pausa automática', detail: 'O relógio para quando você para' },
+      keepAwake: { title: 'Manter a tela ligada', detail: 'Também grava com ela bloqueada' },
+      stepCues: { title: 'A cada etapa', detail: 'O que vem a seguir no treino guiado' },
+      splitCues: {
+        title_metric: 'A cada quilômetro',
+        title_imperial: 'A cada milha',
+        detail: 'Seu tempo e seu ritmo ou velocidade',
+      },
+      heartCues: { title: 'Frequência cardíaca', detail: 'Quando fica fora da faixa da etapa' },
+    },
+  },
+  cues: {
+    step: '{{name}}: {{time}} na zona {{zone}}.',
+    sessionDone: 'Treino completo. Muito bem!',
+    split: '{{distance}} em {{time}}. {{pace}}.',
+    above: 'Frequência em {{bpm}}. Alivie um pouco. A meta é {{band}}.',
+    below: 'Frequência em {{bpm}}. Acelere se estiver bem. A meta é {{band}}.',
+    paused: 'Pausado.',
+    resumed: 'Retomado.',
+    gpsLost: 'Sem sinal de GPS. A gravação continua.',
+    gpsBack: 'Sinal de GPS encontrado.',
+    diskFull: 'Seu celular está cheio. Libere espaço para guardar este treino.',
+    savingAgain: 'Seu treino voltou a ser salvo.',
+  },
+  strap: {
+    title: 'Cinta cardíaca',
+    optional: 'Opcional. Mostra frequência cardíaca e zonas.',
+    connectsItself: 'Ela se conecta sozinha quando você grava.',
+    pair: 'Parear uma cinta',
+    paired: 'Pareada',
+    change: 'Trocar cinta',
+    forget: 'Esquecer',
+    wear: 'Vista a cinta, com os contatos úmidos, e escolha-a aqui.',
+    searching: 'Procurando cintas…',
+    noneFound: 'Nenhuma cinta encontrada. Veja se você está com ela e se outro app não a usa.',
+    searchAgain: 'Procurar de novo',
+    waitingForBeat: 'Esperando seus batimentos…',
+    connected: 'Cinta conectada',
+    connecting: 'Procurando a cinta',
+    recordAnyway: 'Você ainda pode gravar, sem frequência cardíaca.',
+    problems: {
+      denied: { title: 'Bluetooth sem permissão', advice: 'Permita nos ajustes do celular.' },
+      off: { title: 'Bluetooth desligado', advice: 'Ligue para usar uma cinta.' },
+      unsupported: { title: 'Sem Bluetooth', advice: 'Este celular não se conecta a cintas.' },
+      locationOff: {
+        title: 'Localização desligada',
+        advice: 'O Android precisa dela para achar cintas.',
+      },
+      failed: { title: 'O Bluetooth não respondeu', advice: 'Desligue e ligue de novo.' },
+    },
+  },
+};

@@ -1,0 +1,14 @@
+// Which audio cues play during a recording.
+import { useText } from '../../hooks/useText';
+import List from '../ui/List';
+import RecorderSwitch from './RecorderSwitch';
+
+export default function CueSettings() {
+  return (
+    <List title={useText().t('record.settings.cues')}>
+      <RecorderSwitch name="stepCues" icon="volume-high" />
+      <RecorderSwitch name="splitCues" icon="speedometer" />
+      <RecorderSwitch name="heartCues" icon="pulse" />
+    </List>
+  );
+}
