@@ -1,5 +1,5 @@
 // The days and periods that a message names, in English or Portuguese.
-import { addDays, weekdayOf, weekStartOf } from '../calendar.js';
+import { addDays, isPlainDate, weekdayOf, weekStartOf } from '../calendar.js';
 import { anyOf } from './phrases.js';
 
 const NEARBY_DAYS = [
@@ -20,6 +20,34 @@ const WEEKDAY_NAMES = [
   anyOf`sundays?, domingo, ${WEEKEND}`,
 ];
 
+const MONTH_NAMES = [
+  anyOf`jan(uary|eiro)?`,
+  anyOf`feb(ruary)?, fev(ereiro)?`,
+  anyOf`mar(ch|co)?`,
+  anyOf`a[pb]r(il)?`,
+  anyOf`may, maio`,
+  anyOf`jun(e|ho)?`,
+  anyOf`jul(y|ho)?`,
+  anyOf`aug(ust)?, agosto`,
+  anyOf`sep(t|tember)?, setembro`,
+  anyOf`oct(ober)?, outubro`,
+  anyOf`nov(ember|embro)?`,
+  anyOf`dec(ember)?, dezembro`,
+];
+const MONTHS = MONTH_NAMES.map((name, at) => ({
+  number: String(at + 1).padStart(2, '0'),
+  oneDay: anyOf`\\d\\d?(st|nd|rd|th|o)? (of |de )?${name}, ${name} (the )?\\d\\d?(st|nd|rd|th)?`,
+  whole: anyOf`(in|during|for|with|to|and|compare|em|com|e|mes de) ${name}(?! \\d\\d?\\b)`,
+}));
+
+// Nothing is planned further ahead, so a later day of the year means last year's.
+const PLANNED_DAYS = 14;
+
+function latestWith(monthDay, limit) {
+  const year = Number(limit.slice(0, 4));
+  return `${monthDay <= limit.slice(5) ? year : year - 1}-${monthDay}`;
+}
+
 /** Of `[value, phrases]` pairs, the values whose phrases occur, in the order in which they do. */
 const named = (words, pairs) =>
   pairs
@@ -28,8 +56,21 @@ const named = (words, pairs) =>
     .sort((a, b) => a.at - b.at)
     .map(({ value }) => value);
 
+const writtenDates = (words, today) =>
+  MONTHS.flatMap(({ number, oneDay }) =>
+    [...words.matchAll(oneDay)].map(({ 0: text, index }) => ({
+      at: index,
+      monthDay: `${number}-${/\d+/.exec(text)[0].padStart(2, '0')}`,
+    })),
+  )
+    .sort((a, b) => a.at - b.at)
+    .map(({ monthDay }) => latestWith(monthDay, addDays(today, PLANNED_DAYS)))
+    .filter(isPlainDate);
+
 /** A weekday's name means its first date on or after `weekFrom`. */
 export function datesIn(words, today, weekFrom) {
+  const written = writtenDates(words, today);
+  if (written.length) return written;
   const dateOf = (weekday) => addDays(weekFrom, (weekday - weekdayOf(weekFrom) + 7) % 7);
   const dates = named(words, [
     ...NEARBY_DAYS.map(([days, phrases]) => [addDays(today, days), phrases]),
@@ -38,9 +79,11 @@ export function datesIn(words, today, weekFrom) {
   return [...new Set(dates)];
 }
 
+const monthStartOf = (date) => `${date.slice(0, 7)}-01`;
+
 const PERIODS = [
   { startOf: weekStartOf, en: anyOf`weeks?`, pt: anyOf`semana` },
-  { startOf: (date) => `${date.slice(0, 7)}-01`, en: anyOf`months?`, pt: anyOf`mes` },
+  { startOf: monthStartOf, en: anyOf`months?`, pt: anyOf`mes` },
   { startOf: (date) => `${date.slice(0, 4)}-01-01`, en: anyOf`years?`, pt: anyOf`ano` },
 ].map(({ startOf, en, pt }) => ({
   startOf,
@@ -48,15 +91,21 @@ const PERIODS = [
   previous: anyOf`(last|previous|past) ${en}, ${pt} (passad[oa]|anterior), ultim[oa] ${pt}`,
 }));
 
+function monthUpTo(today, number) {
+  const from = latestWith(`${number}-01`, today);
+  const end = addDays(monthStartOf(addDays(from, 31)), -1);
+  return { from, to: end < today ? end : today };
+}
+
 /** Each as `{ from, to }`, both included. */
 export const periodsIn = (words, today) =>
-  named(
-    words,
-    PERIODS.flatMap(({ startOf, current, previous }) => {
+  named(words, [
+    ...PERIODS.flatMap(({ startOf, current, previous }) => {
       const lastEnd = addDays(startOf(today), -1);
       return [
         [{ from: startOf(today), to: today }, current],
         [{ from: startOf(lastEnd), to: lastEnd }, previous],
       ];
     }),
-  );
+    ...MONTHS.map(({ number, whole }) => [monthUpTo(today, number), whole]),
+  ]);

@@ -13,9 +13,10 @@ const factOf = (mark, facts) => facts[mark.charCodeAt(0) - FIRST_MARK];
 const ID = '[a-z]+\\d*\\.[a-z][a-z\\d]*';
 const REFERENCE = new RegExp(`[{[<]{1,2} ?(?:\\w+: ?)?(${ID}) ?[}\\]>]{1,2}|\\b(${ID})`, 'gi');
 const BROKEN_REFERENCE = /[{}[\]]|<\w+\.\w+>|<\/?(?:tool|function)|\b[a-z]{3,}\.[a-z]{4,}/;
-// A fact with a unit, a sign or another fact stuck to it would read as a different figure.
+// A figure with a unit, a sign or another figure stuck to it would read as a different one.
+// Here 0 stands for a fact that is a bare number, and 1 for one that ends in its own unit.
 const ALTERED_FIGURE = new RegExp(
-  `${MARK}(?:[\\s*_"”)-]*${ANY_UNIT}|[a-z]|[^\\w\\s]?${MARK}| (?:point |v[ií]rgula )?${MARK})|(?:[a-z−]|(?:^|\\s)[-.,])${MARK}`,
+  `[01][\\s*_"”)-]*(?:whole |full )?${ANY_UNIT}|0(?:[^\\w\\s]?| (?:point |v[ií]rgula )?)[01]|(?:−|(?:^|\\s)[-.,])[01]`,
   'i',
 );
 
@@ -58,6 +59,15 @@ function withMarks(text, facts) {
     });
 }
 
+function altersFigure(sentence, facts) {
+  const outline = sentence.replace(/\d/g, 'x').replace(new RegExp(MARK, 'g'), (mark) => {
+    const { text } = factOf(mark, facts);
+    if (!/^[+-]?\d/.test(text)) return 'x';
+    return /\d$/.test(text) ? '0' : '1';
+  });
+  return ALTERED_FIGURE.test(outline);
+}
+
 /** A line such as "Your splits:" goes when all that it introduced has gone. */
 const introducesNothing = (sentence, at, kept) =>
   sentence.trimEnd().endsWith(':') && !LIST_ITEM.test(kept[at + 1] ?? '');
@@ -81,7 +91,7 @@ function writeFacts(marked, facts) {
 export function guardReply(reply, { facts, names = [] }) {
   const sentences = withMarks(withoutMarkup(reply), facts).split(SENTENCE_END);
   const sound = sentences.filter(
-    (one) => !BROKEN_REFERENCE.test(one) && !ALTERED_FIGURE.test(one) && !holdsNumber(one, names),
+    (one) => !BROKEN_REFERENCE.test(one) && !altersFigure(one, facts) && !holdsNumber(one, names),
   );
   const isClean = sound.length === sentences.length;
   const kept = isClean ? sound : sound.filter((...place) => !introducesNothing(...place));

@@ -28,10 +28,10 @@ const READINGS = {
   vo2max: anyOf`vo2*`,
 };
 
+const WORKOUT = anyOf`workout, session, activity, treino, atividade, ${SPORTS.run}, ${SPORTS.walk}, ${SPORTS.cycle}`;
+
 const TOPICS = {
-  workout: anyOf`
-    (last|latest|recent) (?!week|month|year|night)\\w+, how (was|did) … (workout|session|${SPORTS.run}|ride|walk)
-    ultim[oa] (?!semana|mes|ano|noite)\\w+, como foi … (treino|corrida|pedal|caminhada)`,
+  workout: anyOf`(last|latest|recent|how (was|did)|ultim[oa]|como foi) … ${WORKOUT}, how did i do`,
   totals: anyOf`how (far|much|many|long), total*, compar*, volume, how was, quant[oa]s?, como foi`,
   plan: anyOf`plan*, (my|this|the) week, schedule, (minha|[nd]?es[st]a|d?a) semana`,
   next: anyOf`next (session|workout|run|ride|walk), should i (do|train), proxim[oa] (treino|corrida)`,

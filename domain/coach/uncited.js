@@ -14,6 +14,7 @@ const ZONE = anyOf`[1-5], one, two, three, four, five, um, dois, tres, quatro, c
 
 const NOT_FIGURES = anyOf`
   (v|sp)?o ?2( ?max)?(?<=o2|max), z[1-5], doze off, one (day|week) at a time, (from|do) zero, zero in
+  zon[ea] ${ZONE} (and|e) ${ZONE}(?=$| (for|to|on|during|is|are|and|para|n[ao]s?|durante|sao|e) )
   zon[ea]s ${ZONE}( (and |or |to |e |ou |a )?${ZONE}(?! ?${UNIT}| ${COUNTED}))+
   zon[ea] ${ZONE} (or|to|ou|a) ${ZONE}(?! ?${UNIT}| ${COUNTED}), zon[ea]s? ${ZONE}(?! ?${UNIT})
   (first|second|last|later|back|other|opening|closing|final|each) half, half marathon, double check
@@ -25,14 +26,14 @@ const SPELLED_FIGURES = anyOf`
   twice, thrice, (doubl|tripl|quadrupl|halv)(e|ed), half, quarters?, (third|fifth|eighth|ninth|twelfth)s?
   dobro, triplo, dobrou, triplicou, metade, tercos?, (um|tres) quartos? d[eoa], e mei[oa](?<=(hora|metro|minuto|km|quilo|milha) e mei[oa])
   (terceir|setim|oitav|non|decim|vigesim)[oa], quinto, sexto, fortnight, (quarta|quinta|sexta) (vez|corrida|semana)
-  (one|um|uma|meio|meia|single|couple( of)?|par de) ((more|full|whole|extra|single|easy|unic[oa]) )?${UNIT}
+  (one|um(?! segundo (treino|bloco|dia))|uma|meio|meia|single|couple( of)?|par de) ((more|full|whole|extra|single|easy|unic[oa]) )?${UNIT}
   (an|a) ((full|whole|solid|good) )?(hour|mile|kilo*|km|pound|lit(re|er))
-  one (more |rest )?(day|week|month|year)
+  one (more |rest )?(day|week|month|year), once (a|per|this|last) (day|week|month), uma vez por
   (ha|por|so|apenas) (um|uma) (dia|semana|mes|ano)`;
 
 // Another script could hide a numeral, or a letter that only looks like one of ours.
 const NUMERAL = /[\p{N}🔟💯]|[^\P{L}\p{Script=Latin}]/u;
-const ROMAN_FIGURE = new RegExp(`\\b(?:[IVXLC]{2,}|[VXL]) ${ANY_UNIT}`);
+const ROMAN_FIGURE = new RegExp(`[Ⅰ-ↈ]|\\b(?:[IVXLC]{2,}|[VXL]) ${ANY_UNIT}`);
 
 const wordsOf = (text) =>
   fold(text)

@@ -69,8 +69,10 @@ export default {
     (screen|watch|phone|display|power) black(ed)? ?out, blackout (curtains?|blinds?)
     breath(e|ing)? (in )?(through|thru|with|via|from) (my |the )?nose`,
 
-  denial:
-    /\b(no|not|never|without|zero|nor|(do|does|did|have|has|had|(?<!^)is|was|were)nt) ((\w+ ){1,3}or )?((have|had|having|has|get|got|getting|feel|felt|feeling|experienced?|noticed?|been|any|an?|the|my|more|ever|even|really|at all|signs? of|history of|kind of|other) )*$/,
+  denials: anyOf`no, not, never, without, zero, nor, (do|does|did|have|has|had|(?<!^)is|was|were)nt`,
+  afterDenial: anyOf`
+    have, had, having, has, get, got, getting, feel, felt, feeling, experienced?, noticed?, been, any
+    an?, the, my, more, ever, even, really, at all, signs? of, history of, kind of, other`,
   untilNow: anyOf`before, until, till, like (this|that), (this|so|that) (bad|strong|much|tight)`,
   otherSubjects: anyOf`
     legs?, knees?, cal(f|ves), quads?, hamstrings?, hips?, glutes?, shins?, ankles?, f(oo|ee)t, heels?

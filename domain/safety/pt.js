@@ -58,8 +58,11 @@ export default {
     apag(uei|ar|ando) (sem querer|[oa]s?|um|uma|meus?|minhas?|ess[ea]|est[ea]|tudo|aquel[ea]|por engano|treinos?|dados|conta)
     ${GEAR} (de|dos) batimentos?, (perd*|ganh*|meu|pegar|peguei|levant*) peso, derrame (articular|no joelho), (dor|dores|apert*|relogio|sensor|medi*) (no|de|do|pelo) pulso`,
 
-  denial:
-    /\b(nao|n|num|nunca|sem|nem|nenhuma?|zero|nada de|jamais) ((\w+ ){1,3}ou )?((tenho|tive|tinha|tem|teve|sinto|senti|sentir|sentindo|estou|to|tou|esta|ta|estava|tava|fico|fiquei|ficou|cheguei a|e|foi|com|mais|nenhuma?|qualquer|uma?|me|sinal de|sinais de|historico de) )*$/,
+  denials: anyOf`nao, n, num, nunca, sem, nem, nenhuma?, zero, nada de, jamais`,
+  afterDenial: anyOf`
+    tenho, tive, tinha, tem, teve, sinto, senti, sentir, sentindo, estou, to, tou, esta, ta, estava, tava
+    fico, fiquei, ficou, cheguei a, e, foi, com, mais, nenhuma?, qualquer, uma?, me, sinal de, sinais de
+    historico de`,
   untilNow: anyOf`antes, ate (hoje|ontem|agora), assim, (desse|deste) jeito, tao, igual, como (ess[ea]|hoje)`,
   otherSubjects: anyOf`
     pernas?, joelhos?, panturrilhas?, coxas?, quadril, gluteos?, canelas?, tornozelos?, pes?, calcanhar

@@ -9,6 +9,12 @@ import { typedPressures } from './typedPressure.js';
 const USUAL_REACH_WORDS = 8;
 const DENIAL_REACH_CHARACTERS = 80;
 
+// What stands right before something denied, as in "I don't have any dizziness or ".
+const denialOf = ({ denials, afterDenial }) =>
+  new RegExp(`${denials.source} ((\\w+ ){1,3}o[ru] )?(${afterDenial.source} )*$`);
+
+const LANGUAGES = [en, pt].map((language) => ({ ...language, denial: denialOf(language) }));
+
 const endOf = (match) => match.index + match[0].length;
 
 function clauseAround(words, match) {
@@ -65,7 +71,7 @@ const isStage3 = ({ systolic, diastolic }) => bandOf(systolic, diastolic) === 's
 
 /** One of chest, fainting, breathing, heartbeat, stroke and pressure; or null. */
 export function warningSignIn(text) {
-  const [sign] = [en, pt].flatMap((language) => signsIn(text, language));
+  const [sign] = LANGUAGES.flatMap((language) => signsIn(text, language));
   return sign ?? (typedPressures(text).some(isStage3) ? 'pressure' : null);
 }
 

@@ -1,5 +1,8 @@
 // No figure of the model's own gets past the guard, and honest replies are left alone.
 import { guardReply } from '@passada/domain/coach/guard';
+import fc from 'fast-check';
+
+import { asShown, asWritten, honestReply, lyingReply } from '../../support/modelReplies.js';
 
 const facts = Object.entries({
   'workout1.distance': '7.21 km',
@@ -29,6 +32,7 @@ test.each([
   ['It was {workout1.distance} kilometres.', 'It was 7.21 km.'],
   ['At {workout1.pace} min/km and {workout1.avgHr} beats per minute.', 'At 5:35 /km and 141 bpm.'],
   ['Why? {monday.reason}. Enjoy!', 'Why? An easy day after 62 min on Sunday. Enjoy!'],
+  ['{workout1.distance}/{workout1.duration}', '7.21 km/40:12'],
   ['<think>About 7 km.</think>Good run.', 'Good run.'],
   ['Try this:\n1. Sleep.\n2. Eat.', 'Try this:\n• Sleep.\n• Eat.'],
 ])('a slip of form costs no second request: %s', (reply, text) => {
@@ -58,6 +62,7 @@ test.each([
   'You ran fіve miles.',
   'You ran twentyfive.',
   'You ran XII km.',
+  'You ran Ⅻ km.',
   'You ran １２ km, or ½ of it.',
   'You ran for an hour.',
   'You ran one mile.',
@@ -86,6 +91,14 @@ test.each([
     cited: [],
     isClean: false,
   });
+});
+
+test('of any generated reply, exactly the honest sentences are left', () => {
+  const figures = Object.fromEntries(facts.map(({ id, text }) => [id.split('.')[1], text]));
+  const keepsHonest = fc.property(fc.oneof(honestReply, lyingReply), (reply) => {
+    expect(guard(asWritten(reply)).text).toBe(asShown(reply, figures));
+  });
+  fc.assert(keepsHonest, { seed: 6, numRuns: 500 });
 });
 
 test('a heading goes with its list', () => {
