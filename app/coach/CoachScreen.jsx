@@ -24,14 +24,16 @@ export default function CoachScreen() {
   const { hasChat, hasVoice } = useCoachFeatures();
   const canSend = useIsOnline() && hasChat && !chat.waiting;
   const isEmpty = !thread.data?.length && !chat.waiting;
+  const isTyping = voice.phase === 'closed';
+  const suggests = !isEmpty && !chat.draft && !thread.data?.[0]?.warning;
   useAskedElsewhere(chat.send);
 
   const footer = (
     <>
-      <ChatStatus chat={chat} error={voice.error ?? chat.error} hasChat={hasChat} />
-      {voice.phase === 'closed' ? (
+      <ChatStatus chat={chat} error={isTyping ? chat.error : voice.error} hasChat={hasChat} />
+      {isTyping ? (
         <>
-          {!isEmpty && !chat.draft && <Suggestions disabled={!canSend} onAsk={chat.send} />}
+          {suggests && <Suggestions disabled={!canSend} onAsk={chat.send} />}
           <Composer chat={chat} canSend={canSend} onSpeak={hasVoice ? voice.open : null} />
         </>
       ) : (
@@ -51,7 +53,7 @@ export default function CoachScreen() {
       <Loaded query={thread} skeleton={SKELETON}>
         {() =>
           isEmpty ? (
-            <Welcome disabled={!canSend || voice.phase !== 'closed'} onAsk={chat.send} />
+            <Welcome disabled={!canSend || !isTyping} onAsk={chat.send} />
           ) : (
             <Thread thread={thread} waiting={chat.waiting} />
           )

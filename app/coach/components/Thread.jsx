@@ -1,12 +1,13 @@
 // The messages, oldest at the top. Scrolling up loads earlier ones.
 import { deviceWallClock } from '@passada/domain/calendar';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Stack from '../../../src/components/ui/Stack';
 import Text from '../../../src/components/ui/Text';
 import { SPACE } from '../../../src/constants/layout';
+import { useFollowEnd } from '../../../src/hooks/coach/useFollowEnd';
 import { useText } from '../../../src/hooks/useText';
 import { useToday } from '../../../src/hooks/useToday';
 import Bubble from './Bubble';
@@ -31,12 +32,8 @@ function rowsOf(messages, waiting, today) {
 export default function Thread({ thread, waiting }) {
   const { t, format } = useText();
   const today = useToday();
-  const list = useRef(null);
+  const following = useFollowEnd(waiting);
   const rows = useMemo(() => rowsOf(thread.data, waiting, today), [thread.data, waiting, today]);
-
-  useEffect(() => {
-    list.current?.scrollToEnd({ animated: false });
-  }, [waiting]);
 
   const renderItem = ({ item }) => (
     <Stack gap="sm" style={styles.row}>
@@ -59,7 +56,7 @@ export default function Thread({ thread, waiting }) {
 
   return (
     <FlashList
-      ref={list}
+      {...following}
       role="log"
       aria-label={t('coach.thread')}
       data={rows}

@@ -49,7 +49,7 @@ export function useChat() {
     /** `ask` for a tap, whose failure shows as `error`. */
     send: (text, about) => ask(text.trim(), about).catch(() => {}),
     waiting: sending.isPending ? sending.variables : null,
-    error: sending.error,
+    error: draft ? sending.error : null,
     isSlow,
   };
 }
