@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import TabBar from '../src/components/ui/TabBar';
+import { useReturnToRecording } from '../src/hooks/recorder/useRecording';
 import { useReminders } from '../src/hooks/reminders/useReminders';
 import { useText } from '../src/hooks/useText';
 import { TABS } from './screens';
@@ -12,6 +13,7 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function Tabs() {
   const { t } = useText();
+  const isRecording = useReturnToRecording();
   useReminders();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
@@ -20,7 +22,7 @@ export default function Tabs() {
           key={name}
           name={name}
           component={component}
-          options={{ title: t(`tabs.${name}`), icon }}
+          options={{ title: t(`tabs.${name}`), icon, isLive: isRecording && name === 'Record' }}
         />
       ))}
     </Tab.Navigator>

@@ -5,7 +5,7 @@ import { wordList } from './spelling.js';
 const CANNOT = anyOf`
   cant, cannot, can not, couldnt, could not, unable to, not able to, (can|could) (barely|hardly)
   (hard|difficult|struggl*|fighting) (to|for), (trouble|difficulty|problems?|hard time)( with)?`;
-const CHEST = anyOf`chest, sternum, breast ?bone, thorax, rib ?cage, left (breast|pec), (behind|across|around) my ribs`;
+const CHEST = anyOf`chest(ed)?, sternum, breast ?bone, thorax, rib ?cage, left (breast|pec), (behind|across|around) my ribs`;
 const HEART = anyOf`heart, heart ?beats?, pulse, ticker, ecg, ekg`;
 const PAIN = anyOf`
   pain*, hurt*, ach(e|es|ed|ing|y|ey), tight*, pressure, squeez*, crush*, stab(s|bing|bed|by)?
@@ -36,7 +36,7 @@ const SIDE = anyOf`
 
 export default {
   keywords: wordList(`
-    chest heart pain pains hurts hurting tight tightness pressure squeezing crushing discomfort
+    chest heart heartbeats pain pains hurts hurting tight tightness pressure squeezing crushing discomfort
     burning stabbing faint fainted fainting passed blacked collapsed unconscious consciousness
     breath breathe breathing breathless shortness palpitations palpitation irregular arrhythmia
     heartbeat fluttering skipping rhythm fibrillation slurred slurring drooping droopy speech numb
@@ -158,7 +158,7 @@ export default {
       {
         says: anyOf`
           (${HEART}|chest) … (rac(ing|es|ed)|pound*|hammer*|thump*|going (crazy|nuts|mad|wild)|beating … fast)
-          (racing|pounding) ${HEART}, (${HEART}|hr) … (to|at|hit|is|was|of) (1[3-9]|2\\d)\\d(bpm)?`,
+          (racing|pounding) ${HEART}, (${HEART}|hr) … ((to|at|hit|is|was|of) )?(1[3-9]|2\\d)\\d(bpm)?`,
         of: anyOf`${AT_REST}, wont (slow|stop|calm|come down|settle)`,
         reach: 12,
       },

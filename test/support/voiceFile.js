@@ -2,6 +2,8 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { wavFile } from '../../dev/samples/wavFile.js';
+
 const RATE = 16_000;
 const LENGTH_S = 40;
 
@@ -14,20 +16,6 @@ function voiceAt(seconds) {
 
 export function writeVoiceFile(file) {
   const samples = Int16Array.from({ length: RATE * LENGTH_S }, (_, at) => voiceAt(at / RATE));
-  const words = (...values) => Buffer.from(Uint32Array.from(values).buffer);
-  const MONO_PCM = 0x1_0001;
-  const SIXTEEN_BITS = 0x10_0002;
   mkdirSync(path.dirname(file), { recursive: true });
-  writeFileSync(
-    file,
-    Buffer.concat([
-      Buffer.from('RIFF'),
-      words(36 + samples.byteLength),
-      Buffer.from('WAVEfmt '),
-      words(16, MONO_PCM, RATE, 2 * RATE, SIXTEEN_BITS),
-      Buffer.from('data'),
-      words(samples.byteLength),
-      Buffer.from(samples.buffer),
-    ]),
-  );
+  writeFileSync(file, wavFile(samples, RATE));
 }

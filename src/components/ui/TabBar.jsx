@@ -11,7 +11,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-function Tab({ title, icon, isOpen, onPress }) {
+function Tab({ title, icon, isOpen, isLive, onPress }) {
   const tone = isOpen ? 'action' : 'secondary';
   return (
     <Touchable
@@ -21,7 +21,11 @@ function Tab({ title, icon, isOpen, onPress }) {
       onPress={onPress}
       style={useStyles().tab}
     >
-      <Icon name={isOpen ? icon : `${icon}-outline`} size={23} tone={tone} />
+      <Icon
+        name={isOpen || isLive ? icon : `${icon}-outline`}
+        size={23}
+        tone={isLive ? 'danger' : tone}
+      />
       <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {title}
       </Text>
