@@ -2,10 +2,11 @@
 import { stringify } from 'csv-stringify/sync';
 
 import { inWorker } from '../core/workers.js';
-import { gpxOf } from '../files/exportGpx.js';
+import { gpxSourceOf } from '../files/gpxSource.js';
 import { athleteTables, pagesOf } from './tables.js';
+import { packPiece } from './zip.js';
 
-const SAMPLES_WRITER = new URL('./writeSamples.js', import.meta.url);
+const TASKS = new URL('./exportTasks.js', import.meta.url);
 
 // A spreadsheet would run text that starts with = + - or @, but a negative number must stay one.
 const CSV = {
@@ -44,23 +45,30 @@ async function* rowsOf(scope, name, columns) {
   for await (const rows of pagesOf(scope, { name, key: ['id'], columns })) yield* rows;
 }
 
+async function* packed(texts) {
+  let piece;
+  for await (const text of texts) yield (piece = packPiece(text, piece));
+}
+
+/** Each as `zipOf` takes it. */
 export async function* exportFiles(scope) {
-  yield { name: 'README.txt', pieces: [scope.t('export.readme')] };
+  yield { name: 'README.txt', pieces: packed([scope.t('export.readme')]) };
 
   for (const table of await athleteTables(scope)) {
-    yield { name: `json/${table.name}.json`, pieces: asJson(pagesOf(scope, table)) };
+    yield { name: `json/${table.name}.json`, pieces: packed(asJson(pagesOf(scope, table))) };
     if (JSON_ONLY.includes(table.name)) continue;
-    yield { name: `csv/${table.name}.csv`, pieces: asCsv(pagesOf(scope, table)) };
+    yield { name: `csv/${table.name}.csv`, pieces: packed(asCsv(pagesOf(scope, table))) };
   }
 
   for await (const workout of rowsOf(scope, 'workouts', ['*'])) {
-    const gpx = await gpxOf(scope, workout);
-    if (gpx) yield { name: `routes/${gpx.name}`, pieces: [gpx.text] };
+    const gpx = await gpxSourceOf(scope, workout);
+    if (!gpx) continue;
+    yield { name: `routes/${gpx.name}`, pieces: [await inWorker(TASKS, 'packGpx', gpx)] };
   }
 
   for await (const { id, samples } of rowsOf(scope, 'workout_copies', ['id', 'samples'])) {
     if (!samples) continue;
-    const text = await inWorker(SAMPLES_WRITER, 'writeSamples', samples);
-    yield { name: `json/samples/${id}.json`, pieces: [text] };
+    const piece = await inWorker(TASKS, 'packSamples', samples);
+    yield { name: `json/samples/${id}.json`, pieces: [piece] };
   }
 }

@@ -1,6 +1,5 @@
-// Streams a ZIP. zlib packs each piece off the main thread, and fflate frames them.
-import { promisify } from 'node:util';
-import { constants, crc32, deflateRaw } from 'node:zlib';
+// Streams a ZIP from pieces that were packed apart, in any thread.
+import { constants, crc32, deflateRawSync } from 'node:zlib';
 
 import { Zip } from 'fflate';
 
@@ -8,7 +7,12 @@ const DEFLATED = 8;
 // Pieces that end in this flush, instead of a last block, join into one deflate stream.
 const AS_A_PIECE = { level: constants.Z_BEST_SPEED, finishFlush: constants.Z_SYNC_FLUSH };
 
-const deflate = promisify(deflateRaw);
+/** Its `size` and `crc` cover the file so far, so pass the piece `before` it, if there is one. */
+export function packPiece(text, before = { size: 0, crc: 0 }) {
+  const plain = Buffer.from(text);
+  const bytes = deflateRawSync(plain, AS_A_PIECE);
+  return { bytes, size: before.size + plain.length, crc: crc32(plain, before.crc) };
+}
 
 /** Takes `{ name, pieces }` one by one, and reads on only as its own bytes are taken. */
 export async function* zipOf(files, mtime) {
@@ -21,14 +25,11 @@ export async function* zipOf(files, mtime) {
   for await (const { name, pieces } of files) {
     const entry = { filename: name, mtime, compression: DEFLATED, size: 0, crc: 0 };
     zip.add(entry);
-    for await (const piece of pieces) {
-      const bytes = Buffer.from(piece);
-      entry.size += bytes.length;
-      entry.crc = crc32(bytes, entry.crc);
-      entry.ondata(null, await deflate(bytes, AS_A_PIECE), false);
+    for await (const { bytes, size, crc } of pieces) {
+      Object.assign(entry, { size, crc }).ondata(null, bytes, false);
       yield* ready.splice(0);
     }
-    entry.ondata(null, await deflate(''), true);
+    entry.ondata(null, deflateRawSync(''), true);
   }
   zip.end();
   yield* ready;

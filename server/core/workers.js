@@ -13,7 +13,6 @@ const startPool = () =>
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: 60_000,
-    niceIncrement: 10,
     resourceLimits: { maxOldGenerationSizeMb: 384 },
   });
 

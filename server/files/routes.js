@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 
 import { createRateLimit } from '../core/rateLimit.js';
 import { Refusal } from '../core/refusal.js';
+import { inWorker } from '../core/workers.js';
 import { waitForRoom } from '../http/uploadRoom.js';
 import {
   arrayOf,
@@ -16,12 +17,13 @@ import {
 } from '../http/shapes.js';
 import { findEntry } from '../workouts/queries.js';
 import { reportShape } from '../workouts/shapes.js';
-import { gpxOf } from './exportGpx.js';
+import { gpxSourceOf } from './gpxSource.js';
 import { importUpload } from './import.js';
 import { MAX_FILE_BYTES } from './limits.js';
 import { withUpload } from './upload.js';
 
 const FORM_OVERHEAD_BYTES = 2 ** 14;
+const GPX_WRITER = new URL('./formats/writeGpx.js', import.meta.url);
 const GPX_TYPE = 'application/gpx+xml';
 
 const fileResult = object({
@@ -66,10 +68,10 @@ export async function routes(app, context) {
       },
     },
     async ({ scope, params }, reply) => {
-      const gpx = await gpxOf(scope, await findEntry(scope, params.id));
+      const gpx = await gpxSourceOf(scope, await findEntry(scope, params.id));
       if (!gpx) throw new Refusal(409, 'noRoute');
       reply.type(GPX_TYPE).header('content-disposition', `attachment; filename="${gpx.name}"`);
-      return gpx.text;
+      return inWorker(GPX_WRITER, 'writeGpx', gpx);
     },
   );
 }

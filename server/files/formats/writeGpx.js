@@ -1,6 +1,4 @@
 // Writes a workout as GPX 1.1, with its totals, so that it reads back with the same figures.
-import { XMLBuilder } from 'fast-xml-parser';
-
 import { readSamples } from '../../workouts/prepare.js';
 import { TRACK_TOTALS } from './gpx.js';
 
@@ -8,7 +6,9 @@ const TYPES = { run: 'running', walk: 'walking', cycle: 'cycling' };
 const GARMIN_SCHEMAS = 'http://www.garmin.com/xmlschemas';
 const FRESH_S = 5;
 
-const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: '@' });
+// Only numbers, times and our own words are written, so nothing needs escaping.
+const element = (name, content) =>
+  content || content === 0 ? `<${name}>${content}</${name}>` : '';
 
 /** Gives the latest sample up to a time, unless it is stale. Ask for rising times only. */
 function latestOf(samples) {
@@ -25,19 +25,13 @@ function pointWriter({ sport, startAt, heartRate, cadence, power }) {
   const legs = sport === 'run' || sport === 'walk' ? 2 : 1;
   return ({ t, lat, lon, alt }) => {
     const [pulse, turns, watts] = sensors.map((sampleAt) => sampleAt(t));
-    return {
-      '@lat': lat.toFixed(7),
-      '@lon': lon.toFixed(7),
-      ele: alt ?? undefined,
-      time: new Date(startMs + Math.round(t * 1000)).toISOString(),
-      extensions: (pulse ?? turns ?? watts) && {
-        'gpxtpx:TrackPointExtension': (pulse ?? turns) && {
-          'gpxtpx:hr': pulse?.bpm,
-          'gpxtpx:cad': turns && Math.round(turns.value / legs),
-        },
-        'gpxpx:PowerInWatts': watts?.value,
-      },
-    };
+    const body =
+      element('gpxtpx:hr', pulse?.bpm) + element('gpxtpx:cad', Math.round(turns?.value / legs));
+    const sensed =
+      element('gpxtpx:TrackPointExtension', body) + element('gpxpx:PowerInWatts', watts?.value);
+    const time = new Date(startMs + Math.round(t * 1000)).toISOString();
+    const content = element('ele', alt) + element('time', time) + element('extensions', sensed);
+    return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}">${content}</trkpt>`;
   };
 }
 
@@ -57,26 +51,24 @@ export function writeGpx({ workout, samples, endS }) {
   const copy = readSamples(samples, endS);
   const writePoint = pointWriter({ ...copy, sport: workout.sport });
   const measured = { ...workout, calories: workout.areCaloriesEstimated ? null : workout.calories };
-  const totals = [...TRACK_TOTALS].map(([element, field]) => [
-    `gpxtrkx:${element}`,
-    measured[field] ?? undefined,
-  ]);
+  const totals = [...TRACK_TOTALS].map(([name, field]) =>
+    element(`gpxtrkx:${name}`, measured[field]),
+  );
+  const segments = segmentsOf(copy).map((points) =>
+    element('trkseg', points.map(writePoint).join('\n')),
+  );
 
-  return builder.build({
-    '?xml': { '@version': '1.0', '@encoding': 'UTF-8' },
-    gpx: {
-      '@version': '1.1',
-      '@creator': 'Passada',
-      '@xmlns': 'http://www.topografix.com/GPX/1/1',
-      '@xmlns:gpxtpx': `${GARMIN_SCHEMAS}/TrackPointExtension/v1`,
-      '@xmlns:gpxpx': `${GARMIN_SCHEMAS}/PowerExtension/v1`,
-      '@xmlns:gpxtrkx': `${GARMIN_SCHEMAS}/TrackStatsExtension/v1`,
-      metadata: { time: copy.startAt },
-      trk: {
-        type: TYPES[workout.sport] ?? workout.sport,
-        extensions: { 'gpxtrkx:TrackStatsExtension': Object.fromEntries(totals) },
-        trkseg: segmentsOf(copy).map((segment) => ({ trkpt: segment.map(writePoint) })),
-      },
-    },
-  });
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Passada" xmlns="http://www.topografix.com/GPX/1/1"
+  xmlns:gpxtpx="${GARMIN_SCHEMAS}/TrackPointExtension/v1"
+  xmlns:gpxpx="${GARMIN_SCHEMAS}/PowerExtension/v1"
+  xmlns:gpxtrkx="${GARMIN_SCHEMAS}/TrackStatsExtension/v1">
+<metadata><time>${copy.startAt}</time></metadata>
+<trk>
+<type>${TYPES[workout.sport] ?? workout.sport}</type>
+<extensions>${element('gpxtrkx:TrackStatsExtension', totals.join(''))}</extensions>
+${segments.join('\n')}
+</trk>
+</gpx>
+`;
 }
