@@ -1,5 +1,6 @@
 // Settings: training, how the app looks and speaks, and the account with its data.
 import PreferenceField from '../../src/components/profile/PreferenceField';
+import CueSettings from '../../src/components/recorder/CueSettings';
 import ReminderSettings from '../../src/components/reminders/ReminderSettings';
 import Card from '../../src/components/ui/Card';
 import List from '../../src/components/ui/List';
@@ -33,6 +34,7 @@ export default function SettingsScreen({ navigation }) {
         <PreferenceField name="units" />
       </Card>
       <ReminderSettings />
+      <CueSettings />
       <AccountActions />
       <List>{linkTo('About', 'shield-checkmark')}</List>
     </Screen>

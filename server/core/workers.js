@@ -16,6 +16,12 @@ const startPool = () =>
     resourceLimits: { maxOldGenerationSizeMb: 384 },
   });
 
+// Piscina replaces a thread that died only when a task arrives, so those in its queue are sent one.
+function replaceThread(error) {
+  if (pool.queueSize) pool.run({}).catch(() => {});
+  throw error;
+}
+
 /**
  * Calls the export `name` of the module at `moduleUrl` with `input`, in a worker thread.
  * ArrayBuffers in `transferList` are moved there instead of copied. Refusals come back as thrown.
@@ -23,7 +29,7 @@ const startPool = () =>
 export async function inWorker(moduleUrl, name, input, transferList) {
   pool ??= startPool();
   const task = { moduleUrl: String(moduleUrl), name, input };
-  const { result, refusal, invalid } = await pool.run(task, { transferList });
+  const { result, refusal, invalid } = await pool.run(task, { transferList }).catch(replaceThread);
   if (refusal) throw new Refusal(refusal.status, refusal.code, refusal);
   if (invalid) throw new ValidationError(invalid.errors, undefined, invalid.path);
   return result;
