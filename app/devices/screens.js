@@ -1,1 +1,5 @@
-export default {};
+import DevicesScreen from './DevicesScreen';
+
+export default {
+  screens: [{ name: 'Devices', path: 'devices', component: DevicesScreen }],
+};

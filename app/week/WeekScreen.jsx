@@ -1,4 +1,5 @@
 // This Week: what waits for a decision, the plan's seven days, and the ways to change them.
+import SourcePrompts from '../../src/components/devices/SourcePrompts';
 import CareWarning from '../../src/components/health/CareWarning';
 import ImportProgress from '../../src/components/healthSync/ImportProgress';
 import ProposalBanner from '../../src/components/plan/ProposalBanner';
@@ -23,6 +24,7 @@ export default function WeekScreen() {
       <CareWarning />
       <MorningGreeting />
       <ImportProgress />
+      <SourcePrompts />
       <Loaded query={query} skeleton={[36, 72, 72, 170, 72, 72]}>
         {(plan) => (
           <>

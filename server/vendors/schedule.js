@@ -38,8 +38,11 @@ export async function addWork(scope, link, works) {
   await wake(scope, link);
 }
 
+const urgencyOf = ({ work }) => ['delivery', 'feed', 'watch', 'file'].indexOf(work.kind);
+
 /** A task that keeps failing goes last, so it holds up no other. */
-export const nextTaskOf = ({ tasks }) => tasks.toSorted((a, b) => a.tries - b.tries)[0];
+export const nextTaskOf = ({ tasks }) =>
+  tasks.toSorted((a, b) => a.tries - b.tries || urgencyOf(a) - urgencyOf(b))[0];
 
 export const feedWork = (feed, lastReadOn) => ({
   kind: 'feed',

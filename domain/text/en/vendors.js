@@ -11,6 +11,13 @@ export default {
   watchGuide: {
     name: '{{title}}, {{minutes}} min',
     description: 'From your Passada plan. Keep your heart rate within each band.',
+    shortSteps: {
+      walkIn: 'Warm-up walk',
+      walkOut: 'Final walk',
+      coolDown: 'Cool-down',
+      quickFeet: 'Quick steps',
+      spin: 'Pedal fast',
+    },
   },
   errors: {
     importRunning:

@@ -12,6 +12,13 @@ export default {
   watchGuide: {
     name: '{{title}}, {{minutes}} min',
     description: 'Do seu plano no Passada. Mantenha os batimentos dentro de cada faixa.',
+    shortSteps: {
+      walkIn: 'Caminhada',
+      walkOut: 'Caminhada',
+      coolDown: 'Desaquecer',
+      quickFeet: 'Passo curto',
+      spin: 'Giro rápido',
+    },
   },
   errors: {
     importRunning:

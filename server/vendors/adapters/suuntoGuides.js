@@ -18,11 +18,11 @@ const watchText = (text, length) =>
     .slice(0, length)
     .trim();
 
-function stepOf({ name, durationS, lowBpm, highBpm }) {
+function stepOf({ kind, name, durationS, lowBpm, highBpm }, t) {
   const value = Math.round(durationS);
   return {
     type: 'fields',
-    title: watchText(name, 13),
+    title: watchText(t(`watchGuide.shortSteps.${kind}`, { defaultValue: name }), 13),
     fields: [
       { type: 'targetHeartRate', min: lowBpm, max: highBpm },
       { type: 'heartRate' },
@@ -47,7 +47,7 @@ const guideFor = (
   activities: ACTIVITY_IDS[sport],
   localDate: date,
   externalId: key,
-  steps: steps.map(stepOf),
+  steps: steps.map((step) => stepOf(step, t)),
 });
 
 /** The `{ id }` of each of our guides, by its key. */

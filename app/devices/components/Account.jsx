@@ -1,0 +1,64 @@
+// One vendor's account: what it offers or how it stands, and what can be done with it.
+import { deviceWallClock } from '@passada/domain/calendar';
+
+import Button from '../../../src/components/ui/Button';
+import Chip from '../../../src/components/ui/Chip';
+import ListRow from '../../../src/components/ui/ListRow';
+import { useText } from '../../../src/hooks/useText';
+import { useToday } from '../../../src/hooks/useToday';
+import AccountDetails from './AccountDetails';
+
+const LOOKS = {
+  vendorA: { icon: 'watch', tone: 'zone2' },
+  vendorB: { icon: 'pulse', tone: 'zone3' },
+  vendorC: { icon: 'compass', tone: 'zone4' },
+};
+
+export default function Account({ account, isConnecting, onConnect }) {
+  const { t, format } = useText();
+  const today = useToday();
+  const { vendor, status, isAvailable, lastSyncAt, problem } = account;
+  const name = t(`sources.${vendor}`);
+
+  function lastSync() {
+    if (!lastSyncAt) return t('devices.notSynced');
+    const { date, time } = deviceWallClock(lastSyncAt);
+    return t(date === today ? 'healthSync.syncedToday' : 'healthSync.syncedOn', {
+      day: format.day(date),
+      time,
+    });
+  }
+
+  if (status === 'connected' || status === 'expired') {
+    const state = problem || !isAvailable ? 'delayed' : status;
+    return (
+      <>
+        <ListRow {...LOOKS[vendor]} title={name} detail={lastSync()}>
+          <Chip
+            tone={state === 'connected' ? 'good' : 'decision'}
+            label={t(`devices.states.${state}`)}
+          />
+        </ListRow>
+        <AccountDetails account={account} isConnecting={isConnecting} onConnect={onConnect} />
+      </>
+    );
+  }
+
+  return (
+    <ListRow
+      {...LOOKS[vendor]}
+      title={name}
+      detail={t(isAvailable ? `devices.offers.${vendor}` : 'devices.unavailable')}
+    >
+      {isAvailable && (
+        <Button
+          variant="secondary"
+          label={t('devices.connect')}
+          aria-label={t('devices.connectNamed', { vendor: name })}
+          busy={isConnecting}
+          onPress={onConnect}
+        />
+      )}
+    </ListRow>
+  );
+}

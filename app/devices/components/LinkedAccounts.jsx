@@ -1,0 +1,42 @@
+// The three vendors' accounts. The route's `connect` names the one whose consent is being asked.
+import { useNavigation, useRoute } from '@react-navigation/native';
+
+import ErrorBanner from '../../../src/components/ui/ErrorBanner';
+import List from '../../../src/components/ui/List';
+import { useLinking } from '../../../src/hooks/devices/useLinking';
+import { useText } from '../../../src/hooks/useText';
+import Account from './Account';
+import ConsentSheet from './ConsentSheet';
+
+export default function LinkedAccounts({ accounts }) {
+  const { t } = useText();
+  const { setParams } = useNavigation();
+  const { params } = useRoute();
+  const linking = useLinking();
+  const asked = accounts.find(({ vendor }) => vendor === params?.connect)?.vendor;
+  const ask = (vendor) => setParams({ connect: vendor });
+
+  return (
+    <>
+      <ErrorBanner error={linking.error} />
+      <List title={t('devices.accounts')}>
+        {accounts.map((account) => (
+          <Account
+            key={account.vendor}
+            account={account}
+            isConnecting={linking.isBusy && linking.vendor === account.vendor}
+            onConnect={() => ask(account.vendor)}
+          />
+        ))}
+      </List>
+      {asked && (
+        <ConsentSheet
+          vendor={asked}
+          busy={linking.isBusy}
+          onAgree={() => linking.connect(asked, { onSettled: () => ask() })}
+          onClose={() => ask()}
+        />
+      )}
+    </>
+  );
+}

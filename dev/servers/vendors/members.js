@@ -1,0 +1,86 @@
+// A vendor's invented members. All wear the watch whose runs the health store stand-in holds too.
+import { createHash } from 'node:crypto';
+
+import {
+  datesFrom,
+  DAY_MS,
+  daysBetween,
+  MINUTE_MS,
+  wallClockAtOffset,
+} from '@passada/domain/calendar';
+import { mean, sum } from '@passada/domain/numbers';
+
+import { fitFile, outingAt } from '../../samples/fitFile.js';
+import { sampleReadings } from '../../samples/readings.js';
+import { watchWorkoutsBetween } from '../../samples/watchWorkouts.js';
+
+export const OFFSET = { minutes: -180, text: '-03:00' };
+
+const HISTORY_MS = 120 * DAY_MS;
+
+export const newMember = (id) => ({
+  id,
+  username: `member${id}`,
+  workouts: [],
+  guides: new Map(),
+  withdrawals: 0,
+});
+
+export const hexOf = (text, length) =>
+  createHash('sha256').update(text).digest('hex').slice(0, length);
+
+/** The members' wall clock at an instant, with no offset. */
+export const localTime = (instant) =>
+  new Date(new Date(instant).getTime() + OFFSET.minutes * MINUTE_MS).toISOString().slice(0, 19);
+
+export const timeWithOffset = (instant) => localTime(instant) + OFFSET.text;
+
+/** `fields` may also hold the `file` to serve, and `isScored`. */
+export const justFinished = (now, fields) => ({
+  sport: 'run',
+  startAt: new Date(Math.floor(now / 1000 - 1800) * 1000).toISOString(),
+  durationS: 1800,
+  distanceM: 5200,
+  avgHr: 143,
+  calories: 350,
+  ...fields,
+});
+
+/** Newest first. */
+export function workoutsOf(member, from, now) {
+  const start = new Date(Math.max(new Date(from), now - HISTORY_MS));
+  const usual = watchWorkoutsBetween(start, now).map(({ heartRate, ...run }) => {
+    const beats = heartRate.map(({ bpm }) => bpm);
+    return { ...run, avgHr: Math.round(mean(beats)), maxHr: Math.max(...beats) };
+  });
+  return [...usual, ...member.workouts]
+    .filter(({ startAt }) => new Date(startAt) >= start)
+    .sort((a, b) => b.startAt.localeCompare(a.startAt));
+}
+
+export function fileOf({ file, sport, startAt, durationS, distanceM, avgHr }) {
+  const options = { sport, durationS, speedMps: distanceM / durationS, bpm: avgHr, everyS: 5 };
+  return file ?? fitFile([{ ...outingAt(startAt, options), distanceM }]);
+}
+
+function dayOn(date, now) {
+  const readings = sampleReadings({ until: date, days: 1, utcOffsetMin: OFFSET.minutes, now });
+  const sleep = readings.find(({ kind }) => kind === 'sleep');
+  if (!sleep) return [];
+  const secondsIn = (name) =>
+    sum(sleep.stages, ({ stage, startAt, endAt }) =>
+      stage === name ? (Date.parse(endAt) - Date.parse(startAt)) / 1000 : 0,
+    );
+  const values = Object.fromEntries(readings.map(({ kind, value }) => [kind, value]));
+  return { ...values, date, asleepAt: sleep.startAt, wokeAt: sleep.at, secondsIn };
+}
+
+/** Each day that a member has woken on since `from`, with its readings by kind. Newest first. */
+export function daysSince(from, now) {
+  const [first, last] = [Math.max(new Date(from), now - HISTORY_MS), now].map(
+    (instant) => wallClockAtOffset(instant, 0).date,
+  );
+  return datesFrom(first, daysBetween(first, last) + 1)
+    .reverse()
+    .flatMap((date) => dayOn(date, now));
+}
