@@ -1,5 +1,6 @@
 // Devices: every source of workouts and readings, and help in finding the one for a watch.
 import HealthStoreCard from '../../src/components/healthSync/HealthStoreCard';
+import StrapCard from '../../src/components/strap/StrapCard';
 import List from '../../src/components/ui/List';
 import ListRow from '../../src/components/ui/ListRow';
 import Loaded from '../../src/components/ui/Loaded';
@@ -34,6 +35,7 @@ export default function DevicesScreen({ navigation }) {
       <Loaded query={query} skeleton={[220]}>
         {({ accounts }) => <LinkedAccounts accounts={accounts} />}
       </Loaded>
+      <StrapCard />
       <List>
         <ListRow
           icon="document-attach"

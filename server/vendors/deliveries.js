@@ -1,6 +1,6 @@
 // Takes what a vendor delivers down the same paths as every other source's workouts and readings.
 import { DAY_MS } from '@passada/domain/calendar';
-import { copyProblem } from '@passada/domain/workouts/copy';
+import { copyProblem, normalCopy } from '@passada/domain/workouts/copy';
 
 import { inWorker } from '../core/workers.js';
 import { removeReadings, storeReadings } from '../health/readings.js';
@@ -12,12 +12,14 @@ const WORKOUT_FILE = new URL('./workoutFile.js', import.meta.url);
 // A file costs a call, so only the workouts that count in today's load get their samples.
 const FILE_DAYS = 28;
 
-const externalIdsIn = ({ db, athlete }, table, source) =>
-  db(table).where({ userId: athlete.id, source }).distinct().pluck('externalId');
+const idsOf = (records) => records.map(({ externalId }) => externalId);
+
+const storedIn = ({ db, athlete }, table, source) =>
+  db(table).where({ userId: athlete.id, source }).distinct('externalId');
 
 async function newAmong(scope, source, workouts) {
-  const ids = workouts.map(({ externalId }) => externalId);
-  const known = await externalIdsIn(scope, 'workoutCopies', source).whereIn('externalId', ids);
+  const stored = storedIn(scope, 'workoutCopies', source).whereIn('externalId', idsOf(workouts));
+  const known = idsOf(await stored);
   return workouts.filter(({ externalId }) => !known.includes(externalId));
 }
 
@@ -27,7 +29,7 @@ export async function storeDelivery(scope, source, delivery = {}) {
   const hasFiles = Boolean(scope.settings.vendors[source].fileOf);
   const possible = workouts
     .filter((workout) => !copyProblem(workout, scope.now))
-    .map((workout) => ({ ...workout, source }));
+    .map((workout) => normalCopy({ ...workout, source }));
   // A summary that comes again must not replace the copy that its file has since filled in.
   const copies = hasFiles ? await newAmong(scope, source, possible) : possible;
 
@@ -54,5 +56,5 @@ export async function fetchFile({ context, vendor, client }, { summary }) {
 
 export async function removeAllFrom(scope, source) {
   await removeCopies(scope, source);
-  await removeReadings(scope, source, await externalIdsIn(scope, 'readings', source));
+  await removeReadings(scope, source, idsOf(await storedIn(scope, 'readings', source)));
 }

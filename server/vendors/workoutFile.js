@@ -4,15 +4,12 @@ import { prepareCopy } from '../workouts/prepare.js';
 
 const WHOLE_SHARE = 0.9;
 
-function filledIn(summary, copy) {
-  const stated = Object.entries(summary.totals).filter(([, total]) => total > 0);
-  return {
-    ...copy,
-    externalId: summary.externalId,
-    sport: summary.sport ?? copy.sport,
-    totals: { ...copy.totals, ...Object.fromEntries(stated) },
-  };
-}
+const filledIn = (summary, copy) => ({
+  ...copy,
+  externalId: summary.externalId,
+  sport: summary.sport === 'other' ? copy.sport : summary.sport,
+  totals: { ...copy.totals, ...summary.totals },
+});
 
 export async function prepareFile({ bytes, summary, now }) {
   const { source, externalId, utcOffsetMin, totals } = summary;

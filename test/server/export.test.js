@@ -10,6 +10,8 @@ const server = serverForTests({ standIns: STAND_INS });
 
 const WITHHELD_COLUMNS = [
   'identities.sealed_token',
+  'link_attempts.state_hash',
+  'linked_accounts.sealed_tokens',
   'sessions.token_hash',
   // These have files of their own.
   'workout_copies.samples',

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
 import { inventOuting } from '../../dev/samples/outing.js';
+import { link, settle } from './vendors.js';
 import { importFile } from './workoutFiles.js';
 
 export const PERSONAL = {
@@ -56,7 +57,16 @@ function weighIn(_, athlete) {
 const chat = (_, athlete) =>
   succeeding(athlete.post('/v1/messages', { clientId: randomUUID(), text: PERSONAL.question }));
 
-const STEPS = [signInEveryWay, train, plan, weighIn, chat];
+async function setUpDevices(server, athlete) {
+  await link(athlete, server.polar);
+  await settle(server, athlete);
+  // The queue's own job has nothing left to do, and would only change rows while tests compare them.
+  await server.context.db('pgboss.job').where({ name: 'sync-vendorA' }).delete();
+  await succeeding(athlete.post('/v1/links/vendorB/consent'));
+  await succeeding(athlete.post('/v1/devices/interests', { model: 'Garmin Edge' }));
+}
+
+const STEPS = [signInEveryWay, train, plan, weighIn, chat, setUpDevices];
 
 /** Takes a server with every stand-in. */
 export async function newFullAccount(server) {

@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 
 import {
+  addDays,
   datesFrom,
   DAY_MS,
   daysBetween,
@@ -46,21 +47,40 @@ export const justFinished = (now, fields) => ({
   ...fields,
 });
 
-/** Newest first. */
-export function workoutsOf(member, from, now) {
-  const start = new Date(Math.max(new Date(from), now - HISTORY_MS));
-  const usual = watchWorkoutsBetween(start, now).map(({ heartRate, ...run }) => {
+function datesSince(from, now) {
+  const [first, last] = [Math.max(new Date(from), now - HISTORY_MS), now].map(
+    (instant) => wallClockAtOffset(instant, 0).date,
+  );
+  return datesFrom(first, daysBetween(first, last) + 1);
+}
+
+// Inventing a run is slow, and every member has the same ones.
+const invented = new Map();
+const once = (key, invent) => invented.get(key) ?? invented.set(key, invent()).get(key);
+
+const runsOn = (date) =>
+  watchWorkoutsBetween(date, addDays(date, 1)).map(({ heartRate, ...run }) => {
     const beats = heartRate.map(({ bpm }) => bpm);
     return { ...run, avgHr: Math.round(mean(beats)), maxHr: Math.max(...beats) };
   });
+
+/** Newest first. */
+export function workoutsOf(member, from, now) {
+  const usual = datesSince(from, now)
+    .flatMap((date) => once(date, () => runsOn(date)))
+    .filter(({ startAt, durationS }) => Date.parse(startAt) + durationS * 1000 <= now);
   return [...usual, ...member.workouts]
-    .filter(({ startAt }) => new Date(startAt) >= start)
+    .filter(({ startAt }) => new Date(startAt) >= new Date(from))
     .sort((a, b) => b.startAt.localeCompare(a.startAt));
 }
 
-export function fileOf({ file, sport, startAt, durationS, distanceM, avgHr }) {
+export function fileOf({ file, ...workout }) {
+  const { sport, startAt, durationS, distanceM, avgHr } = workout;
   const options = { sport, durationS, speedMps: distanceM / durationS, bpm: avgHr, everyS: 5 };
-  return file ?? fitFile([{ ...outingAt(startAt, options), distanceM }]);
+  return (
+    file ??
+    once(JSON.stringify(workout), () => fitFile([{ ...outingAt(startAt, options), distanceM }]))
+  );
 }
 
 function dayOn(date, now) {
@@ -76,11 +96,7 @@ function dayOn(date, now) {
 }
 
 /** Each day that a member has woken on since `from`, with its readings by kind. Newest first. */
-export function daysSince(from, now) {
-  const [first, last] = [Math.max(new Date(from), now - HISTORY_MS), now].map(
-    (instant) => wallClockAtOffset(instant, 0).date,
-  );
-  return datesFrom(first, daysBetween(first, last) + 1)
+export const daysSince = (from, now) =>
+  datesSince(from, now)
     .reverse()
     .flatMap((date) => dayOn(date, now));
-}

@@ -24,7 +24,7 @@ export async function startVendor(vendor, { clock, host, publicHost, apiUrl }) {
   app.addHook('onRequest', ({ method, url }, reply, next) => {
     const call = `${method} ${url.split('?')[0]}`;
     if (calls.push(call) > KEPT_CALLS) calls.shift();
-    if (fault?.calls.test(call)) fault.answer(reply);
+    if (fault?.calls.test(call)) fault.answer(reply, next);
     else next();
   });
 
@@ -96,6 +96,15 @@ export async function startVendor(vendor, { clock, host, publicHost, apiUrl }) {
     fail(how, matching = /./) {
       fault = how && { answer: { ...FAULTS, ...vendor.faults }[how] ?? how, calls: matching };
     },
+    /** Holds the next call that matches, and gives the function that lets it through. */
+    hold: (matching) =>
+      new Promise((resolve) => {
+        function answer(_, release) {
+          fault = null;
+          resolve(release);
+        }
+        fault = { answer, calls: matching };
+      }),
     close: () => app.close(),
   };
 }

@@ -1,6 +1,6 @@
 export default {
   devices: {
-    accounts: 'Contas conectadas',
+    accounts: 'Contas vinculadas',
     offers: {
       vendorA: 'Treinos, sono e recuperação',
       vendorB: 'Sono, recuperação e treinos',
