@@ -1,7 +1,9 @@
-// Plays the real tones once the page has been touched. Until then a browser refuses all sound.
-import { cuePlayer as tones } from '../../src/services/cuePlayer';
+// Plays a cue's tone if the browser will: it refuses before the first tap, and offline has no file.
+import { TONE_FILES } from '../../src/constants/tones';
 
 export const cuePlayer = {
-  play: async (tone, speak) =>
-    navigator.userActivation.hasBeenActive ? tones.play(tone, speak) : speak(),
+  play(tone, speak) {
+    new Audio(TONE_FILES[tone]).play().catch(() => {});
+    return speak();
+  },
 };

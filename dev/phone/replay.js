@@ -21,7 +21,7 @@ if (aheadMs > 0) runAhead(aheadMs);
 /** At the outing's end the athlete turns round, so that a replay can last any time. */
 function nextSecond() {
   const sport = useRecorder.getState().live?.sport ?? 'run';
-  outings[sport] ??= inventOuting({ sport, durationS: OUTING_S, noiseM: 1 });
+  outings[sport] ??= inventOuting({ seed: 3, sport, durationS: OUTING_S, noiseM: 1 });
   if (switches.getState().movement === 'moving') playedS += 1;
   const index = OUTING_S - Math.abs((playedS % (2 * OUTING_S)) - OUTING_S);
   const { t, ...place } = outings[sport].points[index];

@@ -2,20 +2,14 @@
 import { createAudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import alert from '../../assets/tones/alert.wav';
-import done from '../../assets/tones/done.wav';
-import down from '../../assets/tones/down.wav';
-import mark from '../../assets/tones/mark.wav';
-import silence from '../../assets/tones/silence.wav';
-import up from '../../assets/tones/up.wav';
+import { TONE_FILES } from '../constants/tones';
 import { audioSession } from './audioSession';
 
-const CLIPS = { alert, done, down, mark, silence, up };
 const LONGEST_TONE_MS = 2000;
 
 const players = {};
 const playerOf = (name) =>
-  (players[name] ??= createAudioPlayer(CLIPS[name], { keepAudioSessionActive: true }));
+  (players[name] ??= createAudioPlayer(TONE_FILES[name], { keepAudioSessionActive: true }));
 
 async function sound(tone) {
   const player = playerOf(tone);

@@ -10,7 +10,8 @@ import Screen from '../../../src/components/ui/Screen';
 import { useStartRecording } from '../../../src/hooks/recorder/useRecording';
 import { useWorkoutChoice } from '../../../src/hooks/recorder/useWorkoutChoice';
 import { useText } from '../../../src/hooks/useText';
-import { LocationProblem, LowDisk } from './Warnings';
+import LocationSheet from './LocationSheet';
+import Warnings from './Warnings';
 import WorkoutChoice from './WorkoutChoice';
 
 export default function GetReady() {
@@ -25,7 +26,6 @@ export default function GetReady() {
       offlineMessage={t('record.offline')}
       footer={
         <>
-          <LocationProblem />
           <ErrorBanner error={start.error} />
           <Button
             icon="play"
@@ -36,7 +36,7 @@ export default function GetReady() {
         </>
       }
     >
-      <LowDisk />
+      <Warnings />
       <WorkoutChoice {...choice} />
       <StrapCard />
       <List>
@@ -45,6 +45,7 @@ export default function GetReady() {
       </List>
       <CueSettings />
       <IconLine icon="lock-closed-outline" text={t('record.privacy')} />
+      {start.isSuccess && <LocationSheet onClose={start.reset} />}
     </Screen>
   );
 }

@@ -1,33 +1,39 @@
-// The map that follows the athlete, as tall as the figures under it allow.
-import { clamp } from '@passada/domain/numbers';
-import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+// The map that follows the athlete, in whatever room the figures leave.
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import RouteMap from '../../../src/components/map/RouteMap';
 import Card from '../../../src/components/ui/Card';
 import IconBadge from '../../../src/components/ui/IconBadge';
-import Stack from '../../../src/components/ui/Stack';
 import Text from '../../../src/components/ui/Text';
 import { useText } from '../../../src/hooks/useText';
 
-const HEIGHT = { least: 110, most: 340, restOfScreen: 530, stepCard: 120 };
+const LEAST_HEIGHT = 110;
 
-export default memo(function LiveMap({ lines, position, isGuided }) {
+export default memo(function LiveMap({ lines, position }) {
   const { t } = useText();
-  const { top, bottom } = useSafeAreaInsets();
-  const taken = top + bottom + HEIGHT.restOfScreen + (isGuided ? HEIGHT.stepCard : 0);
-  const height = clamp(useWindowDimensions().height - taken, HEIGHT.least, HEIGHT.most);
+  const [height, setHeight] = useState(LEAST_HEIGHT);
 
-  if (position) return <RouteMap lines={lines} position={position} height={height} />;
-  return (
-    <Card large style={{ minHeight: height }}>
-      <Stack grow centred gap="sm">
+  if (!position) {
+    return (
+      <Card large style={[styles.room, styles.waiting]}>
         <IconBadge name="locate" size={48} />
         <Text tone="soft" centred>
           {t('record.openSky')}
         </Text>
-      </Stack>
-    </Card>
+      </Card>
+    );
+  }
+  return (
+    <View style={styles.room} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+      <View style={StyleSheet.absoluteFill}>
+        <RouteMap lines={lines} position={position} height={height} />
+      </View>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: LEAST_HEIGHT },
+  waiting: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,8 +1,10 @@
 // The workout as it happens: map, step, figures and sensors, above Pause and Finish.
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import Screen from '../../../src/components/ui/Screen';
+import { SPACE } from '../../../src/constants/layout';
 import { useRecording } from '../../../src/hooks/recorder/useRecording';
 import { useText } from '../../../src/hooks/useText';
 import { useRecorderSettings } from '../../../src/stores/recorder';
@@ -11,7 +13,7 @@ import LiveFigures from './LiveFigures';
 import LiveMap from './LiveMap';
 import Sensors from './Sensors';
 import StepCard from './StepCard';
-import { LiveWarnings } from './Warnings';
+import Warnings from './Warnings';
 
 function KeepAwake() {
   useKeepAwake('recording', { suppressDeactivateWarnings: true });
@@ -23,9 +25,8 @@ function Readings() {
   const live = useRecording();
   return (
     <>
-      <LiveWarnings live={live} />
-      <LiveMap lines={live.lines} position={live.position} isGuided={Boolean(live.session)} />
-      {live.session && <StepCard steps={live.session.steps} step={live.step} bpm={live.bpm} />}
+      <LiveMap lines={live.lines} position={live.position} />
+      {live.session && <StepCard steps={live.session.steps} step={live.step} />}
       <LiveFigures live={live} />
       <Sensors signal={live.signal} hasBeat={Boolean(live.bpm)} />
     </>
@@ -39,9 +40,17 @@ export default function LiveWorkout() {
   const isInSight = useIsFocused();
 
   return (
-    <Screen title={title} source="phone" offlineMessage={null} footer={<Controls />}>
+    <Screen title={title} source="phone" scroll={false} offlineMessage={null} footer={<Controls />}>
       {keepAwake && <KeepAwake />}
-      {isInSight && <Readings />}
+      <ScrollView tabIndex={0} style={styles.wide} contentContainerStyle={styles.content}>
+        <Warnings />
+        {isInSight && <Readings />}
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  wide: { marginHorizontal: -SPACE.lg },
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+});

@@ -8,17 +8,17 @@ import Text from '../../../src/components/ui/Text';
 import ZoneChip from '../../../src/components/ui/ZoneChip';
 import { useTheme } from '../../../src/context/theme';
 import { useText } from '../../../src/hooks/useText';
+import { usePairedStrap } from '../../../src/stores/strap';
 
-export default function StepCard({ steps, step, bpm }) {
+export default function StepCard({ steps, step }) {
   const { t, format } = useText();
   const { zoneFills } = useTheme();
+  const { device } = usePairedStrap();
   if (!step) {
     return <Banner tone="good" title={t('record.step.allDone')} message={t('record.step.goOn')} />;
   }
 
   const { index, name, zone, leftS, durationS } = step;
-  const title =
-    steps.length > 1 ? t('record.step.title', { at: index + 1, of: steps.length, name }) : name;
   const next = steps[index + 1];
   const left = format.duration(leftS);
   const lengthOf = (seconds) =>
@@ -28,16 +28,29 @@ export default function StepCard({ steps, step, bpm }) {
     <Card tone="action">
       <Stack gap="sm">
         <Row wrap spread>
-          <Text variant="heading">{title}</Text>
+          <Text variant="heading">{name}</Text>
           <ZoneChip zone={zone} detail={format.heartRateBand(step)} />
         </Row>
-        <ProgressBar progress={1 - leftS / durationS} label={title} colour={zoneFills[zone]} />
-        <Text variant="caption" tone="soft">
-          {next
-            ? t('record.step.leftThen', { left, name: next.name, time: lengthOf(next.durationS) })
-            : t('record.step.left', { left })}
-          {!bpm && `\n${t(`zones.talkTest.${zone}`)}`}
-        </Text>
+        <ProgressBar progress={1 - leftS / durationS} label={name} colour={zoneFills[zone]} />
+        <Row top>
+          <Text variant="caption" tone="soft" grow>
+            {next
+              ? t('record.step.leftThen', {
+                  left,
+                  name: next.name.toLowerCase(),
+                  time: lengthOf(next.durationS),
+                })
+              : t('record.step.left', { left })}
+          </Text>
+          <Text variant="label" tone="secondary">
+            {t('record.step.place', { at: index + 1, of: steps.length })}
+          </Text>
+        </Row>
+        {!device && (
+          <Text variant="caption" tone="secondary">
+            {t('record.step.feel', { talkTest: t(`zones.talkTest.${zone}`) })}
+          </Text>
+        )}
       </Stack>
     </Card>
   );

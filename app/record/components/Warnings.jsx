@@ -1,12 +1,10 @@
-// What stands in a recording's way, each with what to do about it.
+// What threatens a recording, each with what to do about it.
 import Banner from '../../../src/components/ui/Banner';
 import Button from '../../../src/components/ui/Button';
-import { useServices } from '../../../src/context/services';
 import { useIsDiskLow } from '../../../src/hooks/recorder/useIsDiskLow';
+import { useLocationProblem } from '../../../src/hooks/recorder/useLocationProblem';
+import { useRecording } from '../../../src/hooks/recorder/useRecording';
 import { useText } from '../../../src/hooks/useText';
-import { useRecorder } from '../../../src/stores/recorder';
-
-const useLocationProblem = () => useRecorder((recorder) => recorder.locationProblem);
 
 function Warning({ name, ...props }) {
   const { t } = useText();
@@ -14,34 +12,29 @@ function Warning({ name, ...props }) {
   return <Banner title={textOf('title')} message={textOf('message')} {...props} />;
 }
 
-export function LocationProblem() {
+function LocationWarning() {
   const { t } = useText();
-  const { location } = useServices();
   const problem = useLocationProblem();
-  if (!problem) return null;
+  const isSilent = useRecording((live) => live.signal === 'lost');
+  if (!problem) return isSilent && <Warning name="silent" tone="decision" icon="navigate" />;
   return (
-    <Warning name={problem} tone="danger" icon="location">
-      <Button
-        variant="secondary"
-        label={t('common.openSettings')}
-        onPress={() => location.openSettings(problem)}
-      />
-    </Warning>
+    <Banner tone="danger" icon="location" title={problem.title} message={problem.message}>
+      <Button variant="secondary" label={t('common.openSettings')} onPress={problem.openSettings} />
+    </Banner>
   );
 }
 
-export function LowDisk() {
-  return useIsDiskLow() && <Warning name="diskLow" tone="decision" icon="warning" />;
-}
-
-export function LiveWarnings({ live }) {
-  const isSilent = !useLocationProblem() && live.signal === 'lost';
+export default function Warnings() {
+  const isDiskLow = useIsDiskLow();
+  const isUnsaved = useRecording((live) => live.isUnsaved);
+  const isJustRecovered = useRecording((live) => live.isJustRecovered);
+  const isOpen = useRecording(Boolean);
   return (
     <>
-      {live.isUnsaved ? <Warning name="diskFull" tone="danger" /> : <LowDisk />}
-      <LocationProblem />
-      {isSilent && <Warning name="silent" tone="decision" icon="navigate" />}
-      {live.isJustRecovered && <Warning name="recovered" tone="good" />}
+      {isUnsaved && <Warning name="diskFull" tone="danger" />}
+      {isDiskLow && !isUnsaved && <Warning name="diskLow" tone="decision" icon="warning" />}
+      {isOpen && <LocationWarning />}
+      {isJustRecovered && <Warning name="recovered" tone="good" />}
     </>
   );
 }

@@ -17,9 +17,10 @@ export default {
     signal: { finding: 'Finding GPS', good: 'GPS good', weak: 'GPS weak', lost: 'No GPS' },
     notice: { title: 'Recording your workout', body: 'Open Passada to pause or finish.' },
     step: {
-      title: 'Step {{at}} of {{of}} · {{name}}',
+      place: 'Step {{at}} of {{of}}',
+      feel: 'Go by feel. {{talkTest}}',
       left: '{{left}} left',
-      leftThen: '{{left}} left · Next: {{name}}, {{time}}',
+      leftThen: '{{left}} left, then {{time}} {{name}}',
       allDone: 'Session complete',
       goOn: 'Well done. Finish when you’re ready.',
     },
@@ -76,7 +77,7 @@ export default {
   cues: {
     step: '{{name}}: {{time}} in zone {{zone}}.',
     sessionDone: 'Session complete. Well done!',
-    split: '{{distance}} in {{time}}. {{pace}}.',
+    split: '{{distance}} in {{time}}. Last split: {{pace}}.',
     above: 'Heart rate {{bpm}}. Ease off a little. Aim for {{band}}.',
     below: 'Heart rate {{bpm}}. Pick it up if you feel good. Aim for {{band}}.',
     paused: 'Paused.',

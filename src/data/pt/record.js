@@ -19,9 +19,10 @@ export default {
     signal: { finding: 'Buscando GPS', good: 'GPS bom', weak: 'GPS fraco', lost: 'Sem GPS' },
     notice: { title: 'Gravando seu treino', body: 'Abra o Passada para pausar ou concluir.' },
     step: {
-      title: 'Etapa {{at}} de {{of}} · {{name}}',
+      place: 'Etapa {{at}} de {{of}}',
+      feel: 'Vá pela sensação. {{talkTest}}',
       left: 'Faltam {{left}}',
-      leftThen: 'Faltam {{left}} · Depois: {{name}}, {{time}}',
+      leftThen: 'Faltam {{left}}, depois {{name}} ({{time}})',
       allDone: 'Treino completo',
       goOn: 'Muito bem. Conclua quando quiser.',
     },
@@ -78,7 +79,7 @@ export default {
   cues: {
     step: '{{name}}: {{time}} na zona {{zone}}.',
     sessionDone: 'Treino completo. Muito bem!',
-    split: '{{distance}} em {{time}}. {{pace}}.',
+    split: '{{distance}} em {{time}}. Última parcial: {{pace}}.',
     above: 'Frequência em {{bpm}}. Alivie um pouco. A meta é {{band}}.',
     below: 'Frequência em {{bpm}}. Acelere se estiver bem. A meta é {{band}}.',
     paused: 'Pausado.',

@@ -1,5 +1,6 @@
 // Decides what is worth saying during a recording. A cue is `{ topic, tone, text }`.
 import { UNITS } from '@passada/domain/units';
+import { interpolator } from '@passada/domain/workouts/timeline';
 
 // The heart needs a while to follow a new step, and a reminder waits twice as long each time.
 const HEART = { settlesS: 60, marginBpm: 2, outsideS: 30, lastWordS: 20, firstRepeatS: 180 };
@@ -16,16 +17,17 @@ function stepCue(before, { step, session }, { t, format }) {
 }
 
 function createSplitCue(first) {
-  let last = first;
-  return (_, live, { t, format }) => {
+  let splitStart = first;
+  return (before, live, { t, format }) => {
     const { size } = UNITS[format.units].distance;
-    const count = Math.floor(live.distanceM / size);
-    if (count <= Math.floor(last.distanceM / size) || live.activeS <= last.activeS) return null;
-    const speedMps = (live.distanceM - last.distanceM) / (live.activeS - last.activeS);
-    last = live;
+    const distanceM = Math.floor(live.distanceM / size) * size;
+    if (distanceM <= splitStart.distanceM) return null;
+    const activeS = interpolator([before, live], 'distanceM', 'activeS')(distanceM);
+    const speedMps = (distanceM - splitStart.distanceM) / (activeS - splitStart.activeS);
+    splitStart = { distanceM, activeS };
     const text = t('cues.split', {
-      distance: format.distance(count * size),
-      time: format.duration(live.activeS),
+      distance: format.distance(distanceM),
+      time: format.duration(activeS),
       pace: format.paceOrSpeed(speedMps, live.sport),
     });
     return { tone: 'mark', text };

@@ -21,6 +21,7 @@ async function removeChunks(storage) {
 
 function journalOf(storage, header, chunks) {
   let firstUnsaved = chunks.length - 1;
+  let savedS = chunks.at(-1).untilS;
   let isErased = false;
 
   // After a failed write the chunks wait in memory, and the next write catches up.
@@ -40,15 +41,18 @@ function journalOf(storage, header, chunks) {
     add(stream, entry) {
       const last = chunks.at(-1);
       if (last[stream].length >= ENTRIES_PER_CHUNK) chunks.push(emptyChunk(last.untilS));
-      chunks.at(-1)[stream].push(entry);
+      const chunk = chunks.at(-1);
+      chunk[stream].push(entry);
+      chunk.untilS = Math.max(chunk.untilS, entry.t);
     },
 
     all: (stream) => chunks.flatMap((chunk) => chunk[stream]),
 
     /** The second of the last save. After a kill, nothing is known of the time since. */
-    untilS: () => chunks.at(-1).untilS,
+    savedS: () => savedS,
 
     save(nowS) {
+      savedS = nowS;
       chunks.at(-1).untilS = nowS;
       return write();
     },

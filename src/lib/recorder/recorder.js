@@ -46,7 +46,7 @@ export function createRecorder({ storage, clock, uploads, isAutoPauseOn, onChang
     const live = publish();
     if (live.nowS >= MAX_DURATION_S) return inTurn(finish).catch(ignore);
     const hasNews = hasStatus('recording') || open.isUnsaved;
-    if (hasNews && live.nowS - open.journal.untilS() >= SAVE_EVERY_S) await save(live);
+    if (hasNews && live.nowS - open.journal.savedS() >= SAVE_EVERY_S) await save(live);
   }
 
   function adopt(journal) {
@@ -74,8 +74,8 @@ export function createRecorder({ storage, clock, uploads, isAutoPauseOn, onChang
     const { recording, journal } = open;
     const status = recording.status();
     open.recoveredS = recording.openedS;
-    recording.mark('paused', journal.untilS());
-    if (recording.openedS - journal.untilS() <= RESUMES_WITHIN_S) recording.mark(status);
+    recording.mark('paused', journal.savedS());
+    if (recording.openedS - journal.savedS() <= RESUMES_WITHIN_S) recording.mark(status);
   }
 
   async function restore() {

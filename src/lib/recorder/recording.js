@@ -27,7 +27,7 @@ function stepAt(steps, activeS) {
 /** Starts from whatever the journal already holds. */
 export function createRecording(journal, clock) {
   const { clientId, sport, startAt, session, zones } = journal.header;
-  const stopwatch = createStopwatch({ clock, startAt, reachedS: journal.untilS() });
+  const stopwatch = createStopwatch({ clock, startAt, reachedS: journal.savedS() });
   const track = createLiveTrack({ sport, pauses: stopwatch.pauses });
   journal.all('marks').forEach(stopwatch.mark);
   journal.all('points').forEach(track.add);
@@ -38,8 +38,7 @@ export function createRecording(journal, clock) {
   let lastFix = null;
   let lastBeat = null;
 
-  function signalAt(nowS) {
-    const silentS = nowS - (lastFix?.heardS ?? openedS);
+  function signalAfter(silentS) {
     if (silentS >= LOST_AFTER_S) return 'lost';
     if (!lastFix) return 'finding';
     return silentS < WEAK_AFTER_S && lastFix.accuracy <= GOOD_ACCURACY_M ? 'good' : 'weak';
@@ -80,14 +79,16 @@ export function createRecording(journal, clock) {
     read() {
       const nowS = stopwatch.nowS();
       const activeS = stopwatch.activeS(nowS);
+      const silentS = nowS - (lastFix?.heardS ?? openedS);
       const bpm = nowS - lastBeat?.t <= BEAT_LASTS_S ? lastBeat.bpm : null;
       return {
         ...journal.header,
         ...track.read(),
+        ...(silentS >= WEAK_AFTER_S && { speedMps: null }),
         status: stopwatch.status(),
         nowS,
         activeS,
-        signal: signalAt(nowS),
+        signal: signalAfter(silentS),
         bpm,
         zone: bpm && zoneOf(bpm, zones),
         step: session ? stepAt(session.steps, activeS) : null,
