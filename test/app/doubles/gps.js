@@ -1,0 +1,54 @@
+// expo-location and expo-task-manager, with the habits of their native sides.
+import { Platform } from 'react-native';
+
+export function createGpsDouble() {
+  const phone = { isSwitchedOn: true, grant: 'precise', isInFront: true, options: null, starts: 0 };
+  let task;
+
+  async function permission() {
+    const isPrecise = phone.grant === 'precise';
+    return {
+      granted: phone.grant !== 'none',
+      ...Platform.select({
+        ios: { ios: { scope: 'whenInUse', accuracy: isPrecise ? 'full' : 'reduced' } },
+        android: { android: { accuracy: isPrecise ? 'fine' : 'coarse' } },
+      }),
+    };
+  }
+
+  return Object.assign(phone, {
+    /** Takes `{ at, lat, lon, alt, accuracy }`, and reaches the app only while it is registered. */
+    deliver(...fixes) {
+      const locations = fixes.map(({ at, lat, lon, alt, accuracy }) => ({
+        timestamp: at,
+        coords: {
+          latitude: lat,
+          longitude: lon,
+          accuracy,
+          altitude: alt ?? 0,
+          altitudeAccuracy: alt === null ? Platform.select({ ios: -1, android: 0 }) : 3,
+        },
+      }));
+      return phone.options && task({ data: { locations }, error: null });
+    },
+    fail: () => task({ error: { code: 0, message: 'Location is unknown.' } }),
+
+    taskManager: { defineTask: (_, executor) => (task = executor) },
+    library: {
+      Accuracy: { BestForNavigation: 6 },
+      ActivityType: { Fitness: 3 },
+      hasServicesEnabledAsync: async () => phone.isSwitchedOn,
+      getForegroundPermissionsAsync: permission,
+      requestForegroundPermissionsAsync: permission,
+      hasStartedLocationUpdatesAsync: async () => Boolean(phone.options),
+      async startLocationUpdatesAsync(_, options) {
+        if (Platform.OS === 'android' && !phone.isInFront) throw new Error('Not in front.');
+        Object.assign(phone, { options, starts: phone.starts + 1 });
+      },
+      async stopLocationUpdatesAsync() {
+        if (!phone.options) throw new Error('The task was not found.');
+        phone.options = null;
+      },
+    },
+  });
+}
