@@ -1,5 +1,6 @@
 // What a browser is handed in place of a phone's hardware.
 import { backgroundTask } from './backgroundTask';
+import { consentPage } from './consentPage';
 import { cuePlayer } from './cuePlayer';
 import { disk } from './disk';
 import { files } from './files';
@@ -23,4 +24,5 @@ export const adapters = {
   strapRadio,
   cuePlayer,
   disk,
+  consentPage,
 };

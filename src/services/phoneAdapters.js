@@ -1,5 +1,6 @@
 // The phone's real hardware and stores, each behind the small interface that the app uses.
 import { backgroundTask } from './backgroundTask';
+import { consentPage } from './consentPage';
 import { cuePlayer } from './cuePlayer';
 import { disk } from './disk';
 import { files } from './files';
@@ -23,4 +24,5 @@ export const phoneAdapters = {
   strapRadio,
   cuePlayer,
   disk,
+  consentPage,
 };
