@@ -91,14 +91,17 @@ function ill(situation, days, request) {
   };
 }
 
-const away = (situation, days, { date, toDate }) => ({
-  days: changeOpenDays(situation, days, (day) =>
-    day.date >= date && day.date <= toDate && !holds(day, isRace)
-      ? rest(day, { code: 'away' })
-      : day,
-  ),
-  reasons: [{ code: 'away', date, toDate: [toDate, days.at(-1).date].sort()[0] }],
-});
+function away(situation, days, request) {
+  const { date } = request;
+  const toDate = [request.toDate, days.at(-1).date].sort()[0];
+  const isAway = (day) => day.date >= date && day.date <= toDate && !holds(day, isRace);
+  return {
+    days: changeOpenDays(situation, days, (day) =>
+      isAway(day) ? rest(day, { code: 'away' }) : day,
+    ),
+    reasons: [{ code: 'away', date, toDate, count: daysBetween(date, toDate) + 1 }],
+  };
+}
 
 function poorNight(situation, days, { signs }) {
   const isDemanding = (session) => isTraining(session) && (isHard(session) || isLong(session));

@@ -81,10 +81,16 @@ function usualWeeks(workouts, firstOn, window) {
   return { weeks, usual: window.efforts.filter(({ weeksAgo }) => weeksAgo < weeks) };
 }
 
+/** A first week's minutes are the larger of planned and done, never the two stacked up. */
+function provenMinutes(isOwn, { origin, efforts }) {
+  const minutesIn = (sessions) => sum(sessions.filter(isOwn), ({ minutes }) => minutes);
+  return Math.max(minutesIn(origin?.sessions ?? []), minutesIn(efforts));
+}
+
 function sportHistory(sport, window) {
   const isOwn = (one) => one.sport === sport;
   const own = window.workouts.filter(isOwn);
-  const { weeks, usual } = usualWeeks(own, own[0]?.date, window);
+  const { weeks, usual, isProvisional } = usualWeeks(own, own[0]?.date, window);
   const longestMin = longestOf([...new Set([...window.efforts, ...usual])].filter(isOwn));
   const byWeek = Array.from({ length: weeks }, (_, week) =>
     usual
@@ -92,7 +98,10 @@ function sportHistory(sport, window) {
       .map(({ minutes }) => Math.min(minutes, longestMin)),
   );
   return {
-    chronicMin: sum(byWeek.flat()) / weeks,
+    chronicMin: Math.min(
+      sum(byWeek.flat()) / weeks,
+      isProvisional ? provenMinutes(isOwn, window) : Infinity,
+    ),
     usualLongMin: median(byWeek.map((minutes) => Math.max(0, ...minutes))),
     longestMin,
     price: easyPriceOf(sport, window),

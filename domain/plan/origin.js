@@ -2,8 +2,7 @@
 import { addDays, weekdayOf } from '../calendar.js';
 import { trainingOf } from './days.js';
 import { RUN_WALK_STAGES } from './sessions.js';
-
-const RUNS_TO_MOVE_ON = 2;
+import { THRESHOLDS } from './thresholds.js';
 
 export const firstDayOf = ({ today }, weekStart) => (weekStart > today ? weekStart : today);
 
@@ -28,13 +27,16 @@ export function originOf(situation, { beginsOn, days, startingMin, opening = nul
 
 /** Run-walk and strength move on only after a week in which they were done. */
 export function progressFor({ progress, workouts, history, origin, today }, weekStart) {
-  const stage = origin && !history.isNewlyFound ? progress.runWalkStage : null;
+  const { runWalkUntilMin, runsToMoveOn } = THRESHOLDS.starter;
+  const isNewRunner =
+    origin && !history.isNewlyFound && history.sports.run.longestMin < runWalkUntilMin;
+  const stage = isNewRunner ? progress.runWalkStage : null;
   if (weekStart <= today) return { ...progress, runWalkStage: stage };
 
   const since = addDays(history.end, -7);
   const timesDone = (sport) =>
     workouts.filter((workout) => workout.sport === sport && workout.date > since).length;
-  const nextStage = stage !== null && timesDone('run') >= RUNS_TO_MOVE_ON ? stage + 1 : stage;
+  const nextStage = stage !== null && timesDone('run') >= runsToMoveOn ? stage + 1 : stage;
   return {
     runWalkStage: nextStage === RUN_WALK_STAGES.length ? null : nextStage,
     strengthWeeks: progress.strengthWeeks + Math.min(1, timesDone('strength')),

@@ -28,8 +28,8 @@ function capped(open, { kept, fresh }, test, change) {
 }
 
 /** What is left of a sport's minutes. Missed sessions give up their share of the week. */
-function allowanceOf(sport, { current }, fresh) {
-  const missed = trainingOf(current.days).filter(({ status }) => status === 'missed');
+function allowanceOf(sport, { current }, { kept, fresh }) {
+  const missed = trainingOf(kept).filter(({ status }) => status === 'missed');
   const missedShare =
     sum(missed, ({ durationMin }) => durationMin) / (minutesOf(current.days) || 1);
   const done = current.workouts.filter(
@@ -40,8 +40,8 @@ function allowanceOf(sport, { current }, fresh) {
 }
 
 /** Shortens a sport's sessions, the shortest first, until they are within its allowance. */
-function withinAllowance(open, sport, situation, fresh) {
-  let excess = minutesOf(open, sport) - allowanceOf(sport, situation, fresh);
+function withinAllowance(open, sport, situation, weeks) {
+  let excess = minutesOf(open, sport) - allowanceOf(sport, situation, weeks);
   const shorter = new Map();
   for (const session of trainingOf(open, sport).sort((a, b) => a.load - b.load)) {
     if (excess <= 0) break;
@@ -61,7 +61,7 @@ function withinAllowance(open, sport, situation, fresh) {
 }
 
 function withinWeek(open, weeks, situation) {
-  const { kept, fresh } = weeks;
+  const { kept } = weeks;
   const easy = (day) =>
     withSessions(day, [easedSession(day.sessions[0], day.sessions[0].durationMin, situation)]);
   const followsHard = ({ date }) =>
@@ -82,7 +82,7 @@ function withinWeek(open, weeks, situation) {
   const dropped = lightestFirst.slice(0, Math.max(0, -spare));
   days = days.map((day) => (dropped.includes(day) ? withSessions(day, []) : day));
   return situation.sports.reduce(
-    (left, sport) => withinAllowance(left, sport, situation, fresh),
+    (left, sport) => withinAllowance(left, sport, situation, weeks),
     days,
   );
 }
@@ -93,9 +93,12 @@ function withinWeek(open, weeks, situation) {
  */
 export function remainderOf(situation, old, fresh, { isRestart }) {
   const { days: matched } = situation.current;
-  const kept = old.days.filter((_, at) => !matched[at].isOpen && !matched[at].isBefore);
+  // Starting again forgives the days that were missed, but not those that were done.
+  const isSpent = (day) =>
+    isRestart ? holds(day, ({ done }) => done) : !day.isOpen && !day.isBefore;
+  const kept = matched.filter(isSpent);
   const open = fresh.days.filter((_, at) => matched[at].isOpen);
-  const fitted = isRestart ? open : withinWeek(open, { kept, fresh }, situation);
+  const fitted = withinWeek(open, { kept, fresh }, situation);
   const days = old.days.map((day) => fitted.find(({ date }) => date === day.date) ?? day);
   const restsByNeighbours = (day, at) =>
     open.includes(day) && day.reason.code === restReason(fresh.days, at).code;

@@ -27,12 +27,18 @@ function daysOffOf(workouts, origin, end) {
   return recentBreak(dates, end)?.daysOff ?? 0;
 }
 
+/** A new start holds even through a week that was approved before it. */
+const latestOrigin = (weeks) =>
+  weeks.reduce(
+    (latest, { origin }) => (latest?.beginsOn > origin.beginsOn ? latest : origin),
+    null,
+  );
+
 const isEstablishedBy = (workouts, end) => weeksWithTraining(workouts, end) >= weeksToBeEstablished;
 
 /** Whether workouts from before the plan have arrived since it began without them. */
-const isHistoryFound = (workouts, origin, end) =>
-  Boolean(origin?.opening) &&
-  isEstablishedBy(workouts, end < origin.beginsOn ? end : origin.beginsOn);
+const isHistoryFound = (workouts, origin) =>
+  Boolean(origin?.opening) && isEstablishedBy(workouts, addDays(origin.beginsOn, -1));
 
 /**
  * `records` is `{ profile, today, race, workouts, firstWorkoutOn, weeks }`: the recent workouts
@@ -47,8 +53,9 @@ export function situationOf(records) {
   ).flatMap((week) => (week ? matchWeek(week, workouts, today) : []));
   const current = pastWeeks.at(-1) ?? null;
 
-  const origin = current?.origin.sport === profile.sport ? current.origin : null;
-  const countsFrom = current?.origin.countsFrom ?? null;
+  const latest = latestOrigin(pastWeeks);
+  const origin = latest?.sport === profile.sport ? latest : null;
+  const countsFrom = latest?.countsFrom ?? null;
   const counts = ({ date }) => !countsFrom || date >= countsFrom;
   const pastDays = pastWeeks.flatMap(({ days }) => days.filter((d) => !d.isBefore && counts(d)));
   const hardIds = new Set(
@@ -80,7 +87,7 @@ export function situationOf(records) {
       trainingSince: own[0]?.date ?? null,
       weeksTrained: weeksWithTraining(own, history.end),
       isEstablished: isEstablishedBy(own, history.end),
-      isNewlyFound: isHistoryFound(own, origin, history.end),
+      isNewlyFound: isHistoryFound(own, origin),
     },
   };
 }

@@ -19,7 +19,7 @@ export const THRESHOLDS = {
     walk: { easyZone: 1, shortestMin: 15, starterMin: 20, longestMin: Infinity, raceLongMin: 240 },
     cycle: { easyZone: 2, shortestMin: 20, starterMin: 30, longestMin: Infinity, raceLongMin: 300 },
   },
-  starter: { sessions: 3, continuousRunMin: 20 },
+  starter: { sessions: 3, continuousRunMin: 20, runsToMoveOn: 2, runWalkUntilMin: 50 },
   weeklyTime: {
     timesStartingMin: 1.2,
     perDayMin: { run: 60, walk: 45, cycle: 90, duathlon: 75 },

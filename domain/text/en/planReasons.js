@@ -43,7 +43,9 @@ export default {
       'Rest today, then keep the week short and easy. Don’t train with a fever, and seek care if you get worse.',
     ill_other:
       'Rest for {{count}} days, then come back short and easy. Don’t train with a fever, and seek care if you get worse.',
-    away: 'While you are away, the sessions from {{date}} to {{toDate}} are dropped, not moved.',
+    away_one: 'You are away on {{date}}, so that day’s training is dropped, not moved.',
+    away_other:
+      'While you are away, the sessions from {{date}} to {{toDate}} are dropped, not moved.',
     hrvSign: 'Your HRV was {{sign.value}}, against your normal of {{sign.normal}}.',
     restHrSign:
       'Your resting heart rate was {{sign.value}}, against your normal of {{sign.normal}}.',

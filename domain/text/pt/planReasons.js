@@ -45,7 +45,9 @@ export default {
       'Descanse hoje e mantenha a semana curta e leve. Não treine com febre e procure atendimento se piorar.',
     ill_other:
       'Descanse por {{count}} dias e volte com treinos curtos e leves. Não treine com febre e procure atendimento se piorar.',
-    away: 'Com você fora, os treinos de {{date}} a {{toDate}} ficam para trás, sem reposição.',
+    away_one: 'Você estará fora em {{date}}, então o treino do dia fica para trás, sem reposição.',
+    away_other:
+      'Com você fora, os treinos de {{date}} a {{toDate}} ficam para trás, sem reposição.',
     hrvSign: 'Sua VFC foi de {{sign.value}}, e o seu normal é {{sign.normal}}.',
     restHrSign:
       'Sua frequência de repouso foi de {{sign.value}}, e o seu normal é {{sign.normal}}.',
