@@ -24,10 +24,13 @@ function afterDoing(records, week) {
         load,
       })),
   );
+  // Old workouts matter only for the athlete's usual speed.
+  const since = addDays(week.weekStart, -7 * (THRESHOLDS.history.chronicWeeks + 1));
+  const telling = records.workouts.filter(({ date, distanceM }) => date >= since || distanceM);
   return {
     ...records,
     today: days.at(-1).date,
-    workouts: [...records.workouts, ...done],
+    workouts: [...telling, ...done],
     firstWorkoutOn: records.firstWorkoutOn ?? done[0]?.date,
     weeks: [...records.weeks.filter(({ weekStart }) => weekStart < week.weekStart), week],
   };
