@@ -61,6 +61,9 @@ function createHeartCue() {
   };
 }
 
+// An athlete who paused to go indoors needn't hear about it.
+const missesSignal = ({ signal, status }) => signal === 'lost' && status === 'recording';
+
 /** Speaks when `isSo` turns true, and when it turns false again during the workout. */
 const onTurning =
   (isSo, begins, ends) =>
@@ -74,7 +77,7 @@ const onTurning =
 export function createCues(first) {
   const topics = Object.entries({
     disk: onTurning((live) => live.isUnsaved, ['alert', 'diskFull'], ['mark', 'savingAgain']),
-    signal: onTurning((live) => live.signal === 'lost', ['alert', 'gpsLost'], ['mark', 'gpsBack']),
+    signal: onTurning(missesSignal, ['alert', 'gpsLost'], ['mark', 'gpsBack']),
     pause: onTurning((live) => live.status === 'autoPaused', ['down', 'paused'], ['up', 'resumed']),
     step: stepCue,
     heart: createHeartCue(),

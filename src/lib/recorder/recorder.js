@@ -43,6 +43,8 @@ export function createRecorder({ storage, clock, uploads, isAutoPauseOn, onChang
 
   async function tick() {
     if (!isUnderWay()) return;
+    const wanted = isAutoPauseOn() && open.recording.isStill() ? 'autoPaused' : 'recording';
+    if (!hasStatus('paused', wanted)) return setStatus(wanted);
     const live = publish();
     if (live.nowS >= MAX_DURATION_S) return inTurn(finish).catch(ignore);
     const hasNews = hasStatus('recording') || open.isUnsaved;
@@ -117,10 +119,8 @@ export function createRecorder({ storage, clock, uploads, isAutoPauseOn, onChang
 
     async addFixes(fixes) {
       if (!isRestored) await inTurn(ignore);
-      if (!isUnderWay()) return;
-      open.recording.addFixes(fixes);
-      const wanted = isAutoPauseOn() && open.recording.isStill() ? 'autoPaused' : 'recording';
-      await (hasStatus('paused', wanted) ? tick() : setStatus(wanted));
+      if (isUnderWay()) open.recording.addFixes(fixes);
+      return tick();
     },
 
     addBeat(bpm) {

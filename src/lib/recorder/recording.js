@@ -4,6 +4,7 @@ import { isGoodFix } from '@passada/domain/track/fixes';
 import { HEART_RATE_RANGE } from '@passada/domain/workouts/copy';
 import { zoneOf } from '@passada/domain/zones';
 
+import { createFixTimes } from './fixTimes';
 import { createLiveTrack } from './liveTrack';
 import { createStopwatch } from './stopwatch';
 
@@ -34,9 +35,12 @@ export function createRecording(journal, clock) {
 
   // Fed through pauses too, so that auto-pause sees the athlete set off again.
   const movement = createTrack({ sport });
+  const onPhoneClock = createFixTimes(clock);
   const openedS = stopwatch.nowS();
   let lastFix = null;
   let lastBeat = null;
+
+  const silenceAt = (nowS) => nowS - (lastFix?.heardS ?? openedS);
 
   function signalAfter(silentS) {
     if (silentS >= LOST_AFTER_S) return 'lost';
@@ -47,7 +51,9 @@ export function createRecording(journal, clock) {
   return {
     openedS,
     status: stopwatch.status,
-    isStill: () => movement.read().isStill,
+
+    /** With no signal there is no telling, and the clock had better run. */
+    isStill: () => movement.read().isStill && silenceAt(stopwatch.nowS()) < LOST_AFTER_S,
 
     mark(status, t = stopwatch.nowS()) {
       stopwatch.mark({ t, status });
@@ -56,11 +62,8 @@ export function createRecording(journal, clock) {
 
     addFixes(fixes) {
       const heardS = stopwatch.nowS();
-      const inOrder = [...fixes].sort((a, b) => a.at - b.at);
-      // The receiver's clock can run ahead of the phone's.
-      const aheadMs = Math.max(inOrder.at(-1)?.at - clock.now(), 0);
-      for (const { at, ...place } of inOrder) {
-        const fix = { t: stopwatch.secondOf(at - aheadMs), ...place };
+      for (const { at, ...place } of onPhoneClock(fixes)) {
+        const fix = { t: stopwatch.secondOf(at), ...place };
         if (!isGoodFix(fix) || !track.isNew(fix)) continue;
         lastFix = { heardS, accuracy: fix.accuracy };
         movement.add(fix);
@@ -79,7 +82,7 @@ export function createRecording(journal, clock) {
     read() {
       const nowS = stopwatch.nowS();
       const activeS = stopwatch.activeS(nowS);
-      const silentS = nowS - (lastFix?.heardS ?? openedS);
+      const silentS = silenceAt(nowS);
       const bpm = nowS - lastBeat?.t <= BEAT_LASTS_S ? lastBeat.bpm : null;
       return {
         ...journal.header,

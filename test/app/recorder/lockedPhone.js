@@ -90,11 +90,12 @@ export async function lockedPhone() {
     },
 
     /** Runs on at about 3 m/s. */
-    async goOn(seconds, { hasSignal = true, isMoving = true, bpm = 150 } = {}) {
+    async goOn(seconds, { hasSignal = true, isMoving = true, bpm = 150, skewS = 0 } = {}) {
       for (let left = seconds; left > 0; left -= 1) {
         phone.nowMs += 1000;
         if (isMoving) second += 1;
-        if (hasSignal) await phone.gps.deliver({ ...OUTING.points[second], at: phone.nowMs });
+        const at = phone.nowMs + skewS * 1000;
+        if (hasSignal) await phone.gps.deliver({ ...OUTING.points[second], at });
         phone.bluetooth.notify(btoa(String.fromCharCode(0, bpm)));
         await settled();
       }

@@ -119,6 +119,24 @@ test('a clock that is set back loses nothing', async () => {
   expect(await finished()).toMatchObject({ endS: 120, points: { length: 120 } });
 });
 
+test.each([-300, 3600])('a GPS clock %i s from the phone’s loses no route', async (skewS) => {
+  await phone.start();
+  await phone.goOn(60, { skewS });
+  const { points } = await finished();
+  expect(points.length).toBeGreaterThanOrEqual(59);
+  expect(points.at(-1).t).toBe(60);
+});
+
+test('auto-pause lets the clock run when the signal is lost', async () => {
+  phone.setSettings({ autoPause: true });
+  phone.strap.pair(STRAP);
+  await phone.start();
+  await phone.goOn(30, { isMoving: false });
+  expect(phone.live().status).toBe('autoPaused');
+  await phone.goOn(50, { hasSignal: false });
+  expect(phone.live().status).toBe('recording');
+});
+
 test('a full disk is announced, and everything is saved once there is room', async () => {
   await phone.start();
   phone.isFull = true;
