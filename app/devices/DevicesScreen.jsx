@@ -18,7 +18,7 @@ export default function DevicesScreen({ navigation }) {
   const { t } = useText();
   const query = useDevices();
   const syncNow = useSyncNow();
-  const linked = query.data?.accounts.filter(({ status }) => status === 'connected') ?? [];
+  const linked = query.data?.accounts.filter(({ status }) => status && status !== 'revoked') ?? [];
   const sources = [
     ...(useHealthLink() ? ['healthStore'] : []),
     ...linked.map(({ vendor }) => vendor),

@@ -1,14 +1,18 @@
 // Ends a link at its vendor, in a job that can outlive the account and holds only a sealed token.
+import { VENDOR_IDS } from '@passada/domain/devices/catalogue';
+
 import { decrypt, encrypt } from '../core/secrets.js';
 import { createClient, takingTurns } from './client.js';
 import { clearWatch } from './watch.js';
 
-const QUEUE = 'revokeVendorLink';
 const RETRY_S = 60;
+const RETRIES = { retryLimit: 12, retryDelay: RETRY_S, retryBackoff: true };
+
+const queueOf = (vendorId) => `revoke-${vendorId}`;
 
 async function queue(context, grant, options) {
   const sealedToken = await encrypt(context.settings, grant);
-  await context.jobs.send(context, QUEUE, { sealedToken }, options);
+  await context.jobs.send(context, queueOf(grant.vendor), { sealedToken }, options);
 }
 
 export async function queueRevocation(context, { vendor, vendorUserId, sealedTokens }) {
@@ -40,6 +44,6 @@ async function handle(context, { sealedToken }) {
   await takingTurns(context, grant, () => revoke(context, grant));
 }
 
-export const REVOCATION_JOBS = {
-  [QUEUE]: { handle, retryLimit: 12, retryDelay: RETRY_S, retryBackoff: true },
-};
+export const REVOCATION_JOBS = Object.fromEntries(
+  VENDOR_IDS.map((id) => [queueOf(id), { handle, ...RETRIES }]),
+);

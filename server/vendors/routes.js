@@ -2,8 +2,6 @@
 import { UNSUPPORTED_COMPUTERS, VENDOR_IDS } from '@passada/domain/devices/catalogue';
 
 import { createRateLimit } from '../core/rateLimit.js';
-import { found } from '../core/refusal.js';
-import { change } from '../core/scope.js';
 import {
   arrayOf,
   boolean,
@@ -17,8 +15,7 @@ import {
 } from '../http/shapes.js';
 import { addInterest, readDevices, removeInterest } from './devices.js';
 import { beginLink, disconnect, finishLink, returnAddress } from './linking.js';
-import { ownLinks, updateLink } from './links.js';
-import { beginCatchUp, wake } from './schedule.js';
+import { syncNow } from './schedule.js';
 import { receiveWebhook } from './webhooks.js';
 
 const params = object({ vendor: oneOf(VENDOR_IDS) }, ['vendor']);
@@ -36,13 +33,6 @@ const accountShape = object({
   sessionsOnWatch: nullable(integer),
 });
 const devicesShape = object({ accounts: arrayOf(accountShape), interests: arrayOf(string) });
-
-const syncNow = (outer, vendor) =>
-  change(outer, async (scope) => {
-    const link = found(await ownLinks(scope).where({ vendor, status: 'connected' }).first());
-    await beginCatchUp(scope, await updateLink(scope, link, { problem: null }));
-    await wake(scope, link);
-  });
 
 function athleteRoutes(app, context) {
   const spendSync = createRateLimit(context, { name: 'vendorSync', times: 3, seconds: 900 });

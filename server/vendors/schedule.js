@@ -5,7 +5,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { addDays, HOUR_MS, instantIn, MINUTE_MS } from '@passada/domain/calendar';
 import { clamp } from '@passada/domain/numbers';
 
-import { updateLink } from './links.js';
+import { found } from '../core/refusal.js';
+import { change } from '../core/scope.js';
+import { ownLinks, updateLink } from './links.js';
 
 const HISTORY_DAYS = 90;
 // A watch can go days without meeting its phone, and vendors list workouts by when they started.
@@ -44,10 +46,11 @@ const urgencyOf = ({ work }) => ['delivery', 'feed', 'watch', 'file'].indexOf(wo
 export const nextTaskOf = ({ tasks }) =>
   tasks.toSorted((a, b) => a.tries - b.tries || urgencyOf(a) - urgencyOf(b))[0];
 
-export const feedWork = (feed, lastReadOn) => ({
+export const feedWork = (feed, today, lastReadOn = today) => ({
   kind: 'feed',
   feed,
   since: addDays(lastReadOn, -OVERLAP_DAYS),
+  today,
 });
 
 /** Asks for all that webhooks may have missed; the first time, for the whole history. */
@@ -55,7 +58,7 @@ export function beginCatchUp(scope, link) {
   const { now, today, athlete } = scope;
   const vendor = scope.settings.vendors[link.vendor];
   const lastReadOn = link.caughtUpOn ?? addDays(today, OVERLAP_DAYS - HISTORY_DAYS);
-  const reads = Object.keys(vendor.feeds).map((feed) => feedWork(feed, lastReadOn));
+  const reads = Object.keys(vendor.feeds).map((feed) => feedWork(feed, today, lastReadOn));
   // Each midnight, another day comes within the watch's seven.
   const midnight = instantIn(athlete.timeZone, addDays(today, 1));
   return updateLink(scope, link, {
@@ -65,6 +68,13 @@ export function beginCatchUp(scope, link) {
     catchUpAt: vendor.watch ? midnight : new Date(now.getTime() + vendor.catchUpHours * HOUR_MS),
   });
 }
+
+export const syncNow = (outer, vendor) =>
+  change(outer, async (scope) => {
+    const link = found(await ownLinks(scope).where({ vendor, status: 'connected' }).first());
+    await beginCatchUp(scope, await updateLink(scope, link, { problem: null }));
+    await wake(scope, link);
+  });
 
 const without = (tasks, { id }) => tasks.filter((task) => task.id !== id);
 

@@ -11,8 +11,8 @@ import { asTrouble } from './trouble.js';
 import { pushToWatch } from './watch.js';
 
 const PERFORMERS = {
-  feed: ({ context, vendor, client }, { feed, since, id }) =>
-    vendor.feeds[feed](client, { id, since: new Date(since), now: context.clock.now() }),
+  feed: ({ context, vendor, client }, { feed, since, today, id }) =>
+    vendor.feeds[feed](client, { id, today, since: new Date(since), now: context.clock.now() }),
   delivery: (_, { delivery }) => delivery,
   file: fetchFile,
   watch: pushToWatch,

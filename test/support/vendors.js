@@ -55,6 +55,6 @@ export const workoutsOf = async (athlete) =>
 /** For `afterEach`, so that one test's links and faults never reach into the next. */
 export async function resetVendors({ context, polar, whoop, suunto }) {
   await context.db('linkedAccounts').delete();
-  await context.db('pgboss.job').where({ name: 'revokeVendorLink' }).delete();
+  await context.db('pgboss.job').whereLike('name', 'revoke-vendor%').delete();
   for (const standIn of [polar, whoop, suunto]) standIn.fail(null);
 }

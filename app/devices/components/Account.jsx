@@ -1,11 +1,9 @@
 // One vendor's account: what it offers or how it stands, and what can be done with it.
-import { deviceWallClock } from '@passada/domain/calendar';
-
+import LastSync from '../../../src/components/devices/LastSync';
 import Button from '../../../src/components/ui/Button';
 import Chip from '../../../src/components/ui/Chip';
 import ListRow from '../../../src/components/ui/ListRow';
 import { useText } from '../../../src/hooks/useText';
-import { useToday } from '../../../src/hooks/useToday';
 import AccountDetails from './AccountDetails';
 
 const LOOKS = {
@@ -15,25 +13,16 @@ const LOOKS = {
 };
 
 export default function Account({ account, isConnecting, onConnect }) {
-  const { t, format } = useText();
-  const today = useToday();
+  const { t } = useText();
   const { vendor, status, isAvailable, lastSyncAt, problem } = account;
   const name = t(`sources.${vendor}`);
 
-  function lastSync() {
-    if (!lastSyncAt) return t('devices.notSynced');
-    const { date, time } = deviceWallClock(lastSyncAt);
-    return t(date === today ? 'healthSync.syncedToday' : 'healthSync.syncedOn', {
-      day: format.day(date),
-      time,
-    });
-  }
-
   if (status === 'connected' || status === 'expired') {
     const state = problem || !isAvailable ? 'delayed' : status;
+    const lastSync = lastSyncAt ? <LastSync at={lastSyncAt} /> : t('devices.notSynced');
     return (
       <>
-        <ListRow {...LOOKS[vendor]} title={name} detail={lastSync()}>
+        <ListRow {...LOOKS[vendor]} title={name} detail={lastSync}>
           <Chip
             tone={state === 'connected' ? 'good' : 'decision'}
             label={t(`devices.states.${state}`)}

@@ -1,7 +1,7 @@
 // Polar AccessLink v3.
 import { createHmac, randomUUID } from 'node:crypto';
 
-import { addDays, wallClockAtOffset } from '@passada/domain/calendar';
+import { wallClockAtOffset } from '@passada/domain/calendar';
 import { DateTime, Duration, FixedOffsetZone } from 'luxon';
 
 import {
@@ -92,11 +92,8 @@ const latestFeed = (path, listName, read) => async (client) => {
 };
 
 const datedFeed = (path, read) => async (client, span) => {
-  const [from, today] = [withinFourWeeks(span), span.now].map(
-    (at) => wallClockAtOffset(at, 0).date,
-  );
-  // East of Greenwich it may be tomorrow already.
-  const reply = await client.json(path, { from, to: addDays(today, 1) });
+  const from = wallClockAtOffset(withinFourWeeks(span), 0).date;
+  const reply = await client.json(path, { from, to: span.today });
   return { readings: readEach(reply ?? [], read) };
 };
 

@@ -6,7 +6,7 @@
 //   secondsToWait(reply)          how long its rate limit lasts
 //   identify(client, grant)       the user's id at the vendor
 //   revoke(client, details)       ends the link; details are the keys and `vendorUserId`
-//   feeds                         { name(client, { since, now, id? }) }, each giving a delivery
+//   feeds                         { name(client, { since, now, today, id? }) }, giving deliveries
 //   fileOf?(client, id)           the FIT file, where the feeds' workouts are only summaries
 //   webhook                       how a notice is signed, and `read(notice)`, which gives its
 //                                 `vendorUserId` with a `delivery` or the `feeds` to read

@@ -17,7 +17,7 @@ import {
 const server = serverForTests({ standIns: VENDOR_STAND_INS });
 afterEach(() => resetVendors(server));
 
-const revocations = () => server.context.db('pgboss.job').where({ name: 'revokeVendorLink' });
+const revocations = () => server.context.db('pgboss.job').whereLike('name', 'revoke-vendor%');
 const untilRevocation = (state) => until(() => revocations().where({ state }).first());
 const retryNow = () => revocations().update({ startAfter: new Date(0) });
 
