@@ -37,7 +37,13 @@ export const textField = (limit) =>
     .string()
     .transform((value) => (typeof value === 'string' ? value.trim() : value))
     .transform(blankToNull)
-    .max(limit, problem('tooLong', { limit }));
+    .max(limit, problem('tooLong', { limit }))
+    .test('storable', problem('form'), (text) => !text?.includes('\0'));
+
+export const uuidField = () =>
+  textField(36)
+    .lowercase()
+    .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, { message: problem('uuid') });
 
 export const choiceField = (options) =>
   yup.string().oneOf(options, problem('oneOf', { options: options.join(', ') }));

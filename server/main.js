@@ -3,11 +3,15 @@ import { createLog } from './log.js';
 import { startServer } from './server.js';
 import { readSettings } from './settings.js';
 
+const log = createLog();
+// pg-boss doesn't wait for its note that a job has ended, so a database outage surfaces here.
+process.on('unhandledRejection', (err) => log.error({ err }, 'background work failed'));
+
 try {
   const server = await startServer({
     settings: readSettings(process.env),
     clock: { now: () => new Date() },
-    log: createLog(),
+    log,
   });
   await server.scheduleSweep();
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, server.close);

@@ -1,5 +1,5 @@
 // Puts the server together from the settings, clock and log that its entry hands in.
-import { openDatabase } from './core/database.js';
+import { openDatabase, setUpDatabase } from './core/database.js';
 import { startJobs } from './core/jobs.js';
 import { features } from './features.js';
 import { createApp } from './http/app.js';
@@ -12,16 +12,16 @@ async function sweep(context) {
   }
 }
 
-export async function startServer({ settings, clock, log }) {
-  const db = await openDatabase(settings.databaseUrl, log);
-  const jobs = await startJobs(settings.databaseUrl, log);
-  const context = { settings, clock, log, db, jobs, features };
+const QUEUES = Object.assign(
+  { sweep: { handle: sweep, policy: 'stately', retryLimit: 0 } },
+  ...features.map((feature) => feature.jobs),
+);
 
-  const queues = features.map((feature) => feature.jobs);
-  await jobs.work(context, {
-    sweep: { handle: sweep, policy: 'stately', retryLimit: 0 },
-    ...Object.assign({}, ...queues),
-  });
+export async function startServer({ settings, clock, log }) {
+  const db = openDatabase(settings.databaseUrl, log);
+  const jobs = await setUpDatabase(db, () => startJobs(settings.databaseUrl, QUEUES, log));
+  const context = { settings, clock, log, db, jobs, features };
+  await jobs.work(context);
 
   const app = await createApp(context);
   const url = await app.listen({ host: settings.host, port: settings.port });

@@ -10,6 +10,7 @@ import {
   problem,
   REQUIRED,
   timeField,
+  uuidField,
 } from '../fields.js';
 import { DIASTOLIC_RANGE, KINDS, TYPED_KINDS } from './kinds.js';
 
@@ -18,9 +19,9 @@ export const FIRST_DATE = '2000-01-01';
 
 const onlyFor = (kind, field) =>
   yup
-    .mixed()
-    .when('kind', ([chosen], other) =>
-      chosen === kind ? field.required(REQUIRED) : other.nullable().strip(),
+    .number()
+    .when('kind', ([chosen]) =>
+      chosen === kind ? field.required(REQUIRED) : field.nullable().strip(),
     );
 
 const isBelowSystolic = (diastolic, { parent }) =>
@@ -28,7 +29,7 @@ const isBelowSystolic = (diastolic, { parent }) =>
 
 /** Without a date and a time, the reading was taken just now. `clientId` makes a retry safe. */
 export const typedReadingSchema = yup.object({
-  clientId: yup.string().uuid(problem('form')),
+  clientId: uuidField(),
   kind: choiceField(TYPED_KINDS).required(REQUIRED),
   systolic: onlyFor('bpSys', integerField(...KINDS.bpSys.range)),
   diastolic: onlyFor(

@@ -11,6 +11,7 @@ import {
   problem,
   REQUIRED,
   textField,
+  uuidField,
 } from '../fields.js';
 import { WORKOUT_SPORTS } from '../sports.js';
 import {
@@ -23,7 +24,6 @@ import {
 
 export const NOTE_LIMIT = 1000;
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/i;
 
 function checkStart(startAt, test) {
@@ -47,10 +47,7 @@ const isPossibleDistance = (distanceM, { parent }) =>
   !(parent.durationS > 0 && distanceM > parent.durationS * MAX_SPEED_MPS);
 
 const sharedFields = {
-  clientId: textField(36)
-    .lowercase()
-    .required(REQUIRED)
-    .matches(UUID, { message: problem('uuid') }),
+  clientId: uuidField().required(REQUIRED),
   sport: choiceField(WORKOUT_SPORTS).required(REQUIRED),
   startAt: textField(40).required(REQUIRED).test('start', checkStart),
   utcOffsetMin: optional(integerField(-840, 840)),

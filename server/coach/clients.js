@@ -39,6 +39,7 @@ export function openModel({ settings: { model }, log }) {
         calls: (calls ?? []).filter((call) => call.function),
       };
       if (!answer.text && !answer.calls.length) throw new Error('The model said nothing.');
+      if (answer.text.includes('\0')) throw new Error('The model’s answer is not text.');
       return answer;
     } catch (err) {
       if (tools && mayBeRefusingTools(err)) {

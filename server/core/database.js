@@ -5,7 +5,7 @@ import knex from 'knex';
 import pg from 'pg';
 
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
-const MIGRATION_LOCK = 7_277_232;
+const SET_UP_LOCK = 7_277_232;
 
 // A plain date must stay text: as a Date it would shift with the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -33,17 +33,23 @@ function camelCaseResult(result) {
   return isRaw ? { ...result, rows: result.rows.map(camelCaseRow) } : camelCaseRow(result);
 }
 
-// Knex's own lock fails a second process that starts at the same moment; this one makes it wait.
-const migrate = (db) =>
+/** Migrates, then runs `setUpMore`. Processes that start at the same moment take turns at this. */
+export const setUpDatabase = (db, setUpMore) =>
   db.transaction(async (lock) => {
-    await lock.raw('select pg_advisory_xact_lock(?)', [MIGRATION_LOCK]);
+    await lock.raw('select pg_advisory_xact_lock(?)', [SET_UP_LOCK]);
     await db.migrate.latest({ directory: MIGRATIONS });
+    return setUpMore();
   });
 
-export async function openDatabase(connectionString, log) {
-  const db = knex({
+export const openDatabase = (connectionString, log) =>
+  knex({
     client: 'pg',
-    connection: { connectionString, connectionTimeoutMillis: 5000 },
+    connection: {
+      connectionString,
+      connectionTimeoutMillis: 5000,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+    },
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 30_000,
     compileSqlOnError: false,
@@ -51,6 +57,3 @@ export async function openDatabase(connectionString, log) {
     postProcessResponse: camelCaseResult,
     log: { warn: () => log.warn('database warning'), error: () => log.error('database error') },
   });
-  await migrate(db);
-  return db;
-}

@@ -9,10 +9,13 @@ const throughKnex = ({ client }) => ({
   },
 });
 
-export async function startJobs(connectionString, log) {
+export async function startJobs(connectionString, queues, log) {
   const boss = new PgBoss({ connectionString, max: 2 });
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
   await boss.start();
+  for (const [name, { handle, ...options }] of Object.entries(queues)) {
+    await boss.createQueue(name, options);
+  }
 
   async function run(handle, context, job) {
     try {
@@ -27,9 +30,8 @@ export async function startJobs(connectionString, log) {
   return {
     send: ({ db }, queue, data, options) =>
       boss.send(queue, data, { ...options, db: throughKnex(db) }),
-    async work(context, queues) {
-      for (const [name, { handle, ...options }] of Object.entries(queues)) {
-        await boss.createQueue(name, options);
+    async work(context) {
+      for (const [name, { handle }] of Object.entries(queues)) {
         // Unless it is woken, a worker sleeps after every job, however many are waiting.
         const worker = await boss.work(name, ([job]) =>
           run(handle, context, job).finally(() => boss.notifyWorker(worker)),

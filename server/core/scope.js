@@ -4,6 +4,7 @@ import { formatFor } from '@passada/domain/format';
 import { textFor } from '@passada/domain/text';
 import { zoneBasisFor, zonesFor } from '@passada/domain/zones';
 
+import { afterThoseIn } from './lines.js';
 import { Refusal } from './refusal.js';
 
 export function scopeFor(context, user) {
@@ -25,12 +26,16 @@ export function scopeFor(context, user) {
  * Every write to an athlete's records goes through here: one transaction that holds their row.
  * So their changes never interleave, across processes too, and none can follow their deletion.
  */
-export const changeAthlete = (context, athleteId, work) =>
-  context.db.transaction(async (db) => {
-    const user = await db('users').where({ id: athleteId }).forUpdate().first();
-    if (!user) throw new Refusal(401, 'signedOut');
-    return work(scopeFor({ ...context, db }, user));
-  });
+export function changeAthlete(context, athleteId, work) {
+  const transact = () =>
+    context.db.transaction(async (db) => {
+      const user = await db('users').where({ id: athleteId }).forUpdate().first();
+      if (!user) throw new Refusal(401, 'signedOut');
+      return work(scopeFor({ ...context, db }, user));
+    });
+  // Waiting at the row instead, one phone's 200 uploads would hold every connection of the pool.
+  return context.db.isTransaction ? transact() : afterThoseIn(`changes ${athleteId}`, transact);
+}
 
 /** `changeAthlete` for a scope's own athlete. It joins a change that is already open. */
 export const change = (scope, work) =>

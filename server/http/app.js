@@ -4,7 +4,7 @@ import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
 
 import { guardRoutes } from './access.js';
-import { answerErrors } from './errors.js';
+import { answerBrokenHttp, answerError, answerErrors } from './errors.js';
 import { describeApi } from './openapi.js';
 import { boolean, object } from './shapes.js';
 import { checkInput } from './validation.js';
@@ -17,11 +17,22 @@ function logReply(request, reply, done) {
   done();
 }
 
+// Node hangs up only on the connections that are idle at the moment when it starts to close.
+function hangUpWhileDraining(app) {
+  let timer;
+  app.addHook('preClose', async () => {
+    timer = setInterval(() => app.server.closeIdleConnections(), 100);
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
+}
+
 export async function createApp(context) {
   const app = Fastify({
     loggerInstance: context.log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.settings.trustProxy,
+    clientErrorHandler: answerBrokenHttp,
+    frameworkErrors: answerError,
     requestTimeout: 300_000,
     // While draining, a request that still arrives is served, not answered in Fastify's own words.
     return503OnClosing: false,
@@ -31,6 +42,7 @@ export async function createApp(context) {
   // Any origin may call: access rests on the bearer token, which a browser never adds by itself.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   app.addHook('onResponse', logReply);
+  hangUpWhileDraining(app);
   checkInput(app, context);
   answerErrors(app);
   guardRoutes(app, context);

@@ -65,6 +65,12 @@ export function checkInput(app, { clock }) {
       : jsonSchemaValidator(httpPart === 'body' ? forBody : forAddress, schema),
   );
 
+  // `?limit=&cursor=` asks for the defaults.
+  app.addHook('preValidation', ({ query }, _, done) => {
+    for (const name in query) if (query[name] === '') delete query[name];
+    done();
+  });
+
   // Many clients label every request as JSON, even one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>

@@ -1,0 +1,17 @@
+import { killDuringWrites, terminateDuringUpload } from '../../faults/kills.js';
+
+const SLOW_MS = 180_000;
+
+test(
+  'a kill loses nothing that was acknowledged, and leaves nothing doubled or half done',
+  async () => {
+    const { acknowledged, interrupted, problems } = await killDuringWrites({ rounds: 3 });
+    expect(problems).toEqual([]);
+    expect(Math.min(acknowledged, interrupted)).toBeGreaterThan(0);
+  },
+  SLOW_MS,
+);
+
+test('on SIGTERM the server finishes what it has begun, and then ends', async () => {
+  expect(await terminateDuringUpload()).toEqual({ status: 200, stored: 1, exitCode: 0 });
+});
