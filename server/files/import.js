@@ -1,11 +1,16 @@
 // Imports an uploaded file, or each file of an uploaded ZIP.
+import { afterThoseIn } from '../core/lines.js';
 import { Refusal } from '../core/refusal.js';
 import { inWorker } from '../core/workers.js';
 import { storeCopies } from '../workouts/copies.js';
 import { readWorkout, workoutsWithIds } from '../workouts/queries.js';
-import { inTurn } from './turns.js';
 
 const TASKS = new URL('./tasks.js', import.meta.url);
+
+// Files are read one at a time, since a large one can fill a thread's memory. Athletes alternate,
+// so nobody waits behind another's whole archive, and recordings always have a thread left.
+const inTurn = (athleteId, work) =>
+  afterThoseIn(`files ${athleteId}`, () => afterThoseIn('files', work));
 
 const read = ({ athlete, now }, file) =>
   inTurn(athlete.id, () => inWorker(TASKS, 'readUpload', { ...file, now })).catch((error) => {

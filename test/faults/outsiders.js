@@ -45,7 +45,7 @@ const settingsFor = (web, mail) => ({
   VENDOR_TIMEOUT_S: '1',
 });
 
-async function useTheRest(athlete) {
+async function tryTheRest(athlete) {
   const run = { sport: 'run', startAt: '2025-01-05T10:00:00Z', durationS: 1800 };
   const replies = {
     upload: await athlete.post('/v1/workouts', { ...run, clientId: randomUUID() }),
@@ -67,7 +67,7 @@ async function meet(healthy, manner, athletes) {
       const { status, body } = await use(athlete, stack.apiUrl);
       return !(status === 503 && isWorded(body.error)) && `${service} ${status}`;
     });
-    return Promise.all([useTheRest(athlete), ...told]);
+    return Promise.all([tryTheRest(athlete), ...told]);
   }
 
   try {
