@@ -1,5 +1,6 @@
 // Changes to a week that is in force. Each touches only open days, and none adds load.
 import { addDays, daysBetween, weekdayOf } from '../calendar.js';
+import { absenceOf, absenceReason } from './absences.js';
 import { restReason } from './dayReasons.js';
 import { holds, isHard, isLong, isRace, isTraining, summaryOf, wholeMinutes } from './days.js';
 import { hardDatesAround } from './hardWork.js';
@@ -12,10 +13,8 @@ const RULES = THRESHOLDS.easierDay;
 
 const isOpen = ({ current }, date) => current.days.some((day) => day.date === date && day.isOpen);
 
-const rest = (day, reason) => (day.sessions.length ? { ...day, sessions: [], reason } : day);
-
 /** The day's first session alone, easy, and cut to `share` of its time. */
-function eased(day, share, reason, situation) {
+export function eased(day, share, reason, situation) {
   const [session] = day.sessions;
   const minutes = Math.max(shortestOf(session), wholeMinutes(share * session.durationMin));
   return { ...day, sessions: [easedSession(session, minutes, situation)], reason };
@@ -78,28 +77,21 @@ function lessTime(situation, days, { date, minutes }) {
   return { days: days.map((one) => (one === day ? changed : one)), reasons: [reason] };
 }
 
-function ill(situation, days, request) {
-  const count = request.days ?? RULES.illDays;
-  const backOn = addDays(situation.today, count);
+/** A day as an absence leaves it. Illness calls off a race, but travel may be the way to one. */
+export function dayDuring({ kind, date, toDate, easyUntil }, day, situation) {
+  if (day.date < date || day.date > easyUntil) return day;
+  if (kind === 'away' && holds(day, isRace)) return day;
+  if (day.date <= toDate) return { ...day, sessions: [], reason: { code: kind } };
   const reason = { code: 'afterIllness' };
-  return {
-    days: changeOpenDays(situation, days, (day) => {
-      if (day.date < backOn) return rest(day, { code: 'ill' });
-      return holds(day, isTraining) ? eased(day, RULES.afterIllnessShare, reason, situation) : day;
-    }),
-    reasons: [{ code: 'ill', count }],
-  };
+  return holds(day, isTraining) ? eased(day, RULES.afterIllnessShare, reason, situation) : day;
 }
 
-function away(situation, days, request) {
-  const { date } = request;
-  const toDate = [request.toDate, days.at(-1).date].sort()[0];
-  const isAway = (day) => day.date >= date && day.date <= toDate && !holds(day, isRace);
+function absent(situation, days, request) {
+  const absence = absenceOf(request, situation.today);
   return {
-    days: changeOpenDays(situation, days, (day) =>
-      isAway(day) ? rest(day, { code: 'away' }) : day,
-    ),
-    reasons: [{ code: 'away', date, toDate, count: daysBetween(date, toDate) + 1 }],
+    days: changeOpenDays(situation, days, (day) => dayDuring(absence, day, situation)),
+    absences: [...situation.current.absences, absence],
+    reasons: [absenceReason(absence)],
   };
 }
 
@@ -116,4 +108,4 @@ function poorNight(situation, days, { signs }) {
 }
 
 /** Each takes `(situation, days, request)`, and gives `{ days, reasons }` or `{ refusal }`. */
-export const CHANGES = { move, lessTime, ill, away, poorNight };
+export const CHANGES = { move, lessTime, ill: absent, away: absent, poorNight };

@@ -41,8 +41,8 @@ function standsOut(slot, slots) {
   return slot.minutes >= fromMin && slot.minutes >= timesOthers * usualMin;
 }
 
-function drillOf(sport, { weekStart }, { hasStrides }) {
-  if (sport === 'run') return hasStrides ? 'strides' : inTurn(['cadence', 'easy'], weekStart);
+function drillOf(sport, { weekStart }) {
+  if (sport === 'run') return inTurn(['cadence', 'easy'], weekStart);
   return sport === 'walk' ? 'brisk' : 'cadence';
 }
 
@@ -51,13 +51,14 @@ function kindOf(slot, slots, { brief, intensity, strengthDays }) {
   if (role === 'hard') return slot.kind;
   if (sport === 'run' && brief.progress.runWalkStage !== null) return 'runWalk';
   if (role === 'offTheBike') return role;
+  const easy = slots.filter((other) => other.sport === sport && other.role === 'easy');
+  const isDrill = slot === (easy.find(({ weight }) => weight === WEIGHTS.easy) ?? easy.at(-1));
+  if (isDrill && sport === 'run' && intensity.hasStrides) return 'strides';
   if (brief.isAllEasy) return 'easy';
   if (role === 'long') {
     return standsOut(slot, slots) && !strengthDays.includes(weekday) ? 'long' : 'easy';
   }
-  const easy = slots.filter((other) => other.sport === sport && other.role === 'easy');
-  const drillSlot = easy.find(({ weight }) => weight === WEIGHTS.easy) ?? easy.at(-1);
-  return brief.hasDrills && slot === drillSlot ? drillOf(sport, brief, intensity) : 'easy';
+  return brief.hasDrills && isDrill ? drillOf(sport, brief) : 'easy';
 }
 
 function strengthOn(weekday, strengthDays, { situation, progress }) {

@@ -13,10 +13,18 @@ export function restReason(days, at) {
   if (holds(after, isLong)) return because('restBeforeLong', { sport: after.sessions[0].sport });
   if (at > 0 && holds(before, isHard)) return because('restAfterHard');
   if (at > 0 && holds(before, isLong)) {
-    return because('restAfterLong', { longMin: before.sessions[0].durationMin });
+    return because('restAfterLong', { longMin: minutesOf([before]) });
   }
   return because(at > 0 && before.sessions.length ? 'restAfterTraining' : 'rest');
 }
+
+/** Rest days that were explained by their neighbours in `before` are explained by their new ones. */
+export const withRestExplained = (days, before) =>
+  days.map((day, at) =>
+    day === before[at] && day.reason.code === restReason(before, at).code
+      ? { ...day, reason: restReason(days, at) }
+      : day,
+  );
 
 function hardReason(session, days) {
   const efforts = session.steps.filter(({ zone }) => zone > 2);
@@ -47,7 +55,7 @@ function easyReason(session, days, at, { mood }) {
   }
   if (kind !== 'easy') return because(kind, { sport: session.sport, zone });
   if (mood) return { ...mood, zone };
-  const last = [days.at(at - 1), days.at(at - 2)].find(({ sessions }) => sessions.length);
+  const last = [days[at - 1], days[at - 2]].find((day) => day?.sessions.length);
   if (holds(last, isLong) || holds(last, isHard)) {
     const code = holds(last, isLong) ? 'easyAfterLong' : 'easyAfterHard';
     return because(code, { weekday: weekdayOf(last.date), sport: last.sessions[0].sport, zone });

@@ -10,6 +10,7 @@ const RULES = THRESHOLDS.hard;
 const [FOR_ONE, FOR_TWO] = RULES.needs;
 const { chronicWeeks } = THRESHOLDS.history;
 const A_MONDAY = '2024-01-01';
+const FRIDAY = 4;
 
 /** The kinds that a lone hard day goes through. A race leans them towards its own pace. */
 const ROTATIONS = {
@@ -114,7 +115,7 @@ export function intensitiesFor(situation, { weekStart, weekMin, maxHardDays, tap
   ].filter(Boolean);
 
   const withHardDays = forms.flatMap((setsOf) =>
-    dosesFrom(evenMinutes(most), canStride).flatMap(({ hardMin, hasStrides }) => {
+    dosesFrom(evenMinutes(most), canStride && !taperShare).flatMap(({ hardMin, hasStrides }) => {
       const sets = setsOf(hardMin);
       if (!sets) return [];
       const needs = needsOf(sets, hasStrides, situation);
@@ -125,12 +126,11 @@ export function intensitiesFor(situation, { weekStart, weekMin, maxHardDays, tap
       }));
     }),
   );
-  const stridesOnly = {
-    sets: [],
-    hasStrides: true,
-    needs: { sessions: 2, weekMin: RULES.stridesFromWeekMin },
-  };
-  return canStride && inTurn([false, true], weekStart)
+  // A taper too small for a tempo keeps its edge with strides, unless they might follow the race.
+  const sharpens = taperShare && daysBetween(weekStart, situation.race.date) >= FRIDAY;
+  const leastMin = sharpens ? RULES.stridesMin / RULES.maxShare : RULES.stridesFromWeekMin;
+  const stridesOnly = { sets: [], hasStrides: true, needs: { sessions: 2, weekMin: leastMin } };
+  return canStride && (taperShare ? sharpens : inTurn([false, true], weekStart))
     ? [...withHardDays, stridesOnly]
     : withHardDays;
 }

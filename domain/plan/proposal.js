@@ -1,14 +1,15 @@
 // The planner's front door: answers a request with a proposal. Nothing here changes the plan.
 import { addDays, weekStartOf } from '../calendar.js';
 import { roundTo, sum } from '../numbers.js';
+import { absenceOf, absenceReason, absencesIn } from './absences.js';
 import { adviceFor, canStartAgain, limitOffers, restartOffer } from './advice.js';
+import { amended, aroundAbsences, isUnchanged, underWay } from './amend.js';
 import { CHANGES } from './changes.js';
-import { isSameTraining, loadOf, minutesOf, plannedIn, trainingOf } from './days.js';
-import { formulaWeek, isSpike, targetOf } from './formulaWeek.js';
-import { remainderOf } from './remainder.js';
+import { trainingOf } from './days.js';
+import { formulaWeek, isSpike } from './formulaWeek.js';
 import { THRESHOLDS } from './thresholds.js';
 import { planRestart, planWeek } from './week.js';
-import { matchWeek, mondayAfter, repeatingDaysOf, weekAt } from './weeks.js';
+import { matchWeek, mondayAfter, weekAt } from './weeks.js';
 
 /** Requests that plan a week afresh because something about the athlete changed. */
 const CAUSES = ['calendar', 'race', 'history'];
@@ -40,50 +41,15 @@ function proposalOf(situation, kind, week, details) {
   };
 }
 
-const isUnchanged = (days, old) => days.every((day, at) => isSameTraining(day, old.days[at]));
-
-const limitedBy = (code, figures) => ({
-  ...figures,
-  limits: [...figures.limits.filter((limit) => limit.code !== code), { code }],
-});
-
-/** The week in force with `changes`. What repeats after it stays as it was approved. */
-function amended({ history }, { id, ...week }, changes) {
-  const { days = week.days } = changes;
-  // A repeated week was not sized by the formula, so its own load is its target.
-  const before = week.figures ?? {
-    ...targetOf(history),
-    factor: null,
-    targetLoad: loadOf(week.days),
-    ...plannedIn(week.days),
-    limits: [],
-  };
-  const figures = {
-    ...before,
-    plannedLoad: roundTo(before.plannedLoad - loadOf(week.days) + loadOf(days), 2),
-    plannedMin: before.plannedMin - minutesOf(week.days) + minutesOf(days),
-  };
-  const isLighter = figures.plannedLoad < before.plannedLoad;
-  return {
-    ...week,
-    ...changes,
-    figures: isLighter ? limitedBy('eased', figures) : figures,
-    repeats: repeatingDaysOf(week),
-  };
-}
-
 function proposeChange(situation, request, weekStart) {
   const { weeks, workouts, today } = situation;
   const old = weekAt(weeks, weekStart);
   if (weekStart > today && !weeks.includes(old)) return { refusal: 'dayClosed' };
   const current = matchWeek(old, workouts, today);
-  const { days, reasons, refusal } = CHANGES[request.kind](
-    { ...situation, current },
-    old.days,
-    request,
-  );
-  if (refusal || isUnchanged(days, old)) return { refusal: refusal ?? 'nothingToChange' };
-  return proposalOf(situation, request.kind, amended(situation, old, { days }), { reasons });
+  const change = CHANGES[request.kind];
+  const { refusal, reasons, ...changes } = change({ ...situation, current }, old.days, request);
+  if (refusal || isUnchanged(changes.days, old)) return { refusal: refusal ?? 'nothingToChange' };
+  return proposalOf(situation, request.kind, amended(situation, old, changes), { reasons });
 }
 
 function proposeTime(situation, weekStart) {
@@ -99,39 +65,25 @@ function missedReasons({ current }) {
   return count ? [{ code: 'missed', count }] : [];
 }
 
-/** A newly planned week, for the days that are left of the one under way. */
-function underWay(situation, old, planned, isRestart) {
-  const { current, today } = situation;
-  const days = remainderOf(situation, old, planned, { isRestart });
-  const figures = {
-    ...planned.figures,
-    ...plannedIn(days.filter((_, at) => current.days[at].isOpen)),
-  };
-  const isPart = figures.plannedLoad < planned.figures.plannedLoad;
-  return {
-    ...planned,
-    days,
-    figures: isPart ? limitedBy('daysLeft', figures) : figures,
-    beginsOn: isRestart ? today : current.beginsOn,
-    repeats: repeatingDaysOf(planned),
-  };
-}
-
 function proposeWeek(situation, kind, planned) {
   const { current, profile, weeks, today, countsFrom } = situation;
   const isRestart = planned.origin.countsFrom !== countsFrom;
   const old = planned.weekStart === current?.weekStart && weekAt(weeks, today);
-  const week = old ? underWay(situation, old, planned, isRestart) : planned;
+  const whole = old ? underWay(situation, old, planned, isRestart) : planned;
+  const { week, felt } = aroundAbsences(situation, whole);
   const isSame = old && isUnchanged(week.days, old) && week.usualTime === old.usualTime;
   if (isSame && CAUSES.includes(kind)) return { refusal: 'nothingToChange' };
 
   const isByFormula = planned.figures.factor !== null;
-  const offersRestart = isByFormula && canStartAgain(situation, planned);
-  const canKeep = kind === 'nextWeek' || (kind === 'update' && current?.isRepeated);
+  // A fresh start taken in place of an absence's own proposal would know nothing of the absence.
+  const offersRestart = isByFormula && !(kind in CHANGES) && canStartAgain(situation, planned);
+  const canKeep =
+    !felt.length && (kind === 'nextWeek' || (kind === 'update' && current?.isRepeated));
   return proposalOf(situation, isRestart ? 'startAgain' : kind, week, {
     reasons: [
       ...(CAUSES.includes(kind) ? [{ code: kind }] : []),
       ...planned.reasons,
+      ...felt.map(absenceReason),
       ...(isByFormula ? missedReasons(situation) : []),
     ],
     advice: adviceFor(situation, planned, { canKeep, offersRestart }),
@@ -140,6 +92,18 @@ function proposeWeek(situation, kind, planned) {
       ...limitOffers(profile, planned),
     ],
   });
+}
+
+/** It goes to the first week that it changes. A next week that is not yet approved is planned now. */
+function proposeAbsence(known, request, absence) {
+  const situation = { ...known, absences: [...known.absences, absence] };
+  const nextWeek = mondayAfter(situation.today);
+  const inThisWeek = proposeChange(situation, request, weekStartOf(situation.today));
+  if (!inThisWeek.refusal || absence.easyUntil < nextWeek) return inThisWeek;
+  if (absence.date >= mondayAfter(nextWeek)) return { refusal: 'tooFarAhead' };
+  return situation.weeks.some(({ weekStart }) => weekStart === nextWeek)
+    ? proposeChange(situation, request, nextWeek)
+    : proposeWeek(situation, request.kind, planWeek(situation, nextWeek));
 }
 
 /**
@@ -153,7 +117,11 @@ export function propose(situation, request) {
   const nextWeek = mondayAfter(today);
   const weekStart = kind === 'nextWeek' || date >= nextWeek ? nextWeek : thisWeek;
 
-  if (!current && weekStart === thisWeek && kind !== 'first') return { refusal: 'noPlan' };
+  const absence = absenceOf(request, today);
+  const needsPlan = absence || (weekStart === thisWeek && kind !== 'first');
+
+  if (!current && needsPlan) return { refusal: 'noPlan' };
+  if (absence) return proposeAbsence(situation, request, absence);
   if (kind in CHANGES) return proposeChange(situation, request, weekStart);
   if (kind === 'time') return proposeTime(situation, weekStart);
   if (kind !== 'startAgain') return proposeWeek(situation, kind, planWeek(situation, weekStart));
@@ -164,5 +132,7 @@ export function propose(situation, request) {
 }
 
 /** Whether a week that was decided ahead of time rests on facts that no longer hold. */
-export const isOvertaken = ({ history, current }, week) =>
-  isSpike(week.figures) !== isSpike(history) || week.origin.beginsOn < current?.origin.beginsOn;
+export const isOvertaken = ({ history, current, weeks }, week) =>
+  isSpike(week.figures) !== isSpike(history) ||
+  week.origin.beginsOn < current?.origin.beginsOn ||
+  absencesIn([week, ...weeks], week.weekStart).length > absencesIn([week], week.weekStart).length;

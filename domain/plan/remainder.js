@@ -1,7 +1,7 @@
 // Fits a newly planned week onto the days that are left of the one under way.
 import { daysBetween } from '../calendar.js';
 import { sum } from '../numbers.js';
-import { restReason } from './dayReasons.js';
+import { withRestExplained } from './dayReasons.js';
 import { holds, isHard, isRace, isStrength, minutesOf, trainingOf, wholeMinutes } from './days.js';
 import { shortestOf } from './minutes.js';
 import { easedSession } from './sessions.js';
@@ -100,9 +100,5 @@ export function remainderOf(situation, old, fresh, { isRestart }) {
   const open = fresh.days.filter((_, at) => matched[at].isOpen);
   const fitted = withinWeek(open, { kept, fresh }, situation);
   const days = old.days.map((day) => fitted.find(({ date }) => date === day.date) ?? day);
-  const restsByNeighbours = (day, at) =>
-    open.includes(day) && day.reason.code === restReason(fresh.days, at).code;
-  return days.map((day, at) =>
-    restsByNeighbours(day, at) ? { ...day, reason: restReason(days, at) } : day,
-  );
+  return withRestExplained(days, fresh.days);
 }

@@ -2,6 +2,7 @@
 import { addDays, daysBetween, weekStartOf } from '../calendar.js';
 import { sum } from '../numbers.js';
 import { sportsOf } from '../sports.js';
+import { absencesIn } from './absences.js';
 import { isHard, isRace, sessionsOf } from './days.js';
 import { historyOf, weeksWithTraining } from './history.js';
 import { THRESHOLDS } from './thresholds.js';
@@ -78,6 +79,7 @@ export function situationOf(records) {
     pastDays,
     origin,
     countsFrom,
+    absences: absencesIn(records.weeks, today),
     progress: current?.progress ?? { runWalkStage: null, strengthWeeks: 0 },
     history: {
       ...history,

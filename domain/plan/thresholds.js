@@ -49,7 +49,6 @@ export const THRESHOLDS = {
     baseWeekMin: 100,
     maxTempoMin: 40,
     maxFastMin: 24,
-
     fastShare: 0.4,
     stridesMin: 2,
     stridesFromWeekMin: 90,
@@ -84,5 +83,5 @@ export const THRESHOLDS = {
     ],
   },
   keep: { timesChronicMin: 2, timesLongest: 1.3 },
-  easierDay: { afterIllnessShare: 0.7, poorNightShare: 0.6, illDays: 3 },
+  easierDay: { afterIllnessShare: 0.7, poorNightShare: 0.6, illDays: 3, easyDaysAfterIllness: 3 },
 };

@@ -43,6 +43,7 @@ function finished(plan, situation, weekStart) {
   return {
     ...week,
     isRepeated: false,
+    absences: situation.absences,
     usualTime: situation.profile.usualTime ?? null,
     repeats: repeatsAfter(week, situation, plan),
   };

@@ -43,7 +43,7 @@ export async function refreshProposals(scope, situation, { renewFrom } = {}) {
       continue;
     }
     await retire(scope, { id: row.id });
-    if (!fresh.refusal) pending.push(await save(scope, row.request, fresh));
+    if (fresh.weekStart === row.weekStart) pending.push(await save(scope, row.request, fresh));
   }
   await saveState(scope);
   return pending;

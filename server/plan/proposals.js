@@ -35,6 +35,8 @@ export const requestProposal = (outer, request) =>
     const row = await makeProposal(scope, await readSituation(scope), {
       kind: 'nextWeek',
       ...request,
+      // A pending request is asked again on later days, and an illness must not move with them.
+      ...(request.kind === 'ill' && { date: scope.today }),
     });
     if (row.refusal) throw new Refusal(409, row.refusal);
     return describeProposal(scope, row);

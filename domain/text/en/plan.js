@@ -133,6 +133,7 @@ const messages = {
     noPlan: 'You have no plan yet. Generate your first week first.',
     dayClosed:
       'Only unfinished days of your plan, from today on, can be changed. Race day stays as it is.',
+    tooFarAhead: 'Your plan reaches only to the end of next week. Ask again nearer the time.',
     nothingToChange: 'Your plan already fits that, so there is nothing to change.',
     startAgainNotNeeded: 'Your training is on track, so there is no need to start again.',
     proposalOutdated: 'This proposal has been updated since you saw it. Please review the new one.',

@@ -40,9 +40,9 @@ export default {
     noTime:
       '{{availableMin}} is too short for this session, so {{weekday}} becomes a rest day. Nothing needs making up.',
     ill_one:
-      'Rest today, then keep the week short and easy. Don’t train with a fever, and seek care if you get worse.',
+      'Rest on {{date}}, then come back short and easy. Don’t train with a fever, and seek care if you get worse.',
     ill_other:
-      'Rest for {{count}} days, then come back short and easy. Don’t train with a fever, and seek care if you get worse.',
+      'Rest for {{count}} days, until {{toDate}}, then come back short and easy. Don’t train with a fever, and seek care if you get worse.',
     away_one: 'You are away on {{date}}, so that day’s training is dropped, not moved.',
     away_other:
       'While you are away, the sessions from {{date}} to {{toDate}} are dropped, not moved.',
@@ -97,6 +97,7 @@ export default {
     moved: 'Moved here from {{weekday}}.',
     keptApart: 'Moved and made easy, since hard days never follow one another.',
     trimmed: 'Trimmed to fit with the days already behind you.',
+    shortWeek: 'Kept easy, since the week is too short for a hard day.',
     lessTime: 'Cut to fit the {{availableMin}} that you have.',
     noTime: 'No time today. Nothing needs making up.',
     ill: 'Rest until you feel well.',

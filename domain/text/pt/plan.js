@@ -134,6 +134,7 @@ const messages = {
     noPlan: 'Você ainda não tem um plano. Gere sua primeira semana antes.',
     dayClosed:
       'Só é possível mudar dias não concluídos do seu plano, de hoje em diante. O dia da prova fica como está.',
+    tooFarAhead: 'Seu plano só vai até o fim da próxima semana. Peça de novo mais perto da data.',
     nothingToChange: 'Seu plano já atende a isso, então não há o que mudar.',
     startAgainNotNeeded: 'Seus treinos estão em dia, então não é preciso recomeçar.',
     proposalOutdated: 'Esta proposta foi atualizada depois que você a viu. Revise a nova.',

@@ -42,9 +42,9 @@ export default {
     noTime:
       '{{availableMin}} é pouco para este treino, então {{weekday}} vira descanso. Não há nada a repor.',
     ill_one:
-      'Descanse hoje e mantenha a semana curta e leve. Não treine com febre e procure atendimento se piorar.',
+      'Descanse em {{date}} e volte com treinos curtos e leves. Não treine com febre e procure atendimento se piorar.',
     ill_other:
-      'Descanse por {{count}} dias e volte com treinos curtos e leves. Não treine com febre e procure atendimento se piorar.',
+      'Descanse por {{count}} dias, até {{toDate}}, e volte com treinos curtos e leves. Não treine com febre e procure atendimento se piorar.',
     away_one: 'Você estará fora em {{date}}, então o treino do dia fica para trás, sem reposição.',
     away_other:
       'Com você fora, os treinos de {{date}} a {{toDate}} ficam para trás, sem reposição.',
@@ -99,6 +99,7 @@ export default {
     moved: 'Este treino veio de {{weekday}}.',
     keptApart: 'Mudou de dia e ficou leve, pois dias fortes nunca ficam seguidos.',
     trimmed: 'Ajustado para caber com os dias que já passaram.',
+    shortWeek: 'Fica leve, pois a semana é curta demais para um dia forte.',
     lessTime: 'Encurtado para caber em {{availableMin}}.',
     noTime: 'Sem tempo hoje. Não há nada a repor.',
     ill: 'Descanse até se sentir bem.',

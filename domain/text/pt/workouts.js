@@ -45,7 +45,7 @@ export default {
       'Este treino não tem uma data real. Talvez o aparelho estivesse sem a hora certa.',
     tooManySamples: 'Esta gravação tem amostras demais para ser recebida.',
     syncedWorkout:
-      'Este treino vem de uma fonte conectada e não pode ser apagado aqui. Você pode deixá-lo fora do treinamento.',
+      'Este treino vem de uma fonte conectada e não pode ser excluído aqui. Você pode deixá-lo fora do treinamento.',
     notARecording: 'Só é possível cortar um treino gravado no celular.',
     trimTooLate: 'O novo fim não pode passar do fim da gravação, em {{end}}.',
   },

@@ -175,3 +175,12 @@ describe('starting again', () => {
     });
   });
 });
+
+test.each(['2027-01-10', '2027-01-17'])('a small taper for a race on %s keeps strides', (date) => {
+  const account = createAccount({}, MONDAY, { date, distanceM: 10_000 });
+  const habit = [0, 2, 5].map((weekday) => [weekday, 'run', 40]);
+  addHistory(account, habit, { until: MONDAY, weeks: 6 });
+  const { days } = account.ask(account.at(MONDAY), { kind: 'first' }).week;
+  expect(enduranceIn(days).map(({ kind }) => kind)).toContain('strides');
+  expect(hardMinutesIn(days)).toBe(2);
+});

@@ -70,8 +70,8 @@ function requestOn(date, account, dice) {
   const request = pick([
     { kind: 'move', date: later(), toDate: later() },
     { kind: 'lessTime', minutes: between(5, 45) },
-    { kind: 'ill', days: between(1, 5) },
-    { kind: 'away', date, toDate: later() },
+    { kind: 'ill', days: between(1, 7) },
+    { kind: 'away', date, toDate: addDays(date, between(0, 12)) },
     { kind: 'poorNight', signs: [{ kind: 'hrv', value: 40, normal: 60 }] },
     { kind: 'update' },
     { kind: 'calendar' },

@@ -11,6 +11,8 @@ const isAllEasy = (days) =>
   enduranceIn(days).every(({ type }) => type === 'easy') && !hardMinutesIn(days);
 const longestIn = (days, sport) =>
   Math.max(0, ...enduranceIn(days, sport).map((one) => one.durationMin));
+const within = (days, from, to) =>
+  days.filter(({ date }) => dayNumber(date) >= from && dayNumber(date) <= to);
 const isNamed = ({ limits }, code) => limits.some((limit) => limit.code === code);
 
 const everySport = ({ sports, facts }, test) =>
@@ -45,7 +47,7 @@ export const ANY_PROPOSAL = {
     dayNumber(proposal.expiresOn) === Math.max(today + 1, dayNumber(days[0].date)),
 };
 
-export const DURING_ITS_WEEK = {
+export const AMENDMENT = {
   'days that are over stay as they were': ({ days, oldDays, today }) =>
     days.every(
       (day, at) =>
@@ -56,6 +58,25 @@ export const DURING_ITS_WEEK = {
     total(enduranceIn(days), (one) => one.load) <=
       total(enduranceIn(oldDays), (one) => one.load) + SLACK,
 };
+
+export const AROUND_ABSENCES = {
+  'no training while ill or away': ({ days, absences }) =>
+    absences.every(({ from, to }) => !minutesIn(within(days, from, to))),
+  'only easy training for three days after an illness': ({ days, absences }) =>
+    absences.every(({ to, easyUntil }) => isAllEasy(within(days, to + 1, easyUntil))),
+};
+
+/** These are about a week's shape, which an absence breaks. */
+export const NEEDING_EVERY_DAY = [
+  'one strength day for every three',
+  'with 3, 6 or 7 days, one strength day holds an easy session',
+  'each chosen sport keeps a session, and no other has one',
+  'a time limit that is named is reached',
+  'the long session keeps to its share',
+  'below the starter week, starting again is offered',
+];
+
+export const RESTART_IS_OFFERED = 'after a week off, starting again is offered';
 
 export const WHOLE_WEEK = {
   'no more days than chosen': ({ days, profile }) =>
@@ -171,8 +192,8 @@ export const FORMULA_WEEK = {
         (sport, { minutes }) =>
           minutesIn(week.days, sport) <= Math.max(SHORTEST[sport], 0.9 * minutes + SLACK),
       )),
-  'after a week off, all is easy and starting again is offered': ({ days, facts, offersRestart }) =>
-    facts.daysOff < 7 || (isAllEasy(days) && offersRestart),
+  'after a week off, all is easy': ({ days, facts }) => facts.daysOff < 7 || isAllEasy(days),
+  [RESTART_IS_OFFERED]: ({ facts, offersRestart }) => facts.daysOff < 7 || offersRestart,
   'below the starter week, starting again is offered': ({
     days,
     figures,

@@ -57,11 +57,11 @@ export function liveSeason(athlete) {
     const proposal = account.ask(instant, request);
     if (proposal.refusal) return;
     season.proposals.push(proposal);
-    season.faults.push(...judge.faultsOf(proposal, instant));
+    season.faults.push(...judge.faultsOf(proposal, instant, request));
     const { code } = request.kind === 'first' ? { code: 'approve' } : proposal.advice;
     if (code === 'startAgain') ask(instant, proposal.offers[0].request);
     if (code !== 'approve') return;
-    judge.noteApproval(proposal, instant);
+    judge.noteApproval(proposal, instant, request);
     account.approve(proposal);
   }
 
@@ -76,7 +76,8 @@ export function liveSeason(athlete) {
     const done = athlete.workoutsOn?.(date) ?? followPlan(athlete, { account, date, random });
     done.filter(({ startAt }) => startAt < evening).forEach(account.add);
     const isAnswered = !athlete.ignoresWeek?.(Math.floor(daysBetween(firstDay, date) / 7));
-    if (weekdayOf(date) === SATURDAY && isAnswered) ask(evening, { kind: 'nextWeek' });
+    const isDue = weekdayOf(date) === SATURDAY && account.weekOn(addDays(date, 2)).isRepeated;
+    if (isDue && isAnswered) ask(evening, { kind: 'nextWeek' });
     done.filter(({ startAt }) => startAt >= evening).forEach(account.add);
     if (weekdayOf(date) === SATURDAY + 1) season.weeks.push(account.weekOn(date));
   }
