@@ -4,7 +4,6 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { createApi } from '../services/api';
 import { onForeground, watchPresence } from '../services/presence';
 import { speechFiles } from '../services/speechFiles';
-import { useSession } from '../stores/session';
 import { keepUpInBackground } from './background';
 import { createCache } from './cache';
 import { createExports } from './files/createExports';
@@ -28,8 +27,7 @@ export function createServices(adapters) {
   };
   services.api = createApi({
     apiUrl: adapters.config.apiUrl,
-    onTokenRefused: (token) =>
-      token === useSession.getState().token && services.session.end('expired'),
+    onTokenRefused: (token) => services.session.tokenRefused(token),
   });
   services.session = createSession(services);
   services.uploads = createUploads(services);

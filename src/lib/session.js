@@ -8,6 +8,7 @@ import { currentText } from './text';
 
 const TOKEN_KEY = 'sessionToken';
 const ATHLETE_KEY = 'athleteId';
+const DELETION_TIMEOUT_MS = 60_000;
 
 function adoptPreferences({ language, units, theme }) {
   const isLanguageChosen = language !== currentText().language;
@@ -16,6 +17,7 @@ function adoptPreferences({ language, units, theme }) {
 
 export function createSession({ api, cache, secureStore }) {
   const endListeners = new Set();
+  let mayBeDeleted = false;
 
   /** `reason` is 'signedOut', 'expired' or 'deleted'. */
   async function end(reason) {
@@ -53,6 +55,20 @@ export function createSession({ api, cache, secureStore }) {
       if (me.profile) adoptPreferences(me);
       cache.queryClient.setQueryData(['me'], me);
       useSession.setState({ token, athleteId: me.id, endReason: null });
+    },
+
+    tokenRefused: (token) =>
+      token === useSession.getState().token && end(mayBeDeleted ? 'deleted' : 'expired'),
+
+    /** With no reply it asks again, and a token that is then refused shows that it had worked. */
+    async deleteAccount({ confirm }) {
+      const send = () => api.delete('/v1/me', { confirm }, { timeout: DELETION_TIMEOUT_MS });
+      await send().catch((error) => {
+        if (error.status) throw error;
+        mayBeDeleted = true;
+        return send().finally(() => (mayBeDeleted = false));
+      });
+      await end('deleted');
     },
 
     /** Leaving this phone works offline. Leaving every phone needs the server's yes. */

@@ -26,3 +26,21 @@ test('the athlete exports their data and signs out everywhere', async ({ app, pa
   await expect(app.button('Send code')).toBeVisible();
   expect((await otherPhone.get('/v1/me')).status).toBe(401);
 });
+
+test('a deletion whose reply is lost still clears the phone', async ({ app, page }) => {
+  const athlete = await app.signInAsNew();
+  await app.tap('Settings');
+  await app.tap('Delete account');
+  await app.field('Type DELETE to confirm').fill('DELETE');
+  await page.route('**/v1/me', async (route) => {
+    const response = await route.fetch();
+    const isLost = route.request().method() === 'DELETE' && response.ok();
+    await (isLost ? route.abort() : route.fulfill({ response }));
+  });
+  await app.tap('Delete my account');
+
+  await expect(app.text('Your account and all its data were deleted.')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(athlete.id);
+});
