@@ -13,6 +13,7 @@ import {
   textField,
   timeField,
 } from './fields.js';
+import { roundTo } from './numbers.js';
 import { PROFILE_SPORTS } from './sports.js';
 import { LANGUAGES } from './text/index.js';
 import { UNIT_SYSTEMS } from './units.js';
@@ -55,13 +56,17 @@ const isTrainingDay = (day, { parent }) =>
 const fitsInWeek = (minutes, { parent }) =>
   !minutes || !Number.isFinite(parent.recentWeeklyMin) || minutes <= parent.recentWeeklyMin;
 
+// Many people know their height as 1,75.
+const metresToCentimetres = (height) =>
+  height > 0 && height < 3 ? roundTo(100 * height, 1) : height;
+
 /** What the athlete fills in. Weekdays run from 0 (Monday) to 6. */
 export const profileFormSchema = yup.object({
   birthDate: dateField().required(REQUIRED).test('age', checkAge),
   sport: choiceField(PROFILE_SPORTS).required(REQUIRED),
   daysPerWeek: integerField(2, 7).required(REQUIRED),
   weightKg: numberField(25, 350, 'weight').required(REQUIRED),
-  heightCm: numberField(100, 250, 'height').required(REQUIRED),
+  heightCm: numberField(100, 250, 'height').transform(metresToCentimetres).required(REQUIRED),
   storageChoice: choiceField(STORAGE_CHOICES).required(REQUIRED),
   consent: yup.boolean().required(problem('consent')).oneOf([true], problem('consent')),
   maxHr: optional(integerField(100, 230, 'heartRate')),

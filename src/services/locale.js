@@ -4,4 +4,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 export const phoneLanguage = () => languageOf(getLocales()[0].languageTag);
 
+export const phoneUnits = () =>
+  getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric';
+
 export const phoneTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';

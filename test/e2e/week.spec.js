@@ -96,3 +96,20 @@ test('the saved week opens with no server, and signing out clears it', async ({
   await expect(app.field('E-mail address')).toBeVisible();
   await expect.poll(storage).not.toContain(week.id);
 });
+
+test('on Saturday today’s session is one tap away, and a trip reaches next week', async ({
+  app,
+  athlete,
+}) => {
+  await app.travelTo('2027-01-09T12:00:00Z');
+  await app.tap(/^Today: Long run/);
+  await expect(app.button('Start guided run')).toBeVisible();
+  await app.tap('Change this week');
+  await app.tap(/^Away/);
+  await app.field('First day away').fill('2027-01-11');
+  await app.field('Last day away').fill('2027-01-13');
+  await app.tap('See the proposal');
+  await expect(app.role('heading', 'Week of 11 January')).toBeVisible();
+  await app.tap('Approve');
+  await expect.poll(async () => (await planOf(athlete)).nextWeek?.days[2].type).toBe('rest');
+});

@@ -33,6 +33,10 @@ test('the 16th birthday counts in the athlete’s own time zone', async () => {
   expect((await onboard({ birthDate: '2011-01-04', timeZone: 'UTC' })).status).toBe(200);
 });
 
+test('a height typed in metres is kept in centimetres', async () => {
+  expect((await onboard({ heightCm: '1,62' })).body.profile.heightCm).toBe(162);
+});
+
 test('a weight typed with a comma is read as a decimal', async () => {
   expect((await onboard({ weightKg: '72,5' })).body.profile.weightKg).toBe(72.5);
 });
@@ -40,7 +44,7 @@ test('a weight typed with a comma is read as a decimal', async () => {
 test.each([
   [{ daysPerWeek: 8 }, 'Days per week must be between 2 and 7.'],
   [{ weightKg: 'heavy' }, 'Weight must be a number.'],
-  [{ heightCm: 1.75 }, 'Height must be between 100 cm and 250 cm.'],
+  [{ heightCm: 17.5 }, 'Height must be between 100 cm and 250 cm.'],
   [{ birthDate: '1990-02-30' }, 'Birth date must be a real date, written as year-month-day.'],
   [{ sport: 'swim' }, 'Sport must be one of: run, walk, cycle, duathlon.'],
   [{ timeZone: 'Mars/Olympus' }, 'Time zone must be a known name, such as America/Sao_Paulo.'],

@@ -40,7 +40,7 @@ export default function ReadingCard({ kind, card, wide }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: '40%', gap: SPACE.xs, padding: SPACE.md },
+  card: { flexGrow: 1, flexBasis: '40%', minWidth: 150, gap: SPACE.xs, padding: SPACE.md },
   wide: { flexBasis: '100%' },
   fills: { flexGrow: 1 },
 });

@@ -61,7 +61,6 @@ export default function Controls() {
         <Button
           grow
           variant="secondary"
-          icon="flag-outline"
           label={t('record.finish')}
           busy={finish.isPending}
           onPress={() => finish.mutate()}

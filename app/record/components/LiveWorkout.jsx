@@ -1,7 +1,7 @@
 // The workout as it happens: map, step, figures and sensors, above Pause and Finish.
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import Screen from '../../../src/components/ui/Screen';
 import { SPACE } from '../../../src/constants/layout';
@@ -15,6 +15,9 @@ import Sensors from './Sensors';
 import StepCard from './StepCard';
 import Warnings from './Warnings';
 
+// On a shorter screen something is out of sight, and that had better be the map than the clock.
+const HEIGHT_FOR_EVERYTHING = 760;
+
 function KeepAwake() {
   useKeepAwake('recording', { suppressDeactivateWarnings: true });
   return null;
@@ -23,11 +26,15 @@ function KeepAwake() {
 // Only this part follows every fix.
 function Readings() {
   const live = useRecording();
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height / fontScale >= HEIGHT_FOR_EVERYTHING;
+  const map = <LiveMap lines={live.lines} position={live.position} />;
+  const figures = <LiveFigures live={live} />;
   return (
     <>
-      <LiveMap lines={live.lines} position={live.position} />
+      {isRoomy ? map : figures}
       {live.session && <StepCard steps={live.session.steps} step={live.step} />}
-      <LiveFigures live={live} />
+      {isRoomy ? figures : map}
       <Sensors signal={live.signal} hasBeat={Boolean(live.bpm)} />
     </>
   );

@@ -66,7 +66,7 @@ export default function WorkoutChoice({ sessions, chosen, choose }) {
         />
       ))}
       {sessions.length > 0 && heading('orFree')}
-      <Row style={styles.sports}>
+      <Row wrap style={styles.sports}>
         {ENDURANCE_SPORTS.map((sport) => (
           <Option
             key={sport}
@@ -87,6 +87,12 @@ export default function WorkoutChoice({ sessions, chosen, choose }) {
 const styles = StyleSheet.create({
   heading: { marginTop: SPACE.xs, marginLeft: SPACE.xs },
   sports: { alignItems: 'stretch' },
-  sport: { flex: 1, alignItems: 'center', gap: SPACE.sm, paddingHorizontal: 0 },
+  sport: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+  },
   tick: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
 });

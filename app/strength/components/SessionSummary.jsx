@@ -21,10 +21,10 @@ export default function SessionSummary({ session, date, outcome }) {
         )}
       </Row>
       <Text variant="heading">{t(`strength.focus.${session.focus}`)}</Text>
-      <Row top>
-        <Figure grow {...format.parts.minutes(session.durationMin)} label={t('strength.time')} />
-        <Figure grow {...format.parts.count(exercises.length)} label={t('strength.exercises')} />
-        <Figure grow {...format.parts.count(exercises[0].sets)} label={t('strength.sets')} />
+      <Row top wrap spread>
+        <Figure {...format.parts.minutes(session.durationMin)} label={t('strength.time')} />
+        <Figure {...format.parts.count(exercises.length)} label={t('strength.exercises')} />
+        <Figure {...format.parts.count(exercises[0].sets)} label={t('strength.sets')} />
       </Row>
     </Card>
   );

@@ -13,6 +13,8 @@ import { useText } from '../../../src/hooks/useText';
 import ChangeFields from './ChangeFields';
 
 const ICONS = { move: 'swap-horizontal', lessTime: 'time', ill: 'thermometer', away: 'airplane' };
+// These reach into next week, so they are offered even when this one has no session left.
+const ABSENCES = ['ill', 'away'];
 
 function ChangeForm({ kind, openDays, date, onClose }) {
   const { t } = useText();
@@ -47,10 +49,10 @@ export default function ChangeWeekSheet({ week, date, onClose }) {
         <ChangeForm kind={kind} openDays={openDays} date={firstDate} onClose={onClose} />
       ) : (
         <List>
-          {Object.entries(ICONS).map(([name, icon]) => (
+          {(firstDate ? Object.keys(ICONS) : ABSENCES).map((name) => (
             <ListRow
               key={name}
-              icon={icon}
+              icon={ICONS[name]}
               title={t(`changeWeek.${name}.title`)}
               detail={t(`changeWeek.${name}.detail`)}
               onPress={() => setKind(name)}

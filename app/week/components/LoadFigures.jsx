@@ -1,4 +1,6 @@
 // The figures that sized a proposed week, and its load beside that of the weeks before it.
+import { weekStartOf } from '@passada/domain/calendar';
+
 import Columns from '../../../src/components/charts/Columns';
 import Card from '../../../src/components/ui/Card';
 import Figure from '../../../src/components/ui/Figure';
@@ -6,16 +8,18 @@ import Row from '../../../src/components/ui/Row';
 import Text from '../../../src/components/ui/Text';
 import { useTheme } from '../../../src/context/theme';
 import { useText } from '../../../src/hooks/useText';
+import { useToday } from '../../../src/hooks/useToday';
 
 export default function LoadFigures({ proposal }) {
   const { t, format } = useText();
   const { decisionFill } = useTheme();
+  const thisWeek = weekStartOf(useToday());
   const { acuteLoad, chronicLoad, factor, targetLoad, plannedLoad } = proposal.figures;
 
   const column = (load, label, colour) => ({ value: load, text: format.load(load), label, colour });
   const columns = [
     ...proposal.recentWeeks.map(({ weekStart, load }) =>
-      column(load, format.dayMonthShort(weekStart)),
+      column(load, weekStart === thisWeek ? t('review.soFar') : format.dayMonthShort(weekStart)),
     ),
     column(plannedLoad, t('review.proposed'), decisionFill),
   ];

@@ -18,7 +18,6 @@ export default function PlanMenu({ plan }) {
   const { week, nextWeek, proposals, race } = plan;
   const canPlanAhead =
     week && !nextWeek && !proposals.some(({ weekStart }) => weekStart > week.weekStart);
-  const canChange = week?.days.some((day) => day.isOpen && day.sessions.length > 0);
   const words = (row) => ({
     title: t(`thisWeek.menu.${row}.title`),
     detail: t(`thisWeek.menu.${row}.detail`),
@@ -31,7 +30,7 @@ export default function PlanMenu({ plan }) {
     <>
       <ErrorBanner error={propose.error} />
       <List>
-        {canChange && (
+        {week && (
           <ListRow icon="shuffle" {...words('change')} onPress={() => setIsChanging(true)} />
         )}
         {canPlanAhead && (

@@ -7,6 +7,7 @@ import Stack from '../../../src/components/ui/Stack';
 import { useText } from '../../../src/hooks/useText';
 import DayCard from './DayCard';
 import DoneOfPlanned from './DoneOfPlanned';
+import TodayShortcut from './TodayShortcut';
 
 export default function Weeks({ plan }) {
   const { t, format } = useText();
@@ -21,6 +22,7 @@ export default function Weeks({ plan }) {
 
   return (
     <>
+      <TodayShortcut days={plan.week.days} today={plan.today} />
       {plan.nextWeek && <Segmented options={options} value={shown} onChange={setChosen} />}
       {week.isRepeated && explanation}
       <DoneOfPlanned

@@ -16,7 +16,12 @@ function Figures({ figures, variant }) {
   return (
     <Row wrap top gap="none" style={styles.grid}>
       {figures.map((figure) => (
-        <Figure key={figure.label} variant={variant} style={styles.cell} {...figure} />
+        <Figure
+          key={figure.label}
+          variant={variant}
+          style={[styles.cell, styles[variant]]}
+          {...figure}
+        />
       ))}
     </Row>
   );
@@ -43,4 +48,6 @@ export default function FiguresCard({ workout }) {
 const styles = StyleSheet.create({
   grid: { rowGap: SPACE.md, marginRight: -SPACE.sm },
   cell: { minWidth: '33.3%', paddingRight: SPACE.sm },
+  // A long label wraps within its column, and narrow phones get two columns.
+  figureSmall: { width: '33.3%', minWidth: 106 },
 });

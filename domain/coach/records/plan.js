@@ -28,7 +28,7 @@ export function dayRecord(day, week, { t, format, today, athlete }) {
   };
 }
 
-export function weekRecord(week, { t, format }) {
+export function weekRecord(week, { t, format, today }) {
   const sessions = week.days.flatMap((day) => day.sessions);
   const count = (status) => format.count(sessions.filter((one) => one.status === status).length);
   return {
@@ -39,12 +39,14 @@ export function weekRecord(week, { t, format }) {
     hint: `the approved plan, ${week.kind}`,
     figures: {
       plannedTime: format.minutes(week.plannedMin),
-      doneTime: format.minutes(week.doneMin),
       plannedLoad: format.load(week.plannedLoad),
-      doneLoad: format.load(week.doneLoad),
       sessions: format.count(sessions.length),
-      doneSessions: count('done'),
-      missedSessions: count('missed'),
+      ...(week.weekStart <= today && {
+        doneTime: format.minutes(week.doneMin),
+        doneLoad: format.load(week.doneLoad),
+        doneSessions: count('done'),
+        missedSessions: count('missed'),
+      }),
     },
     words: { reason: week.reason },
   };

@@ -26,7 +26,11 @@ export default function TextField({ label, hint, error, grow, unit, value, onCha
           style={[styles.input, props.multiline && styles.multiline]}
           {...props}
         />
-        {unit && <Text tone="secondary">{unit}</Text>}
+        {unit && (
+          <Text tone="secondary" maxFontSizeMultiplier={1}>
+            {unit}
+          </Text>
+        )}
       </View>
     </Field>
   );

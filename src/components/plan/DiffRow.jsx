@@ -11,21 +11,23 @@ import DayChip from './DayChip';
 
 const unbroken = (text) => text.replace(' ', '\u00a0');
 
-/** Of the old day, only the parts that change are kept: "35 min → Easy run 38 min". */
+/** Of the old day, only the parts that change are kept: "Easy run 35 min → 38 min". */
 function wordsFor(day, oldDay, format) {
-  const isRetimed = Boolean(oldDay?.durationMin && day.durationMin) && oldDay.time !== day.time;
+  const isSameKind = oldDay?.title === day.title;
+  const isRetimed = isSameKind && oldDay.time !== day.time;
   const partsOf = ({ title, durationMin, time }) =>
     [title, durationMin && unbroken(format.minutes(durationMin)), isRetimed && time].filter(
       Boolean,
     );
   const parts = partsOf(day);
   const oldParts = oldDay ? partsOf(oldDay).filter((part) => !parts.includes(part)) : [];
-  return { now: parts.join(' '), before: oldParts.join(' ') };
+  const kept = isSameKind && oldParts.length && parts.length > 1 ? `${parts.shift()} ` : '';
+  return { kept, before: oldParts.join(' '), now: parts.join(' ') };
 }
 
 export default function DiffRow({ day, oldDay, withReason }) {
   const { t, format } = useText();
-  const { now, before } = wordsFor(day, oldDay, format);
+  const { kept, before, now } = wordsFor(day, oldDay, format);
 
   return (
     <Row gap="md" style={styles.row}>
@@ -34,6 +36,7 @@ export default function DiffRow({ day, oldDay, withReason }) {
       </Text>
       <Stack gap="none" grow>
         <Text variant={day.isChanged ? 'strong' : 'body'} tone={day.isChanged ? 'text' : 'soft'}>
+          {kept}
           {before ? (
             <Text tone="secondary">
               <Text tone="secondary" style={styles.struck} accessibilityHint={t('review.before')}>

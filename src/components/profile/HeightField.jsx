@@ -51,5 +51,9 @@ function FeetAndInches({ value, onChange, ...field }) {
 
 export default function HeightField(props) {
   const isImperial = useText().format.units === 'imperial';
-  return isImperial ? <FeetAndInches {...props} /> : <NumberField quantity="height" {...props} />;
+  return isImperial ? (
+    <FeetAndInches {...props} />
+  ) : (
+    <NumberField quantity="height" decimal {...props} />
+  );
 }

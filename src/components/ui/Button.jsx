@@ -17,6 +17,7 @@ export default function Button({
   busy,
   disabled,
   grow,
+  style,
   ...props
 }) {
   const styles = useStyles();
@@ -28,7 +29,7 @@ export default function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, styles[variant], grow && styles.grow]}
+      style={[styles.button, styles[variant], grow && styles.grow, style]}
       {...props}
     >
       {busy && <ActivityIndicator color={tones[tone]} aria-hidden />}

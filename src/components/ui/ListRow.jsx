@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../../constants/layout';
 import Icon from './Icon';
 import IconBadge from './IconBadge';
+import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -14,17 +15,19 @@ export default function ListRow({ icon, picture, tone, title, detail, children, 
     <Surface style={styles.row} {...props}>
       {picture}
       {icon && <IconBadge name={icon} tone={tone} size={36} />}
-      <Stack gap="none" grow>
-        <Text variant="strong" tone={tone === 'danger' ? tone : 'text'}>
-          {title}
-        </Text>
-        {detail && (
-          <Text variant="caption" tone="secondary">
-            {detail}
+      <Row wrap style={styles.content}>
+        <Stack gap="none" style={styles.words}>
+          <Text variant="strong" tone={tone === 'danger' ? tone : 'text'}>
+            {title}
           </Text>
-        )}
-      </Stack>
-      {children}
+          {detail && (
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        {children}
+      </Row>
       {props.onPress && !props.role && <Icon name="chevron-forward" tone="secondary" size={18} />}
     </Surface>
   );
@@ -38,4 +41,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingVertical: SPACE.md,
   },
+  content: { flex: 1 },
+  // With less room than this left for the words, the children go under them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
 });

@@ -3,7 +3,7 @@ export default {
     links: {
       Profile: { title: 'Profile and zones', detail: 'Your body and heart rates' },
       Calendar: { title: 'Sport and calendar', detail: 'What you train, and on which days' },
-      Race: { title: 'Race', detail: 'A date for your plan to build towards' },
+      Race: { title: 'Race goal', detail: 'A date for your plan to build towards' },
       Devices: { title: 'Devices', detail: 'Watches, strap, health store and files' },
       About: { title: 'About and privacy', detail: 'What we keep, and who sees it' },
     },
@@ -54,7 +54,7 @@ export default {
     },
     kept: {
       title: 'What your account keeps',
-      text: 'Your e-mail address and profile, your workouts with their routes and heart rates, your health readings, your plans, your chat with the coach, and the keys to accounts that you link, encrypted.',
+      text: 'Your e-mail address and profile, your workouts with their routes and heart rates, your health readings, your plans, your chat with the coach, and the keys to accounts that you link. Those keys are encrypted.',
     },
     use: {
       title: 'What it is used for',

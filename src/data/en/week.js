@@ -9,6 +9,7 @@ export default {
     load: { week: 'Load this week', nextWeek: 'Load next week' },
     ofPlanned: 'of {{planned}}',
     why: 'Why this week',
+    today: 'Today: {{title}}',
     statuses: { done: 'Done', partlyDone: 'Partly done', missed: 'Missed', extra: 'Extra' },
     start: {
       run: 'Start guided run',
@@ -42,6 +43,7 @@ export default {
     chronic: '28-day average',
     factor: 'Factor',
     proposed: 'New',
+    soFar: 'So far',
     loadIs: 'Load is minutes × zone.',
     target: 'The average × the factor allows up to {{load}}.',
     why: 'Why',

@@ -3,7 +3,7 @@ export default {
     links: {
       Profile: { title: 'Perfil e zonas', detail: 'Seu corpo e seus batimentos' },
       Calendar: { title: 'Esporte e agenda', detail: 'O que você treina e em quais dias' },
-      Race: { title: 'Prova', detail: 'Uma data para o seu plano mirar' },
+      Race: { title: 'Prova-alvo', detail: 'Uma data para o seu plano mirar' },
       Devices: { title: 'Dispositivos', detail: 'Relógios, cinta, app de saúde e arquivos' },
       About: { title: 'Sobre e privacidade', detail: 'O que guardamos e quem vê' },
     },
@@ -54,7 +54,7 @@ export default {
     },
     kept: {
       title: 'O que a sua conta guarda',
-      text: 'Seu e-mail e seu perfil, seus treinos com percursos e batimentos, suas medições de saúde, seus planos, sua conversa com o treinador e as chaves das contas que você vincular, criptografadas.',
+      text: 'Seu e-mail e seu perfil, seus treinos com percursos e batimentos, suas medições de saúde, seus planos, sua conversa com o treinador e as chaves das contas que você vincular. Essas chaves ficam criptografadas.',
     },
     use: {
       title: 'Para que isso serve',
@@ -66,7 +66,7 @@ export default {
     },
     healthStore: {
       title: 'Seu app de saúde',
-      text: 'Com a sua permissão, o Passada lê o Saúde da Apple ou o Health Connect. Ele nunca grava nada lá e ignora o que o Strava gravou.',
+      text: 'Com a sua permissão, o Passada lê o Saúde da Apple ou o Conexão Saúde. Ele nunca grava nada lá e ignora o que o Strava gravou.',
     },
     others: {
       title: 'Quem mais vê alguma coisa',

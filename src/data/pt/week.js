@@ -9,6 +9,7 @@ export default {
     load: { week: 'Carga da semana', nextWeek: 'Carga da próxima semana' },
     ofPlanned: 'de {{planned}}',
     why: 'Por que a semana é assim',
+    today: 'Hoje: {{title}}',
     statuses: { done: 'Feito', partlyDone: 'Feito em parte', missed: 'Não feito', extra: 'Extra' },
     start: {
       run: 'Iniciar corrida guiada',
@@ -48,6 +49,7 @@ export default {
     chronic: 'Média de 28 dias',
     factor: 'Fator',
     proposed: 'Nova',
+    soFar: 'Parcial',
     loadIs: 'Carga é minutos × zona.',
     target: 'A média × o fator permite até {{load}}.',
     why: 'Por quê',

@@ -47,9 +47,9 @@ export default {
     consent: {
       title: 'Seus dados',
       intro: 'Veja o que acontece com eles.',
-      copy: 'Sua conta no Passada guarda uma cópia dos seus treinos, trajetos e medidas de saúde, venham de onde vierem.',
+      copy: 'Sua conta no Passada guarda uma cópia dos seus treinos, percursos e medidas de saúde, venham de onde vierem.',
       model:
-        'Quando você conversa com o treinador, sua mensagem e os números necessários vão para um modelo de linguagem. Seu e-mail e seus trajetos, nunca.',
+        'Quando você conversa com o treinador, sua mensagem e os números necessários vão para um modelo de linguagem. Seu e-mail e seus percursos, nunca.',
       use: 'Seus dados servem só para o seu treino e a sua saúde, e nunca são vendidos. Você pode exportar ou excluir tudo quando quiser.',
       medical:
         'O Passada não é um dispositivo médico. As faixas e os alertas são apenas informativos.',
@@ -75,7 +75,7 @@ export default {
       phone: { label: 'Só gravação no celular', detail: 'Grave com GPS. Não precisa de relógio.' },
       healthStore: {
         label: 'App de saúde',
-        detail: 'Qualquer relógio que grave no Saúde da Apple ou no Health Connect',
+        detail: 'Qualquer relógio que grave no Saúde da Apple ou no Conexão Saúde',
       },
       linked: { label: 'Contas vinculadas', detail: 'Polar, WHOOP ou Suunto' },
     },

@@ -85,8 +85,8 @@ export default {
       undo: 'Restaurar a gravação inteira',
     },
     remove: {
-      action: 'Apagar treino',
-      title: 'Apagar este treino?',
+      action: 'Excluir treino',
+      title: 'Excluir este treino?',
       message:
         'O percurso e as medições são apagados para sempre, e ele deixa de contar no seu treinamento.',
       partly:

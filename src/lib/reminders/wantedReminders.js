@@ -1,5 +1,6 @@
 // The notifications that the plan, last night's sleep and the settings call for at a given time.
 import { addDays, deviceInstant, deviceWallClock, HOUR_MS } from '@passada/domain/calendar';
+import { isRace } from '@passada/domain/plan/days';
 import { mondayAfter, PROPOSAL_TIME } from '@passada/domain/plan/weeks';
 
 import { morningGreeting } from './greeting';
@@ -16,7 +17,8 @@ function describeSession(session, { t, format }) {
 
 function dayReminder(day, { profile, queued = [], now, text }) {
   const { date, sessions } = day;
-  const time = day.time ?? profile.usualTime;
+  // A race starts when its organisers say.
+  const time = !sessions.some(isRace) && (day.time ?? profile.usualTime);
   const isQueued = ({ sport }) => queued.some((done) => done.date === date && done.sport === sport);
   const left = sessions.filter((session) => !session.completedWorkoutId && !isQueued(session));
   if (!time || !left.length || deviceInstant(date, time) <= now) return [];
