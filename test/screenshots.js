@@ -1,0 +1,39 @@
+// `npm run screenshots`: makes the README's pictures from the running app.
+import path from 'node:path';
+
+import { chromium } from '@playwright/test';
+
+import { ROOT } from '../dev/stack/expo.js';
+import { CHROMIUM, PHONE } from './support/browser.js';
+import buildWebApp from './support/buildWebApp.js';
+import { createDriver } from './support/driver.js';
+import { goOnFor } from './support/recording.js';
+import { newShowcase } from './support/showcase.js';
+import { startWebApp } from './support/webApp.js';
+
+await buildWebApp();
+const [server, browser] = await Promise.all([startWebApp(), chromium.launch(CHROMIUM)]);
+try {
+  const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5, reducedMotion: 'reduce' });
+  const app = createDriver(page, server);
+  const picture = (name) => page.screenshot({ path: path.join(ROOT, `docs/screens/${name}.png`) });
+
+  const { email, paths } = await newShowcase(server, { language: 'en' });
+  await app.signIn(email);
+  const screens = { week: '/', workout: paths.workout, coach: '/coach', health: '/health' };
+  for (const [name, address] of Object.entries(screens)) {
+    await app.open(address);
+    await page.waitForLoadState('networkidle');
+    await picture(name);
+  }
+
+  await app.openTab('Record');
+  await app.tap('Start');
+  await app.text('GPS good').waitFor();
+  await goOnFor(page, 900);
+  await page.waitForFunction(() => [...document.images].every((tile) => tile.complete));
+  await picture('record');
+} finally {
+  await browser.close();
+  await server.close();
+}
