@@ -7,7 +7,7 @@ import { ROOT } from '../dev/stack/expo.js';
 import { CHROMIUM, PHONE } from './support/browser.js';
 import buildWebApp from './support/buildWebApp.js';
 import { createDriver } from './support/driver.js';
-import { goOnFor } from './support/recording.js';
+import { goOnFor, pairStrap, startRecording } from './support/recording.js';
 import { newShowcase } from './support/showcase.js';
 import { startWebApp } from './support/webApp.js';
 
@@ -28,9 +28,9 @@ try {
   }
 
   await app.openTab('Record');
-  await app.tap('Start');
-  await app.text('GPS good').waitFor();
-  await goOnFor(page, 900);
+  await pairStrap(app);
+  await startRecording(app);
+  await goOnFor(page, 750);
   await page.waitForFunction(() => [...document.images].every((tile) => tile.complete));
   await picture('record');
 } finally {

@@ -1,4 +1,5 @@
 import { addRuns, regularRunDates } from '../support/runs.js';
+import { planOf } from '../support/training.js';
 import { test as base, expect } from './fixtures.js';
 
 const test = base.extend({
@@ -11,8 +12,6 @@ const test = base.extend({
     await provide(athlete);
   },
 });
-
-const planOf = async (athlete) => (await athlete.get('/v1/plan')).body;
 
 test('less time today becomes a proposal, which Reject leaves undone', async ({ app, athlete }) => {
   const { week } = await planOf(athlete);
@@ -102,7 +101,7 @@ test('on Saturday today’s session is one tap away, and a trip reaches next wee
   athlete,
 }) => {
   await app.travelTo('2027-01-09T12:00:00Z');
-  await app.tap(/^Today: Long run/);
+  await app.tap(/^Today: Easy run/);
   await expect(app.button('Start guided run')).toBeVisible();
   await app.tap('Change this week');
   await app.tap(/^Away/);
