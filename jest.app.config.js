@@ -20,6 +20,7 @@ const projectFor = (platform, otherPlatform) => ({
     '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js',
     '<rootDir>/test/app/setup.js',
   ],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
