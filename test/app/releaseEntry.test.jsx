@@ -9,6 +9,12 @@ import { phone } from './doubles/wholePhone';
 
 const PATIENCE = { timeout: 30_000 };
 const WHOLE_VISIT_MS = 240_000;
+// Only the date is set. Fake timers would run ahead of the server and time its replies out.
+const REAL_TIMERS = [
+  ...['Timeout', 'Interval', 'Immediate'].flatMap((kind) => [`set${kind}`, `clear${kind}`]),
+  'nextTick',
+  'queueMicrotask',
+];
 
 let server;
 beforeAll(async () => {
@@ -17,7 +23,7 @@ beforeAll(async () => {
   Object.assign(server, { email });
   phone.buildSettings.apiUrl = apiUrl;
   resetPhone();
-  jest.useFakeTimers({ now, advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+  jest.useFakeTimers({ now, advanceTimers: true, doNotFake: REAL_TIMERS });
 });
 afterAll(() => {
   server.disconnect();
