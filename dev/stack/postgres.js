@@ -15,7 +15,7 @@ function usualAddresses() {
   ];
 }
 
-async function runSql(connectionString, sql) {
+export async function runSql(connectionString, sql) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
 import { STAND_INS } from '../../dev/servers/index.js';
@@ -7,6 +6,7 @@ import { fingerprint } from '../../server/core/secrets.js';
 import { everyTable, rowsMentioning } from '../support/catalogue.js';
 import { newFullAccount } from '../support/fillAccount.js';
 import { serverForTests } from '../support/serverForTests.js';
+import { until } from '../support/until.js';
 import { importFile } from '../support/workoutFiles.js';
 
 const server = serverForTests({ standIns: STAND_INS });
@@ -17,10 +17,6 @@ const remove = (athlete, confirm = 'DELETE') => athlete.delete('/v1/me', { confi
 
 const tracesOf = ({ id, email }) =>
   rowsMentioning(server.context.db, [id, email, fingerprint(server.context.settings, email)]);
-
-async function until(isDone) {
-  while (!(await isDone())) await sleep(100);
-}
 
 async function queueAndArchiveJobs({ id }) {
   const { db, jobs } = server.context;

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createClient } from '../../dev/stack/client.js';
 import { startStack } from '../../dev/stack/index.js';
-import { ensureDatabase } from '../../dev/stack/postgres.js';
+import { ensureDatabase, runSql } from '../../dev/stack/postgres.js';
 
 /** Where the clock starts: 09:00 in São Paulo. */
 export const MONDAY_MORNING = '2027-01-04T12:00:00Z';
@@ -26,9 +26,10 @@ export const createTestDatabase = () =>
 
 export const newAddress = () => `athlete-${randomUUID().slice(0, 8)}@example.com`;
 
-/** Takes the options of `startStack`. */
-export async function startTestServer(options) {
+/** Takes the options of `startStack`, and a `dump` of SQL for the database to start from. */
+export async function startTestServer({ dump, ...options } = {}) {
   const database = await createTestDatabase();
+  if (dump) await runSql(database.url, dump);
   const stack = await startStack({ databaseUrl: database.url, ...options });
   stack.clock.set(MONDAY_MORNING);
 
