@@ -1,8 +1,8 @@
 // Finds an athlete's tables in PostgreSQL's catalogue, so that a new one is exported unasked.
 
-const ROWS_PER_PAGE = 1000;
+const ROWS_PER_PAGE = 500;
 // A copy of a workout carries its route and curves, some tens of kilobytes.
-const HEAVY_ROWS_PER_PAGE = { workout_copies: 25 };
+const HEAVY_ROWS_PER_PAGE = { workout_copies: 10 };
 
 /** What would open the account, or a linked one, to whoever got hold of the export. */
 const SECRET_COLUMN = /token|secret|hash|sealed/;

@@ -33,6 +33,10 @@ function camelCaseResult(result) {
   return isRaw ? { ...result, rows: result.rows.map(camelCaseRow) } : camelCaseRow(result);
 }
 
+// At its default, made for spinning disks, PostgreSQL sorts a whole history to give its last page.
+const preferIndexes = (connection, done) =>
+  connection.query('set random_page_cost = 1.1', (error) => done(error, connection));
+
 /** Migrates, then runs `setUpMore`. Processes that start at the same moment take turns at this. */
 export const setUpDatabase = (db, setUpMore) =>
   db.transaction(async (lock) => {
@@ -50,7 +54,7 @@ export const openDatabase = (connectionString, log) =>
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
     },
-    pool: { min: 0, max: 10 },
+    pool: { min: 0, max: 10, afterCreate: preferIndexes },
     acquireConnectionTimeout: 30_000,
     compileSqlOnError: false,
     wrapIdentifier: (name, quote) => quote(snakeCase(name)),

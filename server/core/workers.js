@@ -13,6 +13,8 @@ const startPool = () =>
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: 60_000,
+    // By default a thread blocks between tasks, and so can't collect their garbage.
+    atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: 384 },
   });
 

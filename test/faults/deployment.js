@@ -1,17 +1,19 @@
 // The release server as child processes on a throw-away database, which a fault may abuse.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 
 import pg from 'pg';
 
 import { startMail } from '../../dev/servers/mail.js';
 import { createClient, signInByMail } from '../../dev/stack/client.js';
+import { ROOT } from '../../dev/stack/expo.js';
 import { freePort } from '../../dev/stack/ports.js';
 import { createTestDatabase, newAddress, PROFILE } from '../support/server.js';
 
-const ENTRY = fileURLToPath(new URL('../../server/main.js', import.meta.url));
+const { scripts } = createRequire(import.meta.url)('../../package.json');
+const [, USUAL_HEAP, ENTRY] = scripts.server.split(' ');
 const PATIENCE_MS = 40_000;
 
 export async function until(what, isSo) {
@@ -29,7 +31,7 @@ export async function bodyOf(request) {
 }
 
 /** A server that keeps its port when it is started again, so that its clients stay good. */
-async function createProcess(env) {
+async function createProcess(env, heap) {
   const port = await freePort();
   const apiUrl = `http://127.0.0.1:${port}`;
   const server = {
@@ -40,7 +42,11 @@ async function createProcess(env) {
     health: async () => (await server.stranger.get('/healthz').catch(() => ({}))).status ?? null,
     async start() {
       const stdio = ['ignore', 'ignore', 'inherit'];
-      server.child = spawn(process.execPath, [ENTRY], { env: { ...env, PORT: port }, stdio });
+      server.child = spawn(process.execPath, [heap, ENTRY], {
+        cwd: ROOT,
+        env: { ...env, PORT: port },
+        stdio,
+      });
       await until('the server is ready', async () => {
         if (server.hasEnded()) throw new Error('The server could not start.');
         return (await server.health()) === 200;
@@ -78,7 +84,7 @@ async function watchDatabase(url) {
 }
 
 /** Calls `work(deployment)`, and leaves nothing behind. */
-export async function withDeployment({ processes = 1, env }, work) {
+export async function withDeployment({ processes = 1, env, heap = USUAL_HEAP }, work) {
   const [database, mail] = await Promise.all([createTestDatabase(), startMail()]);
   const watched = await watchDatabase(database.url);
   const settings = {
@@ -90,7 +96,7 @@ export async function withDeployment({ processes = 1, env }, work) {
     ...env,
   };
   const servers = await Promise.all(
-    Array.from({ length: processes }, () => createProcess(settings)),
+    Array.from({ length: processes }, () => createProcess(settings, heap)),
   );
 
   async function newAthlete(profile) {

@@ -53,25 +53,21 @@ const excesses = () => [
 
 /** Each excess is sent by all the `athletes` at once. */
 export const passEveryLimit = ({ athletes: count }) =>
-  withDeployment(
-    { env: { NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}` } },
-    async (deployment) => {
-      const athletes = await Promise.all(
-        Array.from({ length: count }, () => deployment.newAthlete()),
+  withDeployment({ heap: `--max-old-space-size=${HEAP_MB}` }, async (deployment) => {
+    const athletes = await Promise.all(
+      Array.from({ length: count }, () => deployment.newAthlete()),
+    );
+    const outcome = { slowestMs: 0, problems: [] };
+    for (const [what, words, send] of excesses()) {
+      const start = performance.now();
+      const replies = await Promise.all(
+        athletes.map((athlete) => send(athlete).catch(({ cause }) => ({ body: { cause } }))),
       );
-      const outcome = { slowestMs: 0, problems: [] };
-      for (const [what, words, send] of excesses()) {
-        const start = performance.now();
-        const replies = await Promise.all(
-          athletes.map((athlete) => send(athlete).catch(({ cause }) => ({ body: { cause } }))),
-        );
-        outcome.slowestMs = Math.max(outcome.slowestMs, performance.now() - start);
-        for (const { status, body } of replies) {
-          const isClear =
-            status < 500 && isWorded(body.error) && body.error.message.includes(words);
-          if (!isClear) outcome.problems.push(`${what}: ${status} ${JSON.stringify(body)}`);
-        }
+      outcome.slowestMs = Math.max(outcome.slowestMs, performance.now() - start);
+      for (const { status, body } of replies) {
+        const isClear = status < 500 && isWorded(body.error) && body.error.message.includes(words);
+        if (!isClear) outcome.problems.push(`${what}: ${status} ${JSON.stringify(body)}`);
       }
-      return outcome;
-    },
-  );
+    }
+    return outcome;
+  });
