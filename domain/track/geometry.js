@@ -19,8 +19,7 @@ function measureScale(lat) {
 
 function scaleAt(lat) {
   const row = Math.round(lat / PATCH_DEGREES);
-  if (!scales.has(row)) scales.set(row, measureScale(row * PATCH_DEGREES));
-  return scales.get(row);
+  return scales.get(row) ?? scales.set(row, measureScale(row * PATCH_DEGREES)).get(row);
 }
 
 const square = (value) => value * value;

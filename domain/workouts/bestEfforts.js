@@ -1,5 +1,5 @@
 // The fastest stretch of a workout over each standard distance.
-import { interpolator } from './timeline.js';
+import { distancesOf, interpolator, timesOf } from './timeline.js';
 
 export const STANDARD_DISTANCES_M = {
   run: [1000, 5000, 10_000, 21_097, 42_195],
@@ -12,23 +12,24 @@ const FASTEST_MPS = { run: 7.5, walk: 4.5, cycle: 22 };
 
 const ALL_DISTANCES_M = [...new Set(Object.values(STANDARD_DISTANCES_M).flat())];
 
-function fastestOver(lengthM, progress) {
-  const timeAt = interpolator(progress, 'distanceM', 'at');
+function fastestOver(lengthM, distances, times) {
+  const timeAt = interpolator(distances, times);
   let best = Infinity;
-  for (const { at, distanceM } of progress) {
-    if (distanceM >= lengthM) best = Math.min(best, at - timeAt(distanceM - lengthM));
+  for (let end = 0; end < distances.length; end += 1) {
+    const startM = distances[end] - lengthM;
+    if (startM >= 0) best = Math.min(best, times[end] - timeAt(startM));
   }
   return Math.round(best);
 }
 
 /** Seconds by distance, for every sport's distances, since the sport can be corrected later. */
-export const fastestTimes = (progress) =>
-  Object.fromEntries(
-    ALL_DISTANCES_M.filter((lengthM) => lengthM <= progress.at(-1)?.distanceM).map((lengthM) => [
-      lengthM,
-      fastestOver(lengthM, progress),
-    ]),
+export function fastestTimes(progress) {
+  const [distances, times] = [distancesOf(progress), timesOf(progress)];
+  const reached = ALL_DISTANCES_M.filter((lengthM) => lengthM <= distances.at(-1));
+  return Object.fromEntries(
+    reached.map((lengthM) => [lengthM, fastestOver(lengthM, distances, times)]),
   );
+}
 
 /** With only totals, some stretch was at least as fast as the average, so that pace is claimed. */
 export const bestEffortsOf = ({ sport, distanceM, durationS, fastest }) =>

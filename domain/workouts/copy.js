@@ -32,10 +32,8 @@ const TOTALS = {
   calories: within(1, 50_000),
 };
 
-const isPlace = ({ lat, lon }) => within(-90, 90)(lat) && within(-180, 180)(lon);
-
 const SAMPLES = {
-  points: (fix) => isPlace(fix) && isGoodFix(fix),
+  points: isGoodFix,
   heartRate: ({ bpm }) => isHeartRate(bpm),
   distance: ({ value }) => value === 0 || TOTALS.distanceM(value),
   power: ({ value }) => value === 0 || TOTALS.avgPowerW(value),

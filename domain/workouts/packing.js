@@ -16,8 +16,9 @@ function packStream(samples, scales) {
   for (const [field, scale] of Object.entries(scales)) {
     let previous = 0;
     columns[field] = samples.map((sample) => {
-      if (!Number.isFinite(sample[field])) return null;
-      const difference = Math.round(sample[field] * scale) - previous;
+      const value = sample[field];
+      if (!Number.isFinite(value)) return null;
+      const difference = Math.round(value * scale) - previous;
       previous += difference;
       return difference;
     });

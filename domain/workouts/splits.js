@@ -1,7 +1,7 @@
 // The time taken for each kilometre and each mile.
 import { roundTo } from '../numbers.js';
 import { UNIT_SYSTEMS, UNITS } from '../units.js';
-import { interpolator, meansUpTo } from './timeline.js';
+import { distancesOf, interpolator, meansUpTo, timesOf } from './timeline.js';
 
 // The pace of a shorter remainder says nothing, so it joins the split before it.
 const SHORTEST_SPLIT_M = 20;
@@ -12,7 +12,7 @@ function splitsEvery(lengthM, { progress, heartRate }) {
   const marks = Array.from({ length: count }, (_, index) =>
     index + 1 < count ? (index + 1) * lengthM : totalM,
   );
-  const times = marks.map(interpolator(progress, 'distanceM', 'at'));
+  const times = marks.map(interpolator(distancesOf(progress), timesOf(progress)));
   const heartRates = meansUpTo(heartRate, times);
   return marks.map((mark, index) => ({
     distanceM: roundTo(mark - (marks[index - 1] ?? 0), 1),

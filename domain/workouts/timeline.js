@@ -69,15 +69,18 @@ export function meansUpTo(readings, ends) {
   });
 }
 
-/** Reads `wanted` where `known` reaches a value, between points. Ask for rising values only. */
-export function interpolator(points, known, wanted) {
-  let index = 0;
+export const timesOf = (points) => points.map(({ at }) => at);
+
+export const distancesOf = (points) => points.map(({ distanceM }) => distanceM);
+
+/** Reads the list `wanted` where the list `known` reaches a value. Ask for rising values only. */
+export function interpolator(known, wanted) {
+  let after = 0;
   return (value) => {
-    while (index < points.length - 1 && points[index][known] < value) index += 1;
-    const after = points[index];
-    const before = points[Math.max(index - 1, 0)];
-    const span = after[known] - before[known];
-    const share = span ? clamp((value - before[known]) / span, 0, 1) : 1;
-    return before[wanted] + share * (after[wanted] - before[wanted]);
+    while (after < known.length - 1 && known[after] < value) after += 1;
+    const before = Math.max(after - 1, 0);
+    const span = known[after] - known[before];
+    const share = span ? clamp((value - known[before]) / span, 0, 1) : 1;
+    return wanted[before] + share * (wanted[after] - wanted[before]);
   };
 }

@@ -1,4 +1,6 @@
 // Keeps the personal bests in step with the workouts.
+import { isDeepStrictEqual } from 'node:util';
+
 import { bestsAmong, inListOrder } from '@passada/domain/progress/bests';
 import { ENDURANCE_SPORTS } from '@passada/domain/sports';
 
@@ -11,7 +13,8 @@ export async function readBests(scope) {
 
 export async function refreshBests(scope, { dates }) {
   const userId = scope.athlete.id;
-  const bestDates = (await readBests(scope)).map((best) => best.date);
+  const held = await readBests(scope);
+  const bestDates = held.map((best) => best.date);
   const contenders = scope
     .db('workouts')
     .where({ userId, excluded: false })
@@ -24,7 +27,9 @@ export async function refreshBests(scope, { dates }) {
     contenders.whereRaw('date = any(?)', [[...dates, ...bestDates]]);
   }
 
-  const rows = bestsAmong(await contenders).map((best) => ({ ...best, userId }));
-  await ownBests(scope).delete();
+  const bests = bestsAmong(await contenders).sort(inListOrder);
+  if (isDeepStrictEqual(bests, held)) return;
+  const rows = bests.map((best) => ({ ...best, userId }));
+  if (held.length) await ownBests(scope).delete();
   if (rows.length) await scope.db('personalBests').insert(rows);
 }

@@ -59,7 +59,7 @@ async function writeCopies(scope, copies, stored) {
       .onConflict(['userId', 'source', 'externalId'])
       .merge(CONTENT);
   }
-  await refreshEntries(scope, [...copies, ...former.filter((row) => !row.deleted)]);
+  return refreshEntries(scope, [...copies, ...former.filter((row) => !row.deleted)]);
 }
 
 /**
@@ -74,8 +74,8 @@ export const storeCopies = (outer, prepared) =>
     const latest = [...new Map(prepared.map((copy) => [keyOf(copy), copy])).values()];
     const changed = latest.filter((copy) => ['added', 'updated'].includes(outcome(copy)));
 
-    await writeCopies(scope, changed, before);
-    const after = changed.length ? await storedLike(scope, prepared) : before;
+    const linked = await writeCopies(scope, changed, before);
+    const after = new Map([...before, ...linked.map((copy) => [keyOf(copy), copy])]);
     return prepared.map((copy) => ({
       outcome: outcome(copy),
       workoutId: after.get(keyOf(copy))?.workoutId ?? null,

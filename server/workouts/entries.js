@@ -84,13 +84,15 @@ const byArrival = (a, b) => a.arrival - b.arrival;
 /**
  * Derives again every entry near `spans`: the `{ startAt, endAt, workoutId }` of the copies that
  * changed, as they were and as they are. An entry takes the id of the first copy that was stored.
+ * Gives each copy of those entries, with its `workoutId`.
  */
 export async function refreshEntries(scope, spans) {
-  if (!spans.length) return;
+  if (!spans.length) return [];
   const { db } = scope;
   const copies = await copiesAround(scope, spans);
   const formerIds = (rows) => [...new Set(column(rows, 'workoutId'))].filter(Boolean);
-  const before = await db('workouts').whereRaw('id = any(?)', [formerIds([...spans, ...copies])]);
+  const touched = formerIds([...spans, ...copies]);
+  const before = touched.length ? await db('workouts').whereRaw('id = any(?)', [touched]) : [];
   const formerById = new Map(before.map((entry) => [entry.id, entry]));
 
   const groups = groupCopies(copies).map((group) => group.sort(byArrival));
@@ -124,4 +126,5 @@ export async function refreshEntries(scope, spans) {
 
   const dates = [...new Set(column([...before, ...after], 'date'))].sort();
   await announce(scope, 'workoutsChanged', { dates });
+  return links;
 }

@@ -22,7 +22,8 @@ function createSplitCue(first) {
     const { size } = UNITS[format.units].distance;
     const distanceM = Math.floor(live.distanceM / size) * size;
     if (distanceM <= splitStart.distanceM) return null;
-    const activeS = interpolator([before, live], 'distanceM', 'activeS')(distanceM);
+    const timeAt = interpolator([before.distanceM, live.distanceM], [before.activeS, live.activeS]);
+    const activeS = timeAt(distanceM);
     const speedMps = (distanceM - splitStart.distanceM) / (activeS - splitStart.activeS);
     splitStart = { distanceM, activeS };
     const text = t('cues.split', {
