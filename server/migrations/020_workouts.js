@@ -70,6 +70,8 @@ export async function up(db) {
     table.unique(['userId', 'source', 'externalId']);
     table.index(['userId', 'startAt']);
   });
+  // Samples are deflated already, so PostgreSQL needn't try.
+  await db.raw('alter table workout_copies alter samples set storage external');
 }
 
 export async function down(db) {
