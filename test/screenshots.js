@@ -1,21 +1,13 @@
 // `npm run screenshots`: makes the README's pictures from the running app.
 import path from 'node:path';
 
-import { chromium } from '@playwright/test';
-
 import { ROOT } from '../dev/stack/expo.js';
-import { CHROMIUM, PHONE } from './support/browser.js';
-import buildWebApp from './support/buildWebApp.js';
-import { createDriver } from './support/driver.js';
 import { goOnFor, pairStrap, startRecording } from './support/recording.js';
 import { newShowcase } from './support/showcase.js';
-import { startWebApp } from './support/webApp.js';
+import { withBrowser } from './support/withBrowser.js';
 
-await buildWebApp();
-const [server, browser] = await Promise.all([startWebApp(), chromium.launch(CHROMIUM)]);
-try {
-  const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5, reducedMotion: 'reduce' });
-  const app = createDriver(page, server);
+await withBrowser({}, async ({ server, newPhone }) => {
+  const { page, app } = await newPhone({ deviceScaleFactor: 1.5, reducedMotion: 'reduce' });
   const picture = (name) => page.screenshot({ path: path.join(ROOT, `docs/screens/${name}.png`) });
 
   const { email, paths } = await newShowcase(server, { language: 'en' });
@@ -33,7 +25,4 @@ try {
   await goOnFor(page, 750);
   await page.waitForFunction(() => [...document.images].every((tile) => tile.complete));
   await picture('record');
-} finally {
-  await browser.close();
-  await server.close();
-}
+});
