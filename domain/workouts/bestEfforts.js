@@ -1,7 +1,7 @@
 // The fastest stretch of a workout over each standard distance.
 import { distancesOf, interpolator, timesOf } from './timeline.js';
 
-export const STANDARD_DISTANCES_M = {
+const STANDARD_DISTANCES_M = {
   run: [1000, 5000, 10_000, 21_097, 42_195],
   walk: [1000, 5000, 10_000],
   cycle: [10_000, 20_000, 40_000, 100_000],

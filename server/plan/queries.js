@@ -58,7 +58,7 @@ export async function activateWeek(scope, week) {
   });
 }
 
-export async function firstWorkoutOn(scope) {
+async function firstWorkoutOn(scope) {
   const first = await own(scope, 'workouts')
     .where({ excluded: false })
     .orderBy('date')

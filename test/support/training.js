@@ -6,7 +6,7 @@ import { addDays, datesFrom, weekdayOf } from '@passada/domain/calendar';
 const SYNC_LIMIT = 500;
 
 /** In zone 2 for the test profile. */
-export const EASY_HR = 140;
+const EASY_HR = 140;
 
 /** `[weekday, sport, minutes]` for each workout of a usual week: 160 minutes, a load of 320. */
 export const RUNNING_HABIT = [

@@ -39,7 +39,7 @@ export async function resetRig() {
 }
 
 /** Everything that was uploaded while `action` ran. */
-export async function sentBy(action) {
+async function sentBy(action) {
   rig.api.post.mockClear();
   await action();
   const all = (list) => rig.api.post.mock.calls.flatMap(([, batch]) => batch[list] ?? []);
