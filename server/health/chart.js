@@ -24,6 +24,14 @@ async function entriesOf({ db, athlete }, kind, from, until) {
   }));
 }
 
+function sourcesOf(readings) {
+  const changes = readings.filter(
+    ({ source, origin }, index) =>
+      source !== readings[index - 1]?.source || origin !== readings[index - 1].origin,
+  );
+  return groupsOf(changes, writerOf).map(([first]) => first);
+}
+
 export async function healthChart(scope, kind, { period, until = scope.today }) {
   const from = periodStart(period, until);
   const [earliest] = [from, normalStart(until)].sort();
@@ -38,7 +46,7 @@ export async function healthChart(scope, kind, { period, until = scope.today }) 
     method: series.at(-1)?.method ?? null,
     ...chartOf(series, { period, until, today: scope.today }),
     ...normalOn(series, until),
-    sources: groupsOf(shown, writerOf).map(([first]) => first),
+    sources: sourcesOf(shown),
     entries,
   };
 }

@@ -65,5 +65,5 @@ export async function readingsBetween({ db, athlete }, kind, from, to, columns =
     .whereIn('kind', kind === 'bmi' ? ['bmi', 'weight'] : [kind])
     .whereBetween('date', [from, to])
     .select(columns);
-  return seriesOf(withBmi(days, athlete.profile.heightCm), kind);
+  return seriesOf(kind === 'bmi' ? withBmi(days, athlete.profile.heightCm) : days, kind);
 }
