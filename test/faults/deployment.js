@@ -13,7 +13,7 @@ import { freePort } from '../../dev/stack/ports.js';
 import { createTestDatabase, newAddress, PROFILE } from '../support/server.js';
 
 const { scripts } = createRequire(import.meta.url)('../../package.json');
-const [, USUAL_HEAP, ENTRY] = scripts.server.split(' ');
+const [USUAL_HEAP, ENTRY] = scripts.server.split(' ').slice(-2);
 const PATIENCE_MS = 40_000;
 
 export async function until(what, isSo) {
