@@ -6,6 +6,14 @@ import { expect, test } from './fixtures.js';
 
 const storedBy = async (athlete) => (await athlete.get('/v1/workouts')).body.items;
 
+async function openNewRecording(app) {
+  const athlete = await app.signInAsNew();
+  const sent = { clientId: randomUUID(), startAt: '2027-01-04T10:00:00Z', ...inventOuting() };
+  const { body } = await athlete.post('/v1/workouts', sent);
+  await app.open(`/workouts/${body.id}`);
+  return athlete;
+}
+
 test('a workout typed in offline has its report at once, and uploads once', async ({
   app,
   context,
@@ -34,10 +42,7 @@ test('a workout typed in offline has its report at once, and uploads once', asyn
 });
 
 test('a recording is rated, annotated, trimmed, corrected and deleted', async ({ app }) => {
-  const athlete = await app.signInAsNew();
-  const sent = { clientId: randomUUID(), startAt: '2027-01-04T10:00:00Z', ...inventOuting() };
-  const { body } = await athlete.post('/v1/workouts', sent);
-  await app.open(`/workouts/${body.id}`);
+  const athlete = await openNewRecording(app);
   await expect(app.text('Source: Phone recording')).toBeVisible();
   await expect(app.role('img', 'Map of the route')).toBeVisible();
   await expect(app.text('Time in zones')).toBeVisible();
@@ -60,4 +65,25 @@ test('a recording is rated, annotated, trimmed, corrected and deleted', async ({
   await app.tap('Delete');
   await app.openTab('Workouts');
   await expect(app.text('Record or connect a device')).toBeVisible();
+});
+
+test('deleting a workout that is already gone ends as any deletion does', async ({ app }) => {
+  const athlete = await openNewRecording(app);
+  await app.tap('Delete workout');
+  await athlete.delete(`/v1/workouts/${(await storedBy(athlete))[0].id}`);
+  await app.tap('Delete');
+  await expect(app.role('tab', 'Workouts')).toBeVisible();
+});
+
+test('the route is drawn while its tiles hang or are nonsense', async ({ app, page, server }) => {
+  let tiles = 0;
+  await page.route(`${new URL(server.appConfig.tileUrl).origin}/**`, (route) => {
+    tiles += 1;
+    if (tiles % 2) route.fulfill({ contentType: 'image/png', body: 'nonsense' });
+  });
+  await openNewRecording(app);
+  await expect.poll(() => tiles).toBeGreaterThan(1);
+  await expect(app.role('img', /map/i).locator('path')).toBeVisible();
+  await expect(app.text('Time in zones')).toBeVisible();
+  await expect(app.text(/Mapbox/)).toHaveCount(0);
 });

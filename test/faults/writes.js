@@ -86,6 +86,8 @@ async function workoutDeletion(actor, turn) {
   const { id } = await bodyOf(actor.athlete.post('/v1/workouts', recording));
   const marker = [['workout_copies', 'external_id = $2 and deleted']];
   return {
+    // Sent again after it worked, it finds the workout gone.
+    statusOnceDone: 404,
     send: () => actor.athlete.delete(`/v1/workouts/${id}`),
     traces: async () => [
       ...(await countRows(actor, WORKOUT_ROWS, [recording.startAt])).map((left) => 1 - left),

@@ -44,5 +44,10 @@ export const useEditWorkout = (id) =>
 export const useTrimWorkout = (id) =>
   useServerChange((api, kept) => api.post(`/v1/workouts/${id}/trim`, kept));
 
+// When a deletion's reply was lost, the second try finds the workout gone already.
+function unlessGone(error) {
+  if (error.status !== 404) throw error;
+}
+
 export const useDeleteWorkout = (id, options) =>
-  useServerChange((api) => api.delete(`/v1/workouts/${id}`), options);
+  useServerChange((api) => api.delete(`/v1/workouts/${id}`).catch(unlessGone), options);
