@@ -4,7 +4,9 @@ const WORST_ACCURACY_M = 30;
 
 // Files state no accuracy. Phones give zero or less when they don't know it.
 const isAccurate = (accuracy) =>
-  accuracy === undefined || accuracy === null || (accuracy > 0 && accuracy <= WORST_ACCURACY_M);
+  accuracy === undefined ||
+  accuracy === null ||
+  (Number.isFinite(accuracy) && accuracy > 0 && accuracy <= WORST_ACCURACY_M);
 
 // A receiver with no position reports 0,0.
 const isOnEarth = (lat, lon) =>

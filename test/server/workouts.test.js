@@ -28,6 +28,15 @@ const edit = async ({ id }, edits) => (await athlete.patch(`/v1/workouts/${id}`,
 const list = async (query = '') => (await athlete.get(`/v1/workouts${query}`)).body;
 
 describe('adding', () => {
+  test.each(['t', 'lat', 'lon', 'alt', 'accuracy'])(
+    'one fix whose %s is no number leaves the rest of the recording whole',
+    async (field) => {
+      const sent = recording({ durationS: 100, speedMps: 3 });
+      sent.points[50][field] = { toString: 1, valueOf: 1 };
+      expect(Math.abs((await add(sent)).distanceM - 300)).toBeLessThan(15);
+    },
+  );
+
   test('a recording gives a full report', async () => {
     const sent = recording();
     const workout = await add(sent);
