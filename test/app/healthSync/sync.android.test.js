@@ -22,6 +22,7 @@ import {
 jest.mock('react-native-health-connect', () => require('../doubles/healthConnect').library);
 jest.mock('../../../src/services/locale', () => ({
   phoneLanguage: () => 'en',
+  phoneUnits: () => 'metric',
   phoneTimeZone: jest.fn(),
 }));
 
