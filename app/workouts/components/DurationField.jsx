@@ -7,7 +7,7 @@ import Row from '../../../src/components/ui/Row';
 import { useText } from '../../../src/hooks/useText';
 import { readDuration, writeDuration } from '../../../src/lib/workouts/forms';
 
-const PARTS = ['hours', 'minutes', 'seconds'];
+const SYMBOLS = { hours: 'h', minutes: 'min', seconds: 's' };
 
 export default function DurationField({ value, onChange, ...field }) {
   const { t } = useText();
@@ -22,14 +22,14 @@ export default function DurationField({ value, onChange, ...field }) {
   return (
     <Field {...field}>
       <Row role="group" aria-label={field.label}>
-        {PARTS.map((part) => (
+        {Object.entries(SYMBOLS).map(([part, symbol]) => (
           <TextField
             key={part}
             grow
             inputMode="numeric"
             aria-label={t(`workouts.add.${part}`)}
             placeholder="0"
-            hint={t(`workouts.add.${part}`)}
+            hint={symbol}
             value={parts[part]}
             onChange={(text) => type({ ...parts, [part]: text })}
           />
