@@ -44,9 +44,12 @@ function checkReserve(restHr, test) {
   return test.createError({ message: problem('reserve', { gap: MIN_RESERVE_BPM, maxHr }) });
 }
 
+const daysPerWeek = integerField(2, 7).required(REQUIRED);
+
 function checkWeekdays(weekdays, test) {
   const days = test.parent.daysPerWeek;
-  if (!weekdays || (weekdays.length === days && new Set(weekdays).size === days)) return true;
+  if (!weekdays || !daysPerWeek.isValidSync(days)) return true;
+  if (weekdays.length === days && new Set(weekdays).size === days) return true;
   return test.createError({ message: problem('weekdays', { days }) });
 }
 
@@ -64,7 +67,7 @@ const metresToCentimetres = (height) =>
 export const profileFormSchema = yup.object({
   birthDate: dateField().required(REQUIRED).test('age', checkAge),
   sport: choiceField(PROFILE_SPORTS).required(REQUIRED),
-  daysPerWeek: integerField(2, 7).required(REQUIRED),
+  daysPerWeek,
   weightKg: numberField(25, 350, 'weight').required(REQUIRED),
   heightCm: numberField(100, 250, 'height').transform(metresToCentimetres).required(REQUIRED),
   storageChoice: choiceField(STORAGE_CHOICES).required(REQUIRED),

@@ -64,6 +64,9 @@ test('a partial change keeps the rest, and is checked against it', async () => {
   const { body } = await athlete.patch('/v1/me', { longDay: 5 });
   expect(body.profile).toMatchObject({ ...PROFILE, longDay: 5 });
   expect((await athlete.patch('/v1/me', { longDay: 6 })).body.error.field).toBe('longDay');
+  for (const daysPerWeek of ['text', 9]) {
+    expect((await athlete.patch('/v1/me', { daysPerWeek })).body.error.field).toBe('daysPerWeek');
+  }
 });
 
 test('refusals follow the chosen language and units', async () => {
