@@ -28,8 +28,8 @@ async function store(scope, name, copies) {
 }
 
 /** One bad file doesn't keep the rest of its archive out. */
-const importEntry = (scope, upload, entry) =>
-  read(scope, { ...upload, entry }).then(
+const importEntry = (scope, path, entry) =>
+  read(scope, { path, entry }).then(
     ({ copies }) => store(scope, entry.name, copies),
     (refusal) => {
       if (!(refusal instanceof Refusal)) throw refusal;
@@ -39,17 +39,17 @@ const importEntry = (scope, upload, entry) =>
     },
   );
 
-async function importArchive(scope, upload, entries) {
+async function importArchive(scope, path, entries) {
   const files = [];
-  for (const entry of entries) files.push(await importEntry(scope, upload, entry));
+  for (const entry of entries) files.push(await importEntry(scope, path, entry));
   if (files.every(({ refusal }) => refusal)) throw files[0].refusal;
   const ids = files.flatMap(({ workoutIds }) => workoutIds);
   return { files, workouts: await workoutsWithIds(scope, ids) };
 }
 
-export async function importUpload(scope, { name, ...upload }) {
-  const { copies, entries } = await read(scope, upload);
-  if (entries) return importArchive(scope, upload, entries);
+export async function importUpload(scope, { name, path }) {
+  const { copies, entries } = await read(scope, { path });
+  if (entries) return importArchive(scope, path, entries);
   const file = await store(scope, name, copies);
   const workouts = await Promise.all(file.workoutIds.map((id) => readWorkout(scope, id)));
   return { files: [file], workouts };

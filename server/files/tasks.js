@@ -1,4 +1,4 @@
-// The parts of an import that run in a worker thread.
+// The parts of an import that run in a worker thread. Uploads wait on disk, not in memory.
 import { readFileSync } from 'node:fs';
 
 import { startProblem } from '@passada/domain/workouts/copy';
@@ -8,8 +8,8 @@ import { isArchive, unpack, workoutFilesIn } from './archive.js';
 import { readWorkoutFile } from './read.js';
 
 /** Gives the prepared `copies` of the upload or of its `entry`; for a whole ZIP, its `entries`. */
-export async function readUpload({ path, bytes, entry, now }) {
-  const upload = path ? readFileSync(path) : Buffer.from(bytes);
+export async function readUpload({ path, entry, now }) {
+  const upload = readFileSync(path);
   if (!entry && isArchive(upload)) return { entries: workoutFilesIn(upload) };
   const copies = await readWorkoutFile(entry ? unpack(upload, entry) : upload);
   // A logger's first fixes, from before its clock was set, must not keep the real outing out.

@@ -2,7 +2,7 @@
 
 export const UPLOAD_LIMIT_BYTES = 50 * 2 ** 20;
 
-export const SMALL_BYTES = 2 ** 19;
+const SMALL_BYTES = 2 ** 19;
 const BUDGET_BYTES = 1.5 * UPLOAD_LIMIT_BYTES;
 
 const admitted = new Set();
