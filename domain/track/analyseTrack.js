@@ -1,21 +1,16 @@
 // Measures a whole recording or file, by replaying it through the live track.
-import { createTrack } from './createTrack.js';
-import { isGoodFix } from './fixes.js';
+import { inTimeOrder, isGoodFix } from './fixes.js';
+import { Track } from './track.js';
 
 const NO_MORE_PAUSES = { from: Infinity, to: Infinity };
 
-function inTimeOrder(points) {
-  const isSorted = points.every((point, index) => index === 0 || points[index - 1].t <= point.t);
-  return isSorted ? points : points.filter(isGoodFix).sort((a, b) => a.t - b.t);
-}
-
 /** Points and pauses `{ from, to }` may come in any order. Nothing counts across a pause. */
 export function analyseTrack({ sport, points, pauses = [] }) {
-  const track = createTrack({ sport });
+  const track = new Track({ sport });
   const pausesAhead = [...pauses, NO_MORE_PAUSES].sort((a, b) => b.from - a.from);
   let nextPause = pausesAhead.pop();
   let resumesAt = -Infinity;
-  for (const point of inTimeOrder(points)) {
+  for (const point of inTimeOrder(points.filter(isGoodFix))) {
     while (nextPause.from < point.t) {
       track.endSegment();
       resumesAt = Math.max(resumesAt, nextPause.to);

@@ -1,7 +1,7 @@
 // Adds up the climbs that are too large to be the altimeter's own noise.
 import { clamp } from '../numbers.js';
 import { metresBetween } from './geometry.js';
-import { createRoughness } from './roughness.js';
+import { Roughness } from './roughness.js';
 
 // A barometer is steady and shows small hills. GPS altitude is rough, and drifts by many metres.
 const STEADY_ROUGHNESS_M = 0.1;
@@ -39,57 +39,61 @@ function metresOffSlope(before, middle, after) {
   return Math.abs(middle.alt - onSlopeM) / Math.sqrt(spanS / 2);
 }
 
-export function createAscent({ sport }) {
-  const roughness = createRoughness({
+export class Ascent {
+  roughness = new Roughness({
     spacingS: 1,
     memoryS: 120,
     guessM: STEADY_ROUGHNESS_M,
     missOf: metresOffSlope,
   });
-  let totalM = null;
-  let last = null;
-  let altitudeM = 0;
+  totalM = null;
+  last = null;
+  altitudeM = 0;
   // The highest point of the climb under way, or the lowest since the last one.
-  let extremeM = 0;
-  let isClimbing = false;
+  extremeM = 0;
+  isClimbing = false;
 
-  /** Goes on from another altitude, without counting the way there. */
-  function resumeAt(fix) {
-    totalM ??= 0;
-    extremeM += fix.alt - altitudeM;
-    altitudeM = fix.alt;
-    last = fix;
-    roughness.restart();
+  constructor({ sport }) {
+    this.sport = sport;
   }
 
-  function countClimb() {
-    const riseM = altitudeM - extremeM;
-    const isTurning = isClimbing ? riseM < 0 : riseM > 0;
-    if (isTurning && Math.abs(riseM) < smallestClimbM(roughness.metres, sport)) return;
-    if (isTurning) isClimbing = !isClimbing;
-    if (isClimbing) totalM += riseM;
-    extremeM = altitudeM;
-  }
-
-  function moveTo(fix) {
-    roughness.add(fix);
-    const groundM = metresBetween(last, fix);
-    altitudeM += ((fix.alt - altitudeM) * groundM) / (groundM + smoothingM(roughness.metres));
-    last = fix;
-    countClimb();
-  }
-
-  function add(fix) {
+  add(fix) {
     if (!Number.isFinite(fix.alt)) return;
+    const { last, roughness } = this;
     const isInReach =
       last && Math.abs(fix.alt - last.alt) <= largestStepM(roughness.metres, fix.t - last.t);
-    if (isInReach) moveTo(fix);
-    else if (!last || fix.t - last.t > LONGEST_SPIKE_S) resumeAt(fix);
+    if (isInReach) this.moveTo(fix);
+    else if (!last || fix.t - last.t > LONGEST_SPIKE_S) this.resumeAt(fix);
   }
 
-  function end() {
-    last = null;
+  end() {
+    this.last = null;
   }
 
-  return { add, end, totalM: () => totalM };
+  moveTo(fix) {
+    this.roughness.add(fix);
+    const groundM = metresBetween(this.last, fix);
+    const overM = groundM + smoothingM(this.roughness.metres);
+    this.altitudeM += ((fix.alt - this.altitudeM) * groundM) / overM;
+    this.last = fix;
+    this.countClimb();
+  }
+
+  countClimb() {
+    const riseM = this.altitudeM - this.extremeM;
+    const isTurning = this.isClimbing ? riseM < 0 : riseM > 0;
+    if (isTurning && Math.abs(riseM) < smallestClimbM(this.roughness.metres, this.sport)) return;
+    if (isTurning) this.isClimbing = !this.isClimbing;
+    if (this.isClimbing) this.totalM += riseM;
+    this.extremeM = this.altitudeM;
+  }
+
+  /** Goes on from another altitude, without counting the way there. */
+  resumeAt(fix) {
+    this.totalM ??= 0;
+    this.extremeM += fix.alt - this.altitudeM;
+    this.altitudeM = fix.alt;
+    this.last = fix;
+    this.roughness.restart();
+  }
 }

@@ -1,4 +1,4 @@
-// Which fixes are worth reading at all.
+// Which fixes are worth reading at all, and in which order.
 
 const WORST_ACCURACY_M = 30;
 
@@ -18,3 +18,11 @@ const isOnEarth = (lat, lon) =>
 
 export const isGoodFix = ({ t, lat, lon, accuracy }) =>
   Number.isFinite(t) && isOnEarth(lat, lon) && isAccurate(accuracy);
+
+/** Sorts in place, unless the samples are in order already, as they nearly always are. */
+export function inTimeOrder(samples) {
+  for (let index = 1; index < samples.length; index += 1) {
+    if (samples[index].t < samples[index - 1].t) return samples.sort((a, b) => a.t - b.t);
+  }
+  return samples;
+}

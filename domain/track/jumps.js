@@ -16,78 +16,83 @@ const CONVINCING_S = 20;
  * Passes each believed fix to `onFix`. Calls `onLeap` first when the athlete turns out to be
  * somewhere that the track so far cannot lead to.
  */
-export function createJumpFilter({ sport, onFix, onLeap }) {
-  const topSpeedMps = TOP_SPEED_MPS[sport] ?? TOP_SPEED_MPS.cycle;
-  let recentSpeedMps = topSpeedMps;
-  let believed = null;
-  let believedCount = 0;
-  let doubted = [];
+export class JumpFilter {
+  doubted = [];
 
-  function follows(from, to) {
-    const seconds = to.t - from.t;
-    const likelyMps = SPEED_MARGIN * recentSpeedMps + TOP_ACCELERATION_MPS2 * seconds;
-    return metresBetween(from, to) <= ORDINARY_ERROR_M + Math.min(likelyMps, topSpeedMps) * seconds;
+  constructor({ sport, onFix, onLeap }) {
+    this.topSpeedMps = TOP_SPEED_MPS[sport] ?? TOP_SPEED_MPS.cycle;
+    this.onFix = onFix;
+    this.onLeap = onLeap;
+    this.restart();
   }
 
-  function believe(fix) {
-    if (believed) {
-      const speedMps = metresBetween(believed, fix) / (fix.t - believed.t);
-      recentSpeedMps += (speedMps - recentSpeedMps) / 3;
-    }
-    believed = fix;
-    believedCount += 1;
-    onFix(fix);
-  }
-
-  function restart() {
-    recentSpeedMps = topSpeedMps;
-    believed = null;
-    believedCount = 0;
-  }
-
-  function sidesWithDoubted(fix) {
-    const latest = doubted.at(-1);
-    if (!follows(latest, fix)) return false;
-    return (
-      follows(believed, doubted[0]) || metresBetween(latest, fix) < metresBetween(believed, fix)
-    );
-  }
-
-  function weighDoubted() {
-    const [first] = doubted;
-    if (!follows(believed, first)) {
-      const isMajority = doubted.length > believedCount;
-      if (!isMajority && doubted.at(-1).t - first.t < CONVINCING_S) return;
-      const reachM = CATCH_UP_M + topSpeedMps * (first.t - believed.t);
-      if (isMajority || metresBetween(believed, first) > reachM) {
-        restart();
-        onLeap();
-      }
-    }
-    doubted.forEach(believe);
-    doubted = [];
-  }
-
-  function add(fix) {
+  add(fix) {
+    const { believed, doubted } = this;
     if (doubted.length) {
       if (fix.t <= doubted.at(-1).t) return;
-      if (sidesWithDoubted(fix)) {
+      if (this.sidesWithDoubted(fix)) {
         doubted.push(fix);
-        weighDoubted();
+        this.weighDoubted();
         return;
       }
-      doubted = [];
+      this.doubted = [];
     }
     if (believed && fix.t <= believed.t) return;
-    if (!believed || (fix.t - believed.t <= SILENCE_S && follows(believed, fix))) believe(fix);
-    else doubted.push(fix);
+    const isLikely = !believed || (fix.t - believed.t <= SILENCE_S && this.follows(believed, fix));
+    if (isLikely) this.believe(fix);
+    else this.doubted.push(fix);
   }
 
-  function end() {
-    if (doubted.length) weighDoubted();
-    doubted = [];
-    restart();
+  end() {
+    if (this.doubted.length) this.weighDoubted();
+    this.doubted = [];
+    this.restart();
   }
 
-  return { add, end };
+  restart() {
+    this.recentSpeedMps = this.topSpeedMps;
+    this.believed = null;
+    this.believedCount = 0;
+  }
+
+  follows(from, to) {
+    const seconds = to.t - from.t;
+    const likelyMps = SPEED_MARGIN * this.recentSpeedMps + TOP_ACCELERATION_MPS2 * seconds;
+    const reachM = ORDINARY_ERROR_M + Math.min(likelyMps, this.topSpeedMps) * seconds;
+    return metresBetween(from, to) <= reachM;
+  }
+
+  believe(fix) {
+    if (this.believed) {
+      const speedMps = metresBetween(this.believed, fix) / (fix.t - this.believed.t);
+      this.recentSpeedMps += (speedMps - this.recentSpeedMps) / 3;
+    }
+    this.believed = fix;
+    this.believedCount += 1;
+    this.onFix(fix);
+  }
+
+  sidesWithDoubted(fix) {
+    const { believed, doubted } = this;
+    const latest = doubted.at(-1);
+    if (!this.follows(latest, fix)) return false;
+    const isNearer = metresBetween(latest, fix) < metresBetween(believed, fix);
+    return isNearer || this.follows(believed, doubted[0]);
+  }
+
+  weighDoubted() {
+    const { believed, doubted } = this;
+    const [first] = doubted;
+    if (!this.follows(believed, first)) {
+      const isMajority = doubted.length > this.believedCount;
+      if (!isMajority && doubted.at(-1).t - first.t < CONVINCING_S) return;
+      const reachM = CATCH_UP_M + this.topSpeedMps * (first.t - believed.t);
+      if (isMajority || metresBetween(believed, first) > reachM) {
+        this.restart();
+        this.onLeap();
+      }
+    }
+    for (const fix of doubted) this.believe(fix);
+    this.doubted = [];
+  }
 }

@@ -10,30 +10,34 @@ const GAP_S = 15;
  * Takes a sample every `spacingS`, and averages `missOf(before, middle, after)` over about
  * `memoryS`. It starts from `guessM`, which the first few samples outweigh.
  */
-export function createRoughness({ spacingS, memoryS, guessM, missOf }) {
-  let before = null;
-  let middle = null;
-  let count = 1;
+export class Roughness {
+  before = null;
+  middle = null;
+  count = 1;
 
-  function add(after) {
-    const waitedS = middle ? after.t - middle.t : spacingS;
-    if (Math.round(waitedS) < spacingS) return;
-    if (waitedS > spacingS + GAP_S) restart();
-    if (before) {
-      const largestM = LARGEST_MISS_RATIO * roughness.metres + SMALLEST_MISS_M;
-      const missM = Math.min(missOf(before, middle, after), largestM);
-      count = Math.min(count + 1, memoryS / spacingS);
-      roughness.metres += (missM - roughness.metres) / count;
+  constructor({ spacingS, memoryS, guessM, missOf }) {
+    this.spacingS = spacingS;
+    this.mostCounted = memoryS / spacingS;
+    this.metres = guessM;
+    this.missOf = missOf;
+  }
+
+  add(after) {
+    const waitedS = this.middle ? after.t - this.middle.t : this.spacingS;
+    if (Math.round(waitedS) < this.spacingS) return;
+    if (waitedS > this.spacingS + GAP_S) this.restart();
+    if (this.before) {
+      const largestM = LARGEST_MISS_RATIO * this.metres + SMALLEST_MISS_M;
+      const missM = Math.min(this.missOf(this.before, this.middle, after), largestM);
+      this.count = Math.min(this.count + 1, this.mostCounted);
+      this.metres += (missM - this.metres) / this.count;
     }
-    before = middle;
-    middle = after;
+    this.before = this.middle;
+    this.middle = after;
   }
 
-  function restart() {
-    before = null;
-    middle = null;
+  restart() {
+    this.before = null;
+    this.middle = null;
   }
-
-  const roughness = { metres: guessM, add, restart };
-  return roughness;
 }

@@ -1,6 +1,6 @@
 // Averages fixes into points: many at a time where noise bends the track, few where the route does.
 import { metresBetween, metresOffLine, pullCentre } from './geometry.js';
-import { createRoughness } from './roughness.js';
+import { Roughness } from './roughness.js';
 
 const BEND_SPACING_S = 10;
 const WINDOW_S_PER_JITTER_M = 22;
@@ -27,58 +27,56 @@ function average(fixes) {
   return point;
 }
 
-export function createSmoother({ onPoint }) {
-  const jitter = createRoughness({
-    spacingS: 1,
-    memoryS: 120,
-    guessM: 1,
-    missOf: sidewaysPerSecond,
-  });
-  const bends = createRoughness({
+export class Smoother {
+  jitter = new Roughness({ spacingS: 1, memoryS: 120, guessM: 1, missOf: sidewaysPerSecond });
+  bends = new Roughness({
     spacingS: BEND_SPACING_S,
     memoryS: 200,
     guessM: 2,
     missOf: metresOffLine,
   });
-  let waiting = [];
-  let lastPoint = null;
-  let speedMps = 0;
+  waiting = [];
+  lastPoint = null;
+  speedMps = 0;
 
-  function windowS() {
-    // Drifting error grows with the root of time. Whatever bends the track more than that is real.
-    const ratio = jitter.metres / bends.metres;
-    const noiseShare = BEND_SPACING_S * ratio * ratio;
-    const wantedS = WINDOW_S_PER_JITTER_M * jitter.metres * noiseShare;
-    return Math.min(wantedS, LONGEST_WINDOW_S, LONGEST_WINDOW_M / speedMps);
-  }
-
-  function flush() {
-    if (!waiting.length) return;
-    const point = average(waiting);
-    if (lastPoint) speedMps = metresBetween(lastPoint, point) / (point.t - lastPoint.t);
-    lastPoint = point;
-    waiting = [];
-    onPoint(point);
+  constructor({ onPoint }) {
+    this.onPoint = onPoint;
   }
 
   // A segment's first and last fixes stand alone, since averaging would shorten it at both ends.
-  function add(fix) {
-    jitter.add(fix);
-    bends.add(fix);
-    const isInWindow = waiting.length > 0 && fix.t - waiting[0].t < windowS();
-    if (!isInWindow) flush();
-    waiting.push(fix);
-    if (!lastPoint) flush();
+  add(fix) {
+    this.jitter.add(fix);
+    this.bends.add(fix);
+    const isInWindow = this.waiting.length > 0 && fix.t - this.waiting[0].t < this.windowS();
+    if (!isInWindow) this.flush();
+    this.waiting.push(fix);
+    if (!this.lastPoint) this.flush();
   }
 
-  function end() {
-    const last = waiting.pop();
-    flush();
-    if (last) onPoint(average([last]));
-    lastPoint = null;
-    jitter.restart();
-    bends.restart();
+  end() {
+    const last = this.waiting.pop();
+    this.flush();
+    if (last) this.onPoint(average([last]));
+    this.lastPoint = null;
+    this.jitter.restart();
+    this.bends.restart();
   }
 
-  return { add, end, jitter };
+  windowS() {
+    // Drifting error grows with the root of time. Whatever bends the track more than that is real.
+    const ratio = this.jitter.metres / this.bends.metres;
+    const noiseShare = BEND_SPACING_S * ratio * ratio;
+    const wantedS = WINDOW_S_PER_JITTER_M * this.jitter.metres * noiseShare;
+    return Math.min(wantedS, LONGEST_WINDOW_S, LONGEST_WINDOW_M / this.speedMps);
+  }
+
+  flush() {
+    if (!this.waiting.length) return;
+    const { lastPoint } = this;
+    const point = average(this.waiting);
+    if (lastPoint) this.speedMps = metresBetween(lastPoint, point) / (point.t - lastPoint.t);
+    this.lastPoint = point;
+    this.waiting = [];
+    this.onPoint(point);
+  }
 }

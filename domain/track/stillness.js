@@ -13,30 +13,34 @@ const LARGEST_WANDER_M = 20;
 export const wanderRadiusM = (jitterM) =>
   Math.min(SMALLEST_WANDER_M + WANDER_PER_JITTER * jitterM, LARGEST_WANDER_M);
 
-/** Takes each point, and gives the straight-line speed over the last `seconds`: null at first. */
-export function createRecentSpeed() {
-  const recent = [];
-  return (point, seconds) => {
+export class RecentSpeed {
+  recent = [];
+
+  /** Takes each point, and gives the straight-line speed over the last `seconds`: null at first. */
+  upTo(point, seconds) {
+    const { recent } = this;
     recent.push(point);
     while (recent.length > 1 && point.t - recent[1].t >= seconds) recent.shift();
     const elapsedS = point.t - recent[0].t;
     return elapsedS < seconds ? null : metresBetween(recent[0], point) / elapsedS;
-  };
+  }
 }
 
-export function createStillness() {
-  const speedTo = createRecentSpeed();
-  let restingPlace = null;
+export class Stillness {
+  speed = new RecentSpeed();
+  restingPlace = null;
 
-  function add(fix, jitterM) {
-    const speedMps = speedTo(fix, SHORTEST_LOOK_S + LOOK_S_PER_JITTER_M * jitterM);
-    if (speedMps === null) return;
-    if (speedMps < STILL_MPS) restingPlace = fix;
-    else if (restingPlace) {
-      const hasLeft = metresBetween(restingPlace, fix) > wanderRadiusM(jitterM);
-      if (hasLeft || speedMps > SURELY_MOVING_MPS) restingPlace = null;
-    }
+  get isStill() {
+    return this.restingPlace !== null;
   }
 
-  return { add, isStill: () => restingPlace !== null };
+  add(fix, jitterM) {
+    const speedMps = this.speed.upTo(fix, SHORTEST_LOOK_S + LOOK_S_PER_JITTER_M * jitterM);
+    if (speedMps === null) return;
+    if (speedMps < STILL_MPS) this.restingPlace = fix;
+    else if (this.restingPlace) {
+      const hasLeft = metresBetween(this.restingPlace, fix) > wanderRadiusM(jitterM);
+      if (hasLeft || speedMps > SURELY_MOVING_MPS) this.restingPlace = null;
+    }
+  }
 }

@@ -1,6 +1,6 @@
 // Keeps the wandering of a standing phone out of the path, without losing a very slow climb.
 import { metresBetween, pullCentre } from './geometry.js';
-import { createRecentSpeed, STILL_MPS, wanderRadiusM } from './stillness.js';
+import { RecentSpeed, STILL_MPS, wanderRadiusM } from './stillness.js';
 
 const SLOWING_S = 8;
 // Whoever is still on the spot after this long was standing, not creeping on.
@@ -8,42 +8,46 @@ const STANDING_S = 60;
 const ON_THE_SPOT_M = 5;
 
 /** Passes points to `onPoint`. Slow ones wait until the athlete has left the place. */
-export function createStopFilter({ onPoint }) {
-  let speedTo = createRecentSpeed();
-  let passed = null;
-  let stop = null;
+export class StopFilter {
+  speed = new RecentSpeed();
+  passed = null;
+  stop = null;
 
-  function pass(point) {
-    passed = point;
-    onPoint(point);
+  constructor({ onPoint }) {
+    this.onPoint = onPoint;
   }
 
-  function wait(point, radiusM) {
+  add(point, jitterM) {
+    const speedMps = this.speed.upTo(point, SLOWING_S);
+    const isSlow = speedMps !== null && speedMps < STILL_MPS;
+    const radiusM = wanderRadiusM(jitterM);
+    if (this.stop) this.wait(point, radiusM);
+    else if (isSlow && metresBetween(this.passed, point) < radiusM) {
+      this.stop = { centre: { lat: point.lat, lon: point.lon }, count: 1, waiting: [point] };
+    } else this.pass(point);
+  }
+
+  end() {
+    if (this.stop) this.pass({ ...this.passed, t: this.stop.waiting.at(-1).t });
+    this.stop = null;
+    this.speed = new RecentSpeed();
+  }
+
+  wait(point, radiusM) {
+    const { stop } = this;
     const awayM = metresBetween(stop.centre, point);
-    if (awayM < ON_THE_SPOT_M && point.t - passed.t > STANDING_S) stop.waiting = [];
+    if (awayM < ON_THE_SPOT_M && point.t - this.passed.t > STANDING_S) stop.waiting = [];
     stop.waiting.push(point);
     stop.count += 1;
     pullCentre(stop.centre, point, stop.count);
     if (awayM > radiusM) {
-      stop.waiting.forEach(pass);
-      stop = null;
+      for (const waited of stop.waiting) this.pass(waited);
+      this.stop = null;
     }
   }
 
-  function add(point, jitterM) {
-    const speedMps = speedTo(point, SLOWING_S);
-    const radiusM = wanderRadiusM(jitterM);
-    if (stop) wait(point, radiusM);
-    else if (speedMps !== null && speedMps < STILL_MPS && metresBetween(passed, point) < radiusM) {
-      stop = { centre: { lat: point.lat, lon: point.lon }, count: 1, waiting: [point] };
-    } else pass(point);
+  pass(point) {
+    this.passed = point;
+    this.onPoint(point);
   }
-
-  function end() {
-    if (stop) pass({ ...passed, t: stop.waiting.at(-1).t });
-    stop = null;
-    speedTo = createRecentSpeed();
-  }
-
-  return { add, end };
 }

@@ -1,11 +1,11 @@
 // Distance, speed and the map's line while recording. Each fix is judged by its own time.
-import { createTrack } from '@passada/domain/track/createTrack';
+import { Track } from '@passada/domain/track/track';
 
 import { createLiveLine } from './liveLine';
 
 /** `pauses` is the stopwatch's growing list. */
 export function createLiveTrack({ sport, pauses }) {
-  const track = createTrack({ sport });
+  const track = new Track({ sport });
   const linesTo = createLiveLine(track.path);
   let pausesBegun = 0;
   let newest = null;

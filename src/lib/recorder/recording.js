@@ -1,5 +1,5 @@
 // One open recording: takes fixes, heart rates and marks into its journal, and tells how it stands.
-import { createTrack } from '@passada/domain/track/createTrack';
+import { Track } from '@passada/domain/track/track';
 import { isGoodFix } from '@passada/domain/track/fixes';
 import { HEART_RATE_RANGE } from '@passada/domain/workouts/copy';
 import { zoneOf } from '@passada/domain/zones';
@@ -34,7 +34,7 @@ export function createRecording(journal, clock) {
   journal.all('points').forEach(track.add);
 
   // Fed through pauses too, so that auto-pause sees the athlete set off again.
-  const movement = createTrack({ sport });
+  const movement = new Track({ sport });
   const onPhoneClock = createFixTimes(clock);
   const openedS = stopwatch.nowS();
   let lastFix = null;

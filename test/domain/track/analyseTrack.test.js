@@ -1,6 +1,6 @@
 // Whole recordings and files, as devices really write them.
 import { analyseTrack } from '@passada/domain/track/analyseTrack';
-import { createTrack } from '@passada/domain/track/createTrack';
+import { Track } from '@passada/domain/track/track';
 import fc from 'fast-check';
 import { getPreciseDistance } from 'geolib';
 
@@ -113,7 +113,7 @@ describe('ascent', () => {
 
 describe('the live track', () => {
   test('knows nothing before the first fix, then keeps up with each', () => {
-    const track = createTrack({ sport: 'run' });
+    const track = new Track({ sport: 'run' });
     expect(track.read()).toMatchObject({ distanceM: 0, speedMps: null, position: null });
     for (const { t, lat, lon } of RUN.slice(0, 30)) {
       track.add({ t, lat, lon });
@@ -125,9 +125,9 @@ describe('the live track', () => {
 
   test('ends with the same figures as the whole recording', () => {
     const fixes = withNoise(outing({ seconds: 600, speedMps: 3, grade: 0.04 }), NOISES.mixed, 1);
-    const track = createTrack({ sport: 'run' });
+    const track = new Track({ sport: 'run' });
     for (const segment of [fixes.slice(0, 201), fixes.slice(260)]) {
-      segment.forEach(track.add);
+      segment.forEach((fix) => track.add(fix));
       track.endSegment();
     }
     const { distanceM, ascentM } = track.read();
@@ -147,7 +147,7 @@ describe('the live track', () => {
       alt: fc.option(fc.integer({ min: -20, max: 20 })),
     });
     const property = fc.property(fc.array(fix, { maxLength: 120, size: 'max' }), (fixes) => {
-      const track = createTrack({ sport: 'cycle' });
+      const track = new Track({ sport: 'cycle' });
       const figures = fixes
         .sort((a, b) => a.t - b.t)
         .flatMap((one) => {

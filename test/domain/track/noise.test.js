@@ -1,6 +1,6 @@
 // What a phone's GPS does on real outings, under each kind of error and many seeds.
 import { analyseTrack } from '@passada/domain/track/analyseTrack';
-import { createTrack } from '@passada/domain/track/createTrack';
+import { Track } from '@passada/domain/track/track';
 import { getDistance } from 'geolib';
 
 import { NOISES, outing, shift, START, withNoise } from './outings.js';
@@ -12,7 +12,7 @@ const STAND = { seconds: 600, speedMps: 0 };
 const measure = (points, rest) => analyseTrack({ sport: 'run', points, ...rest });
 
 function readAfterEach(fixes) {
-  const track = createTrack({ sport: 'run' });
+  const track = new Track({ sport: 'run' });
   return fixes.map((fix) => {
     track.add(fix);
     return track.read();
