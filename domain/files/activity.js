@@ -28,15 +28,17 @@ function streamsOf(samples, start) {
   return streams;
 }
 
+const valueOf = ({ value }) => value;
+const doubled = ({ t, value }) => ({ t, value: 2 * value });
+
 function withBothLegs(copy) {
   const { sport, totals, cadence } = copy;
   if (!FASTEST_ONE_LEG[sport]) return copy;
-  const legsMissing = (usual) => (usual <= FASTEST_ONE_LEG[sport] ? 2 : 1);
-  const factor = legsMissing(median(cadence.map(({ value }) => value)));
+  const isOneLeg = (usual) => usual <= FASTEST_ONE_LEG[sport];
   return {
     ...copy,
-    totals: { ...totals, cadence: totals.cadence * legsMissing(totals.cadence) },
-    cadence: cadence.map(({ t, value }) => ({ t, value: value * factor })),
+    totals: { ...totals, cadence: isOneLeg(totals.cadence) ? 2 * totals.cadence : totals.cadence },
+    cadence: isOneLeg(median(cadence.map(valueOf))) ? cadence.map(doubled) : cadence,
   };
 }
 
@@ -55,11 +57,12 @@ function copyOf(activity) {
   });
 }
 
+const isTimed = ({ time }) => Number.isFinite(time);
+const byTime = (a, b) => a.time - b.time;
+
 /** Copies as `normalCopy` takes them, but for their source. An activity of no length gives none. */
 export function copiesOfActivity(activity) {
-  const timed = activity.samples
-    .filter(({ time }) => Number.isFinite(time))
-    .sort((a, b) => a.time - b.time);
+  const timed = activity.samples.filter(isTimed).sort(byTime);
   const isOneOuting = activity.start || activity.totals.durationS;
   return (isOneOuting ? [timed] : outingsIn(timed))
     .map((samples) => copyOf({ ...activity, samples }))

@@ -39,7 +39,8 @@ function gapsWorth(stoppedS, samples) {
 
 function withoutStrays(samples) {
   const middle = samples[Math.floor(samples.length / 2)];
-  return samples.filter(({ time }) => Math.abs(time - middle.time) <= MAX_DURATION_S);
+  const belongs = ({ time }) => Math.abs(time - middle.time) <= MAX_DURATION_S;
+  return samples.slice(samples.findIndex(belongs), samples.findLastIndex(belongs) + 1);
 }
 
 /** Takes an activity with its samples in order. `durationS` is left out unless the file's holds. */

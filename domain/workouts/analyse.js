@@ -6,50 +6,54 @@ import { MAX_SPEED_MPS } from './copy.js';
 import { routeOf } from './route.js';
 import { seriesOf } from './series.js';
 import { splitsOf } from './splits.js';
-import { meansUpTo, onActiveClock, sensorReadings } from './timeline.js';
+import { meansUpTo, sensorReadings, traceOf } from './timeline.js';
 
 // Samples that cover about the whole of a stated distance are stretched to agree with it.
 const AGREEMENT = 0.1;
+const NO_PROGRESS = { times: [], values: [] };
 
 const whole = (value) => (Number.isFinite(value) ? Math.round(value) : null);
 
 const meanOf = (readings) => meansUpTo(readings, [Infinity])[0];
 
 /** Kept instead of time in zones, so that the analysis doesn't depend on whose workout it is. */
-function secondsByBpm(heartRate) {
-  const seconds = {};
-  for (const reading of heartRate) {
-    const bpm = Math.round(reading.value);
-    seconds[bpm] = (seconds[bpm] ?? 0) + reading.seconds;
+function secondsByBpm({ values, seconds }) {
+  const byBpm = {};
+  for (let index = 0; index < values.length; index += 1) {
+    const bpm = Math.round(values[index]);
+    byBpm[bpm] = (byBpm[bpm] ?? 0) + seconds[index];
   }
-  return heartRate.length ? seconds : null;
+  return values.length ? byBpm : null;
 }
 
 /** A device's own count of metres, from zero and never going back. */
 function odometer({ distance, pauses }) {
-  let furthest = 0;
-  return onActiveClock(distance, pauses, ({ value }, at) => {
-    furthest = Math.max(furthest, value - distance[0].value);
-    return { at, distanceM: furthest };
-  });
+  const { times, values: counts } = traceOf(distance, 'value', pauses);
+  const values = [];
+  for (const count of counts) values.push(Math.max(values.at(-1) ?? 0, count - distance[0].value));
+  return { times, values };
+}
+
+function stretched(progress, factor) {
+  const values = [];
+  for (const metres of progress.values) values.push(metres * factor);
+  return { times: progress.times, values };
 }
 
 /** The source's total, else its odometer, else the track: the first that is believable. */
 function measureDistance(copy, path, durationS) {
-  const reach = (points) => points.at(-1)?.distanceM ?? 0;
+  const reach = ({ values }) => values.at(-1) ?? 0;
+  const tracked = traceOf(path, 'distanceM', copy.pauses);
   const isBelievable = (metres) =>
-    metres >= Math.max(reach(path) / 2, 1) && metres <= durationS * MAX_SPEED_MPS;
+    metres >= Math.max(reach(tracked) / 2, 1) && metres <= durationS * MAX_SPEED_MPS;
 
   const counted = odometer(copy);
-  const samples = isBelievable(reach(counted)) ? counted : path;
+  const progress = isBelievable(reach(counted)) ? counted : tracked;
   const { distanceM } = copy.totals;
-  if (!isBelievable(distanceM)) {
-    return { distanceM: samples.length ? reach(samples) : null, progress: samples };
-  }
-  const stretch = distanceM / reach(samples);
-  if (Math.abs(stretch - 1) > AGREEMENT) return { distanceM, progress: [] };
-  const progress = samples.map((point) => ({ at: point.at, distanceM: point.distanceM * stretch }));
-  return { distanceM, progress };
+  if (!isBelievable(distanceM)) return { distanceM: progress.values.at(-1) ?? null, progress };
+  const stretch = distanceM / reach(progress);
+  const agrees = Math.abs(stretch - 1) <= AGREEMENT;
+  return { distanceM, progress: agrees ? stretched(progress, stretch) : NO_PROGRESS };
 }
 
 function measure(copy) {
@@ -58,18 +62,15 @@ function measure(copy) {
   const durationS = totals.durationS ?? activeS;
 
   const track = analyseTrack({ sport, points, pauses });
-  const path = onActiveClock(track.path, pauses, ({ distanceM, alt }, at) => ({
-    at,
-    distanceM,
-    alt,
-  }));
-  const { distanceM, progress } = measureDistance(copy, path, durationS);
-  const [heartRate, power, cadence] = [copy.heartRate, copy.power, copy.cadence].map((samples) =>
-    sensorReadings(samples, { pauses, activeS }),
-  );
-  const streams = { progress, path, heartRate, power, cadence };
+  const { distanceM, progress } = measureDistance(copy, track.path, durationS);
+  const altitude = traceOf(track.path, 'alt', pauses);
+  const sensed = (samples, field) => sensorReadings(traceOf(samples, field, pauses), activeS);
+  const heartRate = sensed(copy.heartRate, 'bpm');
+  const power = sensed(copy.power, 'value');
+  const cadence = sensed(copy.cadence, 'value');
+  const traces = { progress, altitude, heartRate, power, cadence };
   const bpmSeconds = secondsByBpm(heartRate);
-  const hasMoved = progress.at(-1)?.distanceM > 0;
+  const hasMoved = progress.values.at(-1) > 0;
 
   return {
     figures: {
@@ -86,8 +87,8 @@ function measure(copy) {
     },
     detail: {
       route: routeOf(track.path),
-      splits: hasMoved ? splitsOf(streams) : null,
-      series: seriesOf(streams, activeS),
+      splits: hasMoved ? splitsOf(traces) : null,
+      series: seriesOf(traces, activeS),
     },
   };
 }

@@ -1,5 +1,5 @@
 // The fastest stretch of a workout over each standard distance.
-import { distancesOf, interpolator, timesOf } from './timeline.js';
+import { timesAt } from './timeline.js';
 
 const STANDARD_DISTANCES_M = {
   run: [1000, 5000, 10_000, 21_097, 42_195],
@@ -12,23 +12,22 @@ const FASTEST_MPS = { run: 7.5, walk: 4.5, cycle: 22 };
 
 const ALL_DISTANCES_M = [...new Set(Object.values(STANDARD_DISTANCES_M).flat())];
 
-function fastestOver(lengthM, distances, times) {
-  const timeAt = interpolator(distances, times);
+/** Tries the stretch that ends at each sample. */
+function fastestOver(lengthM, progress) {
+  const startsM = [];
+  for (const endM of progress.values) startsM.push(endM - lengthM);
+  const startTimes = timesAt(progress, startsM);
   let best = Infinity;
-  for (let end = 0; end < distances.length; end += 1) {
-    const startM = distances[end] - lengthM;
-    if (startM >= 0) best = Math.min(best, times[end] - timeAt(startM));
+  for (let index = 0; index < startsM.length; index += 1) {
+    if (startsM[index] >= 0) best = Math.min(best, progress.times[index] - startTimes[index]);
   }
   return Math.round(best);
 }
 
 /** Seconds by distance, for every sport's distances, since the sport can be corrected later. */
 export function fastestTimes(progress) {
-  const [distances, times] = [distancesOf(progress), timesOf(progress)];
-  const reached = ALL_DISTANCES_M.filter((lengthM) => lengthM <= distances.at(-1));
-  return Object.fromEntries(
-    reached.map((lengthM) => [lengthM, fastestOver(lengthM, distances, times)]),
-  );
+  const reached = ALL_DISTANCES_M.filter((lengthM) => lengthM <= progress.values.at(-1));
+  return Object.fromEntries(reached.map((lengthM) => [lengthM, fastestOver(lengthM, progress)]));
 }
 
 /** With only totals, some stretch was at least as fast as the average, so that pace is claimed. */

@@ -2,7 +2,7 @@
 import { DAY_MS } from '../calendar.js';
 import { clamp } from '../numbers.js';
 import { WORKOUT_SPORTS } from '../sports.js';
-import { isGoodFix } from '../track/fixes.js';
+import { inTimeOrder, isGoodFix } from '../track/fixes.js';
 
 export const MAX_HOURS = 48;
 export const MAX_DURATION_S = MAX_HOURS * 3600;
@@ -71,16 +71,23 @@ function tidyPauses(pauses, elapsedS) {
   return joined;
 }
 
+function tidyStream(samples, isSane, lastS) {
+  const kept = [];
+  for (const sample of samples) {
+    const t = sample?.t;
+    if (Number.isFinite(t) && t >= 0 && t <= lastS && isSane(sample)) kept.push(sample);
+  }
+  return inTimeOrder(kept);
+}
+
+const withSaneAltitude = (fix) => (isAltitude(fix.alt) ? fix : { ...fix, alt: null });
+
 function tidySamples(copy, elapsedS) {
-  const isInTime = within(0, elapsedS + 1);
   const streams = {};
   for (const [name, isSane] of Object.entries(SAMPLES)) {
-    streams[name] = (copy[name] ?? [])
-      .filter((sample) => isInTime(sample?.t) && isSane(sample))
-      .sort((a, b) => a.t - b.t);
+    streams[name] = tidyStream(copy[name] ?? [], isSane, elapsedS + 1);
   }
-  const points = streams.points.map((fix) => (isAltitude(fix.alt) ? fix : { ...fix, alt: null }));
-  return { ...streams, points };
+  return { ...streams, points: streams.points.map(withSaneAltitude) };
 }
 
 /**

@@ -11,20 +11,24 @@ const SCALES = {
   cadence: { ...TIME, value: 1 },
 };
 
-function packStream(samples, scales) {
-  const columns = {};
-  for (const [field, scale] of Object.entries(scales)) {
-    let previous = 0;
-    columns[field] = samples.map((sample) => {
-      const value = sample[field];
-      if (!Number.isFinite(value)) return null;
-      const difference = Math.round(value * scale) - previous;
-      previous += difference;
-      return difference;
-    });
+function packColumn(samples, field, scale) {
+  const column = [];
+  let previous = 0;
+  for (const sample of samples) {
+    const value = sample[field];
+    if (Number.isFinite(value)) {
+      const steps = Math.round(value * scale);
+      column.push(steps - previous);
+      previous = steps;
+    } else column.push(null);
   }
-  return columns;
+  return column;
 }
+
+const packStream = (samples, scales) =>
+  Object.fromEntries(
+    Object.entries(scales).map(([field, scale]) => [field, packColumn(samples, field, scale)]),
+  );
 
 function unpackStream(columns, scales) {
   const samples = columns.t.map(() => ({}));

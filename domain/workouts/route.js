@@ -9,14 +9,15 @@ export function routeOf(path) {
   const spacingM = Math.max((path.at(-1)?.distanceM ?? 0) / MOST_POINTS, CLOSEST_M);
   const segments = [];
   let drawnM = 0;
-  path.forEach(({ lat, lon, distanceM, startsSegment }, index) => {
+  for (let index = 0; index < path.length; index += 1) {
+    const { lat, lon, distanceM, startsSegment } = path[index];
     const isFirst = startsSegment || index === 0;
     const isLast = path[index + 1]?.startsSegment ?? true;
     if (isFirst) segments.push([]);
-    if (!isFirst && !isLast && distanceM - drawnM < spacingM) return;
+    if (!isFirst && !isLast && distanceM - drawnM < spacingM) continue;
     segments.at(-1).push([roundTo(lon, 6), roundTo(lat, 6)]);
     drawnM = distanceM;
-  });
+  }
 
   const lines = segments.filter((line) => line.length > 1);
   if (lines.length > 1) return { type: 'MultiLineString', coordinates: lines };

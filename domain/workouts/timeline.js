@@ -1,22 +1,25 @@
 // Puts samples on the workout's own clock, which stands still during pauses.
+// A trace is `{ times, values }`: two lists of one length, with times in seconds of exercise.
 import { clamp, median } from '../numbers.js';
 
 const DROPOUT_S = 30;
 const SLOWEST_SAMPLING_S = 120;
 
-/** Adds `at`, the seconds of exercise so far. Samples and pauses are in time order. */
-export function onActiveClock(samples, pauses, pick) {
-  const active = [];
+/** Leaves out samples taken in a pause, and null values. Samples and pauses are in time order. */
+export function traceOf(samples, field, pauses) {
+  const trace = { times: [], values: [] };
   let next = 0;
   let pausedS = 0;
-  for (const sample of samples) {
-    while (pauses[next]?.to <= sample.t) {
+  for (const { t, [field]: value } of samples) {
+    while (pauses[next]?.to <= t) {
       pausedS += pauses[next].to - pauses[next].from;
       next += 1;
     }
-    if (!(pauses[next]?.from < sample.t)) active.push(pick(sample, sample.t - pausedS));
+    if (pauses[next]?.from < t || value === null) continue;
+    trace.times.push(t - pausedS);
+    trace.values.push(value);
   }
-  return active;
+  return trace;
 }
 
 /** The seconds from the start, pauses included, at which `activeS` of exercise were done. */
@@ -26,61 +29,65 @@ export const elapsedAt = (activeS, pauses) =>
     activeS,
   );
 
-function usualInterval(readings) {
-  const stride = Math.ceil(readings.length / 200);
+function usualInterval(times) {
+  const stride = Math.ceil(times.length / 200);
   const intervals = [];
-  for (let index = 1; index < readings.length; index += stride) {
-    intervals.push(readings[index].at - readings[index - 1].at);
+  for (let index = 1; index < times.length; index += stride) {
+    intervals.push(times[index] - times[index - 1]);
   }
   return median(intervals.filter(Boolean)) ?? 1;
 }
 
 /**
- * A sensor's samples as `{ at, value, seconds }`. Each lasts until the next, unless the sensor
- * dropped out: a value is never held across a silence.
+ * A sensor's trace with the `seconds` that each value lasts: until the next, unless the sensor
+ * dropped out. A value is never held across a silence.
  */
-export function sensorReadings(samples, { pauses, activeS }) {
-  const readings = onActiveClock(samples, pauses, (sample, at) => ({
-    at: Math.min(at, activeS),
-    value: sample.bpm ?? sample.value,
-    seconds: 0,
-  }));
-  const usualS = usualInterval(readings);
+export function sensorReadings(trace, activeS) {
+  const times = [];
+  for (const time of trace.times) times.push(Math.min(time, activeS));
+  const usualS = usualInterval(times);
   const longestS = clamp(1.5 * usualS, DROPOUT_S, SLOWEST_SAMPLING_S);
-  readings.forEach((reading, index) => {
-    const gapS = (readings[index + 1]?.at ?? activeS) - reading.at;
-    reading.seconds = gapS <= longestS ? gapS : Math.min(usualS, DROPOUT_S);
-  });
-  if (readings[0]?.at <= longestS) readings[0].seconds += readings[0].at;
-  return readings;
+  const seconds = [];
+  for (let index = 0; index < times.length; index += 1) {
+    const gapS = (times[index + 1] ?? activeS) - times[index];
+    seconds.push(gapS <= longestS ? gapS : Math.min(usualS, DROPOUT_S));
+  }
+  if (times[0] <= longestS) seconds[0] += times[0];
+  return { times, values: trace.values, seconds };
 }
 
 /** The time-weighted mean of the readings before each of `ends`; null where there are none. */
-export function meansUpTo(readings, ends) {
+export function meansUpTo({ times, values, seconds }, ends) {
+  const means = [];
   let index = 0;
-  return ends.map((end) => {
+  for (const end of ends) {
     let total = 0;
-    let seconds = 0;
-    for (; readings[index]?.at < end; index += 1) {
-      total += readings[index].value * readings[index].seconds;
-      seconds += readings[index].seconds;
+    let totalS = 0;
+    for (; times[index] < end; index += 1) {
+      total += values[index] * seconds[index];
+      totalS += seconds[index];
     }
-    return seconds ? Math.round(total / seconds) : null;
-  });
+    means.push(totalS ? Math.round(total / totalS) : null);
+  }
+  return means;
 }
 
-export const timesOf = (points) => points.map(({ at }) => at);
-
-export const distancesOf = (points) => points.map(({ distanceM }) => distanceM);
-
-/** Reads the list `wanted` where the list `known` reaches a value. Ask for rising values only. */
-export function interpolator(known, wanted) {
+/** Reads the list `wanted` where the list `known` reaches each of the rising `marks`. */
+function interpolate(known, wanted, marks) {
+  const found = [];
   let after = 0;
-  return (value) => {
-    while (after < known.length - 1 && known[after] < value) after += 1;
+  for (const mark of marks) {
+    while (after < known.length - 1 && known[after] < mark) after += 1;
     const before = Math.max(after - 1, 0);
     const span = known[after] - known[before];
-    const share = span ? clamp((value - known[before]) / span, 0, 1) : 1;
-    return wanted[before] + share * (wanted[after] - wanted[before]);
-  };
+    const share = span ? clamp((mark - known[before]) / span, 0, 1) : 1;
+    found.push(wanted[before] + share * (wanted[after] - wanted[before]));
+  }
+  return found;
 }
+
+/** A trace's values at rising `moments`. */
+export const valuesAt = ({ times, values }, moments) => interpolate(times, values, moments);
+
+/** When a trace that never falls reaches each of the rising `marks`. */
+export const timesAt = ({ times, values }, marks) => interpolate(values, times, marks);

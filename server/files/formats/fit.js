@@ -69,6 +69,7 @@ function activitiesIn(messages) {
   const sessions = limitWorkouts(sessionsIn(messages));
   const samples = (messages.record ?? []).map(sampleOf);
   const pauses = pausesIn(messages.event);
+  const isLeg = sessions.length > 1;
 
   return sessions.flatMap((session, index) => {
     if (session.sport === 'transition') return [];
@@ -80,10 +81,10 @@ function activitiesIn(messages) {
       start,
       elapsedS: session.total_elapsed_time,
       utcOffsetMin: offsetMinOf(messages.activity?.[0]),
-      isLeg: sessions.length > 1,
+      isLeg,
       totals: totalsOf(session),
       pauses: pauses.filter(({ from }) => isOwn(from)),
-      samples: samples.filter(({ time }) => isOwn(time)),
+      samples: isLeg ? samples.filter(({ time }) => isOwn(time)) : samples,
     });
   });
 }

@@ -1,6 +1,6 @@
 // Decides what is worth saying during a recording. A cue is `{ topic, tone, text }`.
 import { UNITS } from '@passada/domain/units';
-import { interpolator } from '@passada/domain/workouts/timeline';
+import { timesAt } from '@passada/domain/workouts/timeline';
 
 // The heart needs a while to follow a new step, and a reminder waits twice as long each time.
 const HEART = { settlesS: 60, marginBpm: 2, outsideS: 30, lastWordS: 20, firstRepeatS: 180 };
@@ -22,8 +22,8 @@ function createSplitCue(first) {
     const { size } = UNITS[format.units].distance;
     const distanceM = Math.floor(live.distanceM / size) * size;
     if (distanceM <= splitStart.distanceM) return null;
-    const timeAt = interpolator([before.distanceM, live.distanceM], [before.activeS, live.activeS]);
-    const activeS = timeAt(distanceM);
+    const times = [before.activeS, live.activeS];
+    const [activeS] = timesAt({ times, values: [before.distanceM, live.distanceM] }, [distanceM]);
     const speedMps = (distanceM - splitStart.distanceM) / (activeS - splitStart.activeS);
     splitStart = { distanceM, activeS };
     const text = t('cues.split', {
