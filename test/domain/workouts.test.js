@@ -110,6 +110,18 @@ describe('distance', () => {
     expect([route.type, route.coordinates.length]).toEqual(['MultiLineString', 2]);
   });
 
+  test('a route is drawn with few points where it is straight, and keeps its turning point', () => {
+    const points = times(0, 1801).map((t) => ({
+      t,
+      lat: 10 + 0.00003 * Math.min(t, 1800 - t),
+      lon: 20,
+    }));
+    const { coordinates } = report({ points }).route;
+    expect(coordinates.length).toBeLessThan(100);
+    expect(Math.max(...coordinates.map(([, lat]) => lat))).toBeCloseTo(10.027, 4);
+    expect([coordinates[0], coordinates.at(-1)].flat()).toEqual([20, 10, 20, 10]);
+  });
+
   test('a ride that was saved as a run sets no best', () => {
     expect(report({ totals: { distanceM: 15_000 } }).bestEfforts).toEqual([]);
   });
