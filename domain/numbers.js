@@ -7,7 +7,7 @@ export const mean = (values) => (values.length ? sum(values) / values.length : n
 
 export function median(values) {
   if (!values.length) return null;
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   const middle = (sorted.length - 1) / 2;
   return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
 }

@@ -1,5 +1,5 @@
 // Tells a file's sport from the name that it gives, or else from its speed.
-import { getDistance } from 'geolib';
+import { metresBetween } from '../track/geometry.js';
 
 // In order, so that 'e_biking' is not a ride. A motor does part of that work.
 const NAMES = [
@@ -28,7 +28,7 @@ function movingSpeeds(fixes) {
   let from = fixes[0];
   for (const fix of fixes) {
     if (fix.t - from.t < STRETCH_S) continue;
-    speeds.push(getDistance(from, fix) / (fix.t - from.t));
+    speeds.push(metresBetween(from, fix) / (fix.t - from.t));
     from = fix;
   }
   return speeds.filter((speed) => speed > STANDING_MPS).sort((a, b) => a - b);

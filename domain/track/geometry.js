@@ -5,8 +5,9 @@ import { getDistance, getPreciseDistance } from 'geolib';
 const PRECISION_M = 0.001;
 // About a kilometre: so small a patch is flat, and one measurement serves every fix in it.
 const PATCH_DEGREES = 0.01;
+const ROWS_TO_POLE = 90 / PATCH_DEGREES;
 
-const scales = new Map();
+const scales = new Array(2 * ROWS_TO_POLE + 1);
 
 /** The metres in a degree north and in a degree east. */
 function measureScale(lat) {
@@ -19,7 +20,7 @@ function measureScale(lat) {
 
 function scaleAt(lat) {
   const row = Math.round(lat / PATCH_DEGREES);
-  return scales.get(row) ?? scales.set(row, measureScale(row * PATCH_DEGREES)).get(row);
+  return (scales[ROWS_TO_POLE + row] ??= measureScale(row * PATCH_DEGREES));
 }
 
 const square = (value) => value * value;

@@ -7,10 +7,11 @@ const DEEPEST = 40;
 
 export const numberIn = (text) => (text ? Number(text) : undefined);
 
+const lacksOffset = (text) =>
+  !text.endsWith('Z') && /:\d\d(\.\d+)?$/.test(text) && !/[+-]\d\d:\d\d$/.test(text);
+
 /** Unix seconds. A time that states no offset is UTC, whatever the server's own zone. */
-export const timeIn = (text = '') =>
-  Date.parse(/:\d\d(\.\d+)?$/.test(text) && !/[+-]\d\d:\d\d$/.test(text) ? `${text}Z` : text) /
-  1000;
+export const timeIn = (text = '') => Date.parse(lacksOffset(text) ? `${text}Z` : text) / 1000;
 
 /**
  * `readers` maps a root element's name to a function that gives `{ file, open, close }`, whose
