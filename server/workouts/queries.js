@@ -22,6 +22,13 @@ const SUMMARY = [
   'excluded',
 ];
 
+const WITH_COPIES = `*, (
+  select json_agg(copy) from (
+    select source, external_id as "externalId", is_replaced as "isReplaced",
+      untrimmed_s as "untrimmedS", figures, detail
+    from workout_copies where workout_id = workouts.id
+  ) as copy) as copies`;
+
 const ownWorkouts = ({ db, athlete }) => db('workouts').where({ userId: athlete.id });
 
 /** Light summaries, oldest first, of the local days from one date to another, both included. */
@@ -52,14 +59,15 @@ export async function listWorkouts(scope, { limit, cursor, sport }) {
 }
 
 /** Also answers to the id of an entry that was merged into it, and to the phone's client id. */
-export async function findEntry(scope, id) {
+export async function findEntry(scope, id, columns = '*') {
+  const entry = await ownWorkouts(scope).where({ id }).first(columns);
+  if (entry) return entry;
   const copies = () =>
     scope.db('workoutCopies').where({ userId: scope.athlete.id }).select('workoutId');
   const formerly = copies()
     .where({ id })
     .unionAll(copies().whereIn('source', ['phone', 'manual']).where({ externalId: id }));
-  const entry = await ownWorkouts(scope).where({ id }).first();
-  return found(entry ?? (await ownWorkouts(scope).whereIn('id', formerly).first()));
+  return found(await ownWorkouts(scope).whereIn('id', formerly).first(columns));
 }
 
 /** An entry's copies, best first, with the `columns` asked for. */
@@ -72,9 +80,8 @@ export const copiesOf = async ({ db }, entry, columns) =>
 
 /** The whole report: the entry with its route, splits and curves. */
 export async function readWorkout(scope, id) {
-  const entry = await findEntry(scope, id);
-  const copies = await copiesOf(scope, entry, ['detail', 'untrimmedS']);
-  const recorded = copies.find((copy) => copy.source === 'phone');
+  const { copies, ...entry } = await findEntry(scope, id, scope.db.raw(WITH_COPIES));
+  const recorded = rankCopies(copies).find((copy) => copy.source === 'phone');
   return {
     ...entry,
     ...deriveDetail(copies),
