@@ -1,27 +1,18 @@
 // Stores and removes the copies that sources send. Every workout comes in through here.
+import { randomUUID } from 'node:crypto';
+
 import { OWN_SOURCES } from '@passada/domain/workouts/copy';
 
 import { change } from '../core/scope.js';
-import { inBatches, refreshEntries } from './entries.js';
+import { refreshEntries } from './entries.js';
+import { CONTENT } from './rows.js';
 
 const UNUSED_ORIGIN = /^com\.strava(\.|$)/i;
 const SPAN = ['startAt', 'endAt', 'workoutId'];
+const AFTER_ALL_STORED = 2 ** 52;
 
-// What a source may change by sending a copy again. Its offset is not here, so its day stays.
-const CONTENT = [
-  'digest',
-  'origin',
-  'sport',
-  'startAt',
-  'endAt',
-  'isLeg',
-  'untrimmedS',
-  'figures',
-  'detail',
-  'samples',
-];
-
-const keyOf = ({ source, externalId }) => `${source}/${externalId}`;
+// Half an emoji comes back from the database as a replacement character.
+const keyOf = ({ source, externalId }) => `${source}/${externalId}`.toWellFormed();
 
 const ownCopies = ({ db, athlete }) => db('workoutCopies').where({ userId: athlete.id });
 
@@ -32,7 +23,7 @@ async function storedLike(scope, copies) {
   const rows = await ownCopies(scope)
     .whereIn('source', [...new Set(copies.map((copy) => copy.source))])
     .whereRaw('external_id = any(?)', [copies.map((copy) => copy.externalId)])
-    .select('id', 'source', 'externalId', 'deleted', 'digest', ...SPAN);
+    .select('id', 'arrival', 'source', 'externalId', 'deleted', 'digest', 'utcOffsetMin', ...SPAN);
   return new Map(rows.map((row) => [keyOf(row), row]));
 }
 
@@ -49,17 +40,14 @@ async function writeCopies(scope, copies, stored) {
   const markerIds = former.filter((row) => row.deleted).map((row) => row.id);
   if (markerIds.length) await ownCopies(scope).whereIn('id', markerIds).delete();
 
-  const userId = scope.athlete.id;
-  for (const batch of inBatches(copies)) {
-    // A Buffer arrives from a worker thread as a plain Uint8Array.
-    const rows = batch.map((copy) => ({ ...copy, userId, samples: Buffer.from(copy.samples) }));
-    await scope
-      .db('workoutCopies')
-      .insert(rows)
-      .onConflict(['userId', 'source', 'externalId'])
-      .merge(CONTENT);
-  }
-  return refreshEntries(scope, [...copies, ...former.filter((row) => !row.deleted)]);
+  const incoming = copies.map((copy, index) => {
+    const row = stored.get(keyOf(copy));
+    if (!row || row.deleted)
+      return { ...copy, id: randomUUID(), arrival: AFTER_ALL_STORED + index };
+    const { id, arrival, workoutId, utcOffsetMin } = row;
+    return { ...copy, id, arrival, workoutId, utcOffsetMin };
+  });
+  return refreshEntries(scope, [...incoming, ...former.filter((row) => !row.deleted)], incoming);
 }
 
 /**
