@@ -52,8 +52,13 @@ export async function routes(app, context) {
       },
     },
     async (request) => {
-      await limitImports(request.scope.athlete.id);
-      return withUpload(request, (upload) => importUpload(request.scope, upload));
+      // The limit is looked up while the file arrives, and applied before the file is read.
+      const limitReached = limitImports(request.scope.athlete.id).catch((refusal) => refusal);
+      return withUpload(request, async (upload) => {
+        const refusal = await limitReached;
+        if (refusal) throw refusal;
+        return importUpload(request.scope, upload);
+      });
     },
   );
 

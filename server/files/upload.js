@@ -1,6 +1,6 @@
 // Receives a multipart upload into a private temporary file, for as long as it is needed.
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
+import { unlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -26,6 +26,8 @@ export async function withUpload(request, work) {
     });
     return await work({ name, path });
   } finally {
-    await rm(path, { force: true });
+    await unlink(path).catch((error) => {
+      if (error.code !== 'ENOENT') throw error;
+    });
   }
 }
