@@ -21,7 +21,9 @@ export function prepareCopy(adapted, now) {
   });
   const digest = createHash('sha256').update(samples).digest('base64');
   const analysed = analyseCopy(copy);
-  return { ...analysed, untrimmedS: analysed.figures.durationS, samples, digest };
+  // As text, thousands of coordinates cross between threads in one piece.
+  const detail = JSON.stringify(analysed.detail);
+  return { ...analysed, untrimmedS: analysed.figures.durationS, detail, samples, digest };
 }
 
 /** The normal copy that a stored `samples` column holds, cut off at `endS` if that is given. */
