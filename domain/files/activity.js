@@ -8,11 +8,22 @@ import { outingsIn, timingOf } from './timing.js';
 const FASTEST_ONE_LEG = { run: 120, walk: 80 };
 
 /**
- * What a reader fills in, with every time in Unix seconds. A sample is `{ time }` with any of
- * `lat`, `lon`, `alt`, `bpm`, `distance`, `power` and `cadence`. Where the file states them, the
- * reader adds `sportName`, `start`, `elapsedS`, `utcOffsetMin` and `isLeg`.
+ * What a reader fills in, with every time in Unix seconds. Where the file states them, the reader
+ * adds `sportName`, `start`, `elapsedS`, `utcOffsetMin` and `isLeg`.
  */
 export const newActivity = (stated) => ({ totals: {}, pauses: [], samples: [], ...stated });
+
+/** Every sample has every field, since objects of one shape are far quicker to read. */
+export const newSample = ({ time, lat, lon, alt, bpm, distance, power, cadence } = {}) => ({
+  time,
+  lat,
+  lon,
+  alt,
+  bpm,
+  distance,
+  power,
+  cadence,
+});
 
 function streamsOf(samples, start) {
   const streams = { points: [], heartRate: [], distance: [], power: [], cadence: [] };

@@ -1,5 +1,5 @@
 // Reads a GPX file's tracks as activities. The break between two segments is a pause.
-import { newActivity } from '@passada/domain/files/activity';
+import { newActivity, newSample } from '@passada/domain/files/activity';
 import { sportNamed } from '@passada/domain/files/sport';
 
 import { numberIn, timeIn } from './xml.js';
@@ -25,6 +25,8 @@ export const TRACK_TOTALS = new Map([
 ]);
 
 const SPORT_IN_TITLE = /^(running|walking|hiking|cycling)\b/i;
+
+const sampleAt = ({ lat, lon }) => newSample({ lat: numberIn(lat), lon: numberIn(lon) });
 
 /** Loggers begin a new track whenever they lose the sky, so tracks of one sport are joined. */
 function activitiesOf(tracks) {
@@ -59,7 +61,7 @@ export function gpxReader() {
   };
 
   function open(name, attributes) {
-    if (name === 'trkpt') sample = { lat: numberIn(attributes.lat), lon: numberIn(attributes.lon) };
+    if (name === 'trkpt') sample = sampleAt(attributes);
     else if (name === 'trkseg') segment = null;
     else if (name === 'gpx') file.creators.push(attributes.creator);
     else if (name === 'trk') {

@@ -1,5 +1,5 @@
 // Reads a TCX file's activities, whose totals are the sums of their laps.
-import { newActivity } from '@passada/domain/files/activity';
+import { newActivity, newSample } from '@passada/domain/files/activity';
 import { sum } from '@passada/domain/numbers';
 
 import { numberIn, timeIn } from './xml.js';
@@ -51,7 +51,7 @@ export function tcxReader() {
   };
 
   function open(name, attributes) {
-    if (name === 'Trackpoint') sample = {};
+    if (name === 'Trackpoint') sample = newSample();
     else if (name === 'Lap') activity?.laps.push({ start: timeIn(attributes.StartTime) });
     else if (name === 'Position') file.hasRoute = true;
     else if (name === 'MultiSportSession') isInMultisport = true;
