@@ -4,7 +4,7 @@ import { deriveEntry } from '@passada/domain/workouts/entry';
 import { groupCopies } from '@passada/domain/workouts/grouping';
 
 import { announce } from '../core/scope.js';
-import { column, copiesAround, inBatches, relinkCopies, saveCopies } from './rows.js';
+import { column, copiesAround, relinkCopies, saveCopies, saveEntries } from './rows.js';
 
 const KEPT_FIELDS = ['basis', 'chosenSport', 'effort', 'countsFor', 'plannedWeight'];
 
@@ -68,11 +68,10 @@ export async function refreshEntries(scope, spans, incoming = []) {
   const { entries, linked } = entriesOf(scope, copies, byId(before));
 
   const after = [...entries.values()];
-  for (const batch of inBatches(after)) await db('workouts').insert(batch).onConflict('id').merge();
-  await saveCopies(
-    scope,
-    incoming.map(({ id }) => linked.get(id)),
-  );
+  const arrived = incoming.map(({ id }) => linked.get(id));
+  const areAllNew = !before.length;
+  await saveEntries(scope, after, { areAllNew });
+  await saveCopies(scope, arrived, { areAllNew });
   await relinkCopies(scope, stored, linked);
   const gone = column(before, 'id').filter((id) => !entries.has(id));
   if (gone.length) await db('workouts').whereRaw('id = any(?)', [gone]).delete();

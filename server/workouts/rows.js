@@ -1,4 +1,4 @@
-// Reads and writes the rows of copies from which entries are derived.
+// The reads and writes that deriving entries from copies takes.
 import { MAX_HOURS } from '@passada/domain/workouts/copy';
 import { SAME_START_MS } from '@passada/domain/workouts/grouping';
 
@@ -40,9 +40,11 @@ const LINK_COPIES = `
 
 export const column = (rows, name) => rows.map((row) => row[name]);
 
-export function* inBatches(rows) {
+/** Rows that `clash` on its `key` have its `columns`, or all, replaced. New rows are quicker. */
+async function saveRows(db, table, rows, clash) {
   for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
-    yield rows.slice(from, from + ROWS_PER_INSERT);
+    const insert = db(table).insert(rows.slice(from, from + ROWS_PER_INSERT));
+    await (clash ? insert.onConflict(clash.key).merge(clash.columns) : insert);
   }
 }
 
@@ -67,20 +69,19 @@ export async function copiesAround({ db, athlete }, spans) {
   return [...copies.values()];
 }
 
+export const saveEntries = ({ db }, entries, { areAllNew }) =>
+  saveRows(db, 'workouts', entries, areAllNew ? null : { key: 'id' });
+
 /** Adds copies, or replaces their content. The database numbers the arrivals. */
-export async function saveCopies({ db, athlete }, copies) {
-  for (const batch of inBatches(copies)) {
-    const rows = batch.map(({ arrival, ...copy }) => ({
-      ...copy,
-      userId: athlete.id,
-      // A Buffer arrives from a worker thread as a plain Uint8Array.
-      samples: Buffer.from(copy.samples),
-    }));
-    await db('workoutCopies')
-      .insert(rows)
-      .onConflict(['userId', 'source', 'externalId'])
-      .merge([...CONTENT, ...LINK]);
-  }
+export function saveCopies({ db, athlete }, copies, { areAllNew }) {
+  const rows = copies.map(({ arrival, ...copy }) => ({
+    ...copy,
+    userId: athlete.id,
+    // A Buffer arrives from a worker thread as a plain Uint8Array.
+    samples: Buffer.from(copy.samples),
+  }));
+  const clash = { key: ['userId', 'source', 'externalId'], columns: [...CONTENT, ...LINK] };
+  return saveRows(db, 'workoutCopies', rows, areAllNew ? null : clash);
 }
 
 /** Updates those of the `stored` copies whose entry is another in `linked`. */
