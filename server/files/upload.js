@@ -26,8 +26,9 @@ export async function withUpload(request, work) {
     });
     return await work({ name, path });
   } finally {
-    await unlink(path).catch((error) => {
-      if (error.code !== 'ENOENT') throw error;
+    // The reply needn't wait for this, nor fail with it.
+    unlink(path).catch((err) => {
+      if (err.code !== 'ENOENT') request.log.error({ err }, 'an upload was not deleted');
     });
   }
 }
