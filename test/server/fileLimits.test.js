@@ -94,6 +94,16 @@ test('200 files sent at once are all taken', async () => {
   expect(new Set(replies.map(({ body }) => body.workouts[0].id)).size).toBe(200);
 });
 
+test('past the limit on imports, a file is refused and nothing is stored', async () => {
+  const athlete = await server.newAthlete();
+  const file = (date) => fitFile([outingAt(date, { durationS: 300 })]);
+  await importFile(athlete, file('2027-01-01'));
+  await server.context.db('rateLimits').whereLike('key', 'imports:%').update({ points: 2000 });
+
+  expect((await importFile(athlete, file('2027-01-02'))).status).toBe(429);
+  expect((await athlete.get('/v1/workouts')).body.items).toHaveLength(1);
+});
+
 test('no damage to a file makes the server fail', async () => {
   const athlete = await server.newAthlete();
   const random = seededRandom(7);

@@ -144,6 +144,13 @@ test('after a change of time zone, syncing again doubles nothing and moves no da
   expect(await athlete.entries()).toMatchObject([{ date: '2027-01-03', durationS: 900 }]);
 });
 
+test('a copy whose id ends in half an emoji is still known when it comes again', async () => {
+  const externalId = 'run 🏃'.slice(0, -1);
+  await athlete.store(copy('healthStore', 0, { externalId }));
+  await athlete.store(copy('healthStore', 7200, { externalId }));
+  expect(await athlete.entries()).toMatchObject([{ startAt: '2027-01-04T03:30:00.000Z' }]);
+});
+
 describe('multisport', () => {
   const leg = (sport, afterS) => copy('file', afterS, { sport, isLeg: true });
   const legs = [leg('run', 0), leg('cycle', 1860), leg('run', 3720)];
