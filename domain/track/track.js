@@ -14,6 +14,7 @@ const FALSE_START_M = 100;
 /**
  * Fixes `{ t, lat, lon, alt?, accuracy? }` pass through jumps → smoother → stops, and become the
  * `path` of `{ t, lat, lon, alt, distanceM, startsSegment }`, which trails them by some seconds.
+ * The stages are classes because V8 drops the optimised code of closures between two tracks.
  */
 export class Track {
   stops = new StopFilter({ onPoint: (point) => this.extendPath(point) });
