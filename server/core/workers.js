@@ -26,12 +26,14 @@ function replaceThread(error) {
 
 /**
  * Calls the export `name` of the module at `moduleUrl` with `input`, in a worker thread.
- * ArrayBuffers in `transferList` are moved there instead of copied. Refusals come back as thrown.
+ * ArrayBuffers in `transferList` are moved there instead of copied, and a `signal` stops the
+ * thread. Refusals come back as thrown.
  */
-export async function inWorker(moduleUrl, name, input, transferList) {
+export async function inWorker(moduleUrl, name, input, { transferList, signal } = {}) {
   pool ??= startPool();
   const task = { moduleUrl: String(moduleUrl), name, input };
-  const { result, refusal, invalid } = await pool.run(task, { transferList }).catch(replaceThread);
+  const running = pool.run(task, { transferList, signal });
+  const { result, refusal, invalid } = await running.catch(replaceThread);
   if (refusal) throw new Refusal(refusal.status, refusal.code, refusal);
   if (invalid) throw new ValidationError(invalid.errors, undefined, invalid.path);
   return result;

@@ -12,10 +12,18 @@ const TASKS = new URL('./tasks.js', import.meta.url);
 const inTurn = (athleteId, work) =>
   afterThoseIn(`files ${athleteId}`, () => afterThoseIn('files', work));
 
-const read = ({ athlete, now }, file) =>
-  inTurn(athlete.id, () => inWorker(TASKS, 'readUpload', { ...file, now })).catch((error) => {
+async function readWithin(seconds, input) {
+  try {
+    const signal = AbortSignal.timeout(seconds * 1000);
+    return await inWorker(TASKS, 'readUpload', input, { signal });
+  } catch (error) {
+    if (error.name === 'AbortError') throw new Refusal(413, 'fileTooSlow', { values: { seconds } });
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(413, 'tooManySamples') : error;
-  });
+  }
+}
+
+const read = ({ athlete, now, settings }, file) =>
+  inTurn(athlete.id, () => readWithin(settings.fileTimeoutS, { ...file, now }));
 
 async function store(scope, name, copies) {
   const stored = await storeCopies(scope, copies);

@@ -32,7 +32,7 @@ export function parseBytes(bytes) {
 export const readBody = async (moduleUrl, name, input) =>
   input.bytes.length <= INLINE_BYTES
     ? (await import(String(moduleUrl)))[name](input)
-    : inWorker(moduleUrl, name, input, [input.bytes.buffer]);
+    : inWorker(moduleUrl, name, input, { transferList: [input.bytes.buffer] });
 
 /** A route whose body stays bytes. Its schema describes the body, and the handler checks it. */
 export const postLarge = (app, path, schema, handler) =>

@@ -11,6 +11,7 @@ export default {
     fileTooLarge: 'This file is too large. The limit is {{megabytes}} MB, packed or unpacked.',
     fitTooLarge: 'This FIT file is too large. The limit is {{megabytes}} MB.',
     fileTooManyWorkouts: 'One file can hold at most {{limit}} workouts. Export fewer at a time.',
+    fileTooSlow: 'This file could not be read in {{seconds}} seconds. Export it again and retry.',
     archiveEmpty:
       'This ZIP holds no FIT, TCX or GPX file. If it holds other ZIPs, unpack it first.',
     archiveTooManyFiles: 'A ZIP can hold at most {{limit}} files. Split it into smaller ones.',

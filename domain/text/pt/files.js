@@ -11,6 +11,8 @@ export default {
     fileTooLarge: 'Este arquivo é grande demais. O limite é {{megabytes}} MB, compactado ou não.',
     fitTooLarge: 'Este arquivo FIT é grande demais. O limite é {{megabytes}} MB.',
     fileTooManyWorkouts: 'Um arquivo pode ter no máximo {{limit}} treinos. Exporte menos por vez.',
+    fileTooSlow:
+      'Não foi possível ler este arquivo em {{seconds}} segundos. Exporte-o de novo e tente outra vez.',
     archiveEmpty:
       'Este ZIP não tem nenhum arquivo FIT, TCX ou GPX. Se houver outros ZIPs dentro, descompacte-o antes.',
     archiveTooManyFiles:
