@@ -11,10 +11,19 @@ import { meansUpTo, sensorReadings, traceOf } from './timeline.js';
 // Samples that cover about the whole of a stated distance are stretched to agree with it.
 const AGREEMENT = 0.1;
 const NO_PROGRESS = { times: [], values: [] };
+// Some bike computers state an average that is twice what they sampled.
+const MOST_OVER_SAMPLED = 1.5;
 
 const whole = (value) => (Number.isFinite(value) ? Math.round(value) : null);
 
 const meanOf = (readings) => meansUpTo(readings, [Infinity])[0];
+
+/** The source's own average, unless samples of most of the workout show that it is far too high. */
+function averageOf(stated, readings, durationS) {
+  const sampled = meanOf(readings);
+  const isRefuted = stated > MOST_OVER_SAMPLED * sampled && sum(readings.seconds) > durationS / 2;
+  return isRefuted ? sampled : (whole(stated) ?? sampled);
+}
 
 /** Kept instead of time in zones, so that the analysis doesn't depend on whose workout it is. */
 function secondsByBpm({ values, seconds }) {
@@ -77,10 +86,10 @@ function measure(copy) {
       durationS: whole(durationS),
       distanceM: whole(distanceM),
       ascentM: whole(totals.ascentM || (track.ascentM ?? totals.ascentM)),
-      avgHr: whole(totals.avgHr) ?? meanOf(heartRate),
+      avgHr: averageOf(totals.avgHr, heartRate, durationS),
       maxHr: whole(totals.maxHr) ?? (bpmSeconds && Math.max(...Object.keys(bpmSeconds))),
       avgPowerW: whole(totals.avgPowerW) ?? (meanOf(power) || null),
-      cadence: whole(totals.cadence) ?? meanOf(cadence),
+      cadence: averageOf(totals.cadence, cadence, durationS),
       calories: whole(totals.calories),
       bpmSeconds,
       fastest: hasMoved ? fastestTimes(progress) : null,

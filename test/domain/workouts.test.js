@@ -127,6 +127,15 @@ describe('distance', () => {
   });
 });
 
+test.each([
+  [131, 1800, 70],
+  [74, 1800, 74],
+  [131, 300, 131],
+])('a stated cadence of %i, with %i s of samples at 70, shows as %i', (stated, sampledS, shown) => {
+  const cadence = times(0, sampledS).map((t) => ({ t, value: 70 }));
+  expect(report({ sport: 'cycle', cadence, totals: { cadence: stated } }).cadence).toBe(shown);
+});
+
 test('calories are estimated only where there is more than time to go by', () => {
   expect(report({ totals: { distanceM: 5000 } })).toMatchObject({
     calories: 350,
