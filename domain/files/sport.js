@@ -1,5 +1,6 @@
 // Tells a file's sport from the name that it gives, or else from its speed.
 import { metresBetween } from '../track/geometry.js';
+import { STILL_MPS } from '../track/stillness.js';
 
 // In order, so that 'e_biking' is not a ride. A motor does part of that work.
 const NAMES = [
@@ -11,7 +12,6 @@ const NAMES = [
 ];
 
 const STRETCH_S = 20;
-const STANDING_MPS = 0.4;
 const FASTEST_WALK_MPS = 2;
 const FASTEST_RUN_MPS = 5.3;
 // A slow ride has a runner's usual speed, but its descents give it away.
@@ -31,7 +31,7 @@ function movingSpeeds(fixes) {
     speeds.push(metresBetween(from, fix) / (fix.t - from.t));
     from = fix;
   }
-  return speeds.filter((speed) => speed > STANDING_MPS).sort((a, b) => a - b);
+  return speeds.filter((speed) => speed > STILL_MPS).sort((a, b) => a - b);
 }
 
 export function sportFromSpeed(fixes) {
