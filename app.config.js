@@ -1,11 +1,16 @@
 // The app's identity, native configuration and build settings.
+import { PRIVACY_PATH } from './domain/privacy.js';
 import { PERMISSION_TEXTS } from './plugins/permissionTexts.js';
+import { withPrivacyPolicy } from './plugins/withPrivacyPolicy.js';
 import { withStorageSize } from './plugins/withStorageSize.js';
 
 const GROUND = '#0f172a';
 const APP_ID = 'app.passada';
 const MAPBOX_TILES =
   'https://api.mapbox.com/styles/v1/mapbox/{theme}-v11/tiles/256/{z}/{x}/{y}{density}';
+// A patch of open sea, on which Mapbox draws the logo that every map of theirs must show.
+const MAPBOX_LOGO =
+  'https://api.mapbox.com/styles/v1/mapbox/dark-v11/static/-30,-30,10/100x32@2x?attribution=false';
 
 const HEALTH_READS = [
   'EXERCISE',
@@ -33,6 +38,8 @@ const HEALTH_READS = [
   'HEALTH_DATA_IN_BACKGROUND',
 ];
 
+const apiUrl = process.env.API_URL;
+const mapboxToken = process.env.MAPBOX_TOKEN;
 const google = {
   webClientId: process.env.GOOGLE_WEB_CLIENT_ID,
   iosClientId: process.env.GOOGLE_IOS_CLIENT_ID,
@@ -47,7 +54,7 @@ export const passadaConfig = (assets) => ({
   name: 'Passada',
   slug: 'passada',
   scheme: 'passada',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: GROUND,
@@ -98,23 +105,28 @@ export const passadaConfig = (assets) => ({
         isAndroidBackgroundLocationEnabled: false,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['react-native-ble-plx', { modes: ['central'] }],
     withStorageSize,
-    'react-native-health-connect',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [withPrivacyPolicy, `${apiUrl}${PRIVACY_PATH}`],
+    // Without a scene, an app built for iOS 27 stops at launch.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     '@kingstinct/react-native-healthkit',
-    'expo-notifications',
+    // Android draws only this icon's outline. A recording's notification uses it too.
+    ['expo-notifications', { icon: `${assets}/notification.png`, color: '#2563eb' }],
     'expo-background-task',
     'expo-apple-authentication',
     googlePlugin,
   ].filter(Boolean),
   extra: {
     google,
-    apiUrl: process.env.API_URL,
-    tileUrl: process.env.MAPBOX_TOKEN && `${MAPBOX_TILES}?access_token=${process.env.MAPBOX_TOKEN}`,
+    apiUrl,
+    tileUrl: mapboxToken && `${MAPBOX_TILES}?access_token=${mapboxToken}`,
+    mapLogoUrl: mapboxToken && `${MAPBOX_LOGO}&access_token=${mapboxToken}`,
   },
 });
 

@@ -13,7 +13,28 @@ const mayNotImport = {
 };
 const zones = Object.entries(mayNotImport).map(([target, from]) => ({ target, from }));
 
-const useTheClock = 'Take the time from the clock that is handed in.';
+const forbidden = (message, selectors) => selectors.map((selector) => ({ selector, message }));
+
+const ownClocks = forbidden('Take the time from the clock that is handed in.', [
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+  'MemberExpression[object.name="Date"][property.name="now"]',
+]);
+
+// Node and Chromium have all of these, so no test would notice one.
+const HERMES_LACKS = 'Hermes, which runs this code on a phone, lacks this or gets it wrong.';
+const ITERATOR_HELPER = '/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/';
+const notInHermes = forbidden(HERMES_LACKS, [
+  'MemberExpression[property.name=/^to(Sorted|Reversed|Spliced)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name=/^(globalThis|global|window)$/][property.name="crypto"]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object[callee.property.name="matchAll"]`,
+  `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object[callee.property.name=/^(keys|values|entries)$/][arguments.length=0]`,
+  'Literal[regex.flags=/v/]',
+  '[callee.name="RegExp"][arguments.1.value=/v/]',
+  String.raw`Literal[regex.pattern=/\[\^[^\]]*\\P\{/]`,
+]);
 
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'test-results/'] },
@@ -32,15 +53,29 @@ export default defineConfig([
     },
   },
   {
-    files: ['app/**', 'src/**', 'domain/**', 'server/**'],
+    files: ['server/**'],
     ignores: ['server/main.js'],
+    rules: { 'no-restricted-syntax': ['error', ...ownClocks] },
+  },
+  {
+    files: ['app/**', 'src/**', 'domain/**'],
     rules: {
-      'no-restricted-syntax': [
+      'no-restricted-syntax': ['error', ...ownClocks, ...notInHermes],
+      'no-restricted-globals': [
         'error',
-        { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: useTheClock },
+        ...['crypto', 'Iterator'].map((name) => ({ name, message: HERMES_LACKS })),
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'src/**'],
+    ignores: ['src/lib/storage.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
         {
-          selector: 'MemberExpression[object.name="Date"][property.name="now"]',
-          message: useTheClock,
+          name: '@react-native-async-storage/async-storage',
+          message: 'Use src/lib/storage.js, which keys every value by athlete.',
         },
       ],
     },

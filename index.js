@@ -2,6 +2,7 @@
 import Constants from 'expo-constants';
 
 import startApp from './app/startApp';
+import { followTimeZone } from './src/lib/followTimeZone';
 import { phoneAdapters } from './src/services/phoneAdapters';
 
 startApp({
@@ -9,3 +10,4 @@ startApp({
   clock: { now: () => new Date() },
   ...phoneAdapters,
 });
+followTimeZone();

@@ -9,6 +9,8 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   'd3-',
   'internmap',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const projectFor = (platform, otherPlatform) => ({

@@ -7,7 +7,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/support/buildWebApp.js',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

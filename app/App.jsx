@@ -1,5 +1,5 @@
 // The providers that every screen sits in.
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,16 +11,15 @@ import Navigation from './Navigation';
 
 export default function App({ services }) {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const { queryClient, persistOptions } = services.cache;
 
   return (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <QueryClientProvider client={services.cache.queryClient}>
           <SafeAreaProvider>
             <ThemeProvider>{(hasFonts || fontError) && <Navigation />}</ThemeProvider>
           </SafeAreaProvider>
-        </PersistQueryClientProvider>
+        </QueryClientProvider>
       </ServicesContext>
     </GestureHandlerRootView>
   );

@@ -9,6 +9,7 @@ import { useTheme } from '../src/context/theme';
 import { useAccountStage } from '../src/hooks/account/useAccountStage';
 import { useAccountSync } from '../src/hooks/account/useAccountSync';
 import AccountLoadingScreen from './auth/AccountLoadingScreen';
+import ConfirmAddressScreen from './auth/ConfirmAddressScreen';
 import SignInScreen from './auth/SignInScreen';
 import OnboardingScreen from './onboarding/OnboardingScreen';
 import { SCREENS, TABS } from './screens';
@@ -18,6 +19,7 @@ const Stack = createNativeStackNavigator();
 
 const SCREENS_BY_STAGE = {
   signedOut: [{ name: 'SignIn', component: SignInScreen }],
+  confirming: [{ name: 'ConfirmAddress', component: ConfirmAddressScreen }],
   onboarding: [{ name: 'Onboarding', component: OnboardingScreen }],
   ready: [{ name: 'Tabs', component: Tabs }, ...SCREENS],
 };
@@ -30,6 +32,7 @@ const LINKING = {
     initialRouteName: 'Tabs',
     screens: {
       SignIn: 'sign-in',
+      ConfirmAddress: 'confirm',
       Onboarding: 'welcome',
       Tabs: { screens: pathsOf(TABS) },
       ...pathsOf(SCREENS),

@@ -4,13 +4,26 @@ import devices from './devices/screens';
 import files from './files/screens';
 import health from './health/screens';
 import progress from './progress/screens';
+import race from './race/screens';
 import record from './record/screens';
 import settings from './settings/screens';
 import strength from './strength/screens';
 import week from './week/screens';
 import workouts from './workouts/screens';
 
-const AREAS = [week, workouts, record, coach, health, strength, progress, devices, files, settings];
+const AREAS = [
+  week,
+  workouts,
+  record,
+  coach,
+  health,
+  strength,
+  race,
+  progress,
+  devices,
+  files,
+  settings,
+];
 
 export const TABS = AREAS.flatMap((area) => area.tab ?? []);
 export const SCREENS = AREAS.flatMap((area) => area.screens ?? []);

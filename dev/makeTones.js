@@ -5,6 +5,8 @@ import { wavFile } from './samples/wavFile.js';
 
 const RATE = 16_000;
 const NOTE_S = 0.16;
+// On Android no cue can last, or keep the music low, for longer than the silence under it.
+const SILENCE = { seconds: 15, rate: 8000 };
 const [C5, E5, G5, A5, C6, REST] = [523.25, 659.26, 783.99, 880, 1046.5, 0];
 
 const TONES = {
@@ -13,7 +15,6 @@ const TONES = {
   mark: [G5],
   done: [C5, E5, G5, C6],
   alert: [C6, REST, C6],
-  silence: [REST, REST, REST],
 };
 
 /** A quick rise and a long fall, so that no note clicks. */
@@ -24,7 +25,8 @@ const note = (hertz) =>
     return 26_000 * loudness * Math.sin((2 * Math.PI * hertz * index) / RATE);
   });
 
-for (const [name, notes] of Object.entries(TONES)) {
-  const file = new URL(`../assets/tones/${name}.wav`, import.meta.url);
-  writeFileSync(file, wavFile(notes.flatMap(note), RATE));
-}
+const write = (name, samples, rate) =>
+  writeFileSync(new URL(`../assets/tones/${name}.wav`, import.meta.url), wavFile(samples, rate));
+
+for (const [name, notes] of Object.entries(TONES)) write(name, notes.flatMap(note), RATE);
+write('silence', Array(SILENCE.seconds * SILENCE.rate).fill(0), SILENCE.rate);

@@ -7,7 +7,7 @@ import { parseArgs } from 'node:util';
 
 import { startPanel } from './panel/server.js';
 import { STAND_INS } from './servers/index.js';
-import { expoCommand } from './stack/expo.js';
+import { metroCommand } from './stack/expo.js';
 import { startStack } from './stack/index.js';
 import { freePort } from './stack/ports.js';
 import { ensureDatabase } from './stack/postgres.js';
@@ -46,10 +46,11 @@ async function run() {
 
   const reach = phone ? ['--lan', '--dev-client', '--scheme', 'passada'] : ['--localhost'];
   const expo = spawn(
-    ...expoCommand(['start', 'dev', '--port', String(appPort), ...reach], {
-      env: { PASSADA_PANEL: JSON.stringify({ url: panel.url, config: stack.appConfig }) },
-      stdio: ['ignore', 'inherit', 'inherit'],
-    }),
+    ...metroCommand(
+      ['--port', String(appPort), ...reach],
+      { url: panel.url, config: stack.appConfig },
+      { stdio: ['ignore', 'inherit', 'inherit'] },
+    ),
   );
   expo.on('exit', async (code) => {
     await Promise.all([panel.close(), stack.close()]);

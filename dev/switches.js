@@ -3,6 +3,7 @@
 export const SWITCHES = [
   { name: 'replaySpeed', label: 'Recording speed', options: ['1×', '10×', '60×'] },
   { name: 'movement', label: 'The athlete is', options: ['moving', 'standing'] },
+  { name: 'effort', label: 'Their effort is', options: ['on target', 'too hard', 'too easy'] },
   {
     name: 'locationAccess',
     label: 'Location access',
@@ -11,6 +12,7 @@ export const SWITCHES = [
   { name: 'gpsSignal', label: 'GPS signal', options: ['good', 'weak', 'lost'] },
   { name: 'bluetooth', label: 'Bluetooth', options: ['granted', 'denied', 'off'] },
   { name: 'strap', label: 'Heart rate strap', options: ['worn', 'dropped'] },
+  { name: 'powerMeter', label: 'Power meter', options: ['awake', 'dropped'] },
   { name: 'disk', label: 'Phone storage', options: ['roomy', 'almost full'] },
   {
     name: 'healthAccess',

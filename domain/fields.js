@@ -2,6 +2,7 @@
 import * as yup from 'yup';
 
 import { isPlainDate } from './calendar.js';
+import { readWithUnits } from './typedUnits.js';
 
 /** A yup message that `describeProblem` words from the catalogue's `invalid.<key>`. */
 export const problem = (key, values) => ({ key, values });
@@ -10,12 +11,15 @@ export const REQUIRED = problem('required');
 
 const blankToNull = (value, typed) => (typeof typed === 'string' && !typed.trim() ? null : value);
 
-/** Reads a number as people type it: '72,5' and ' 72.5 ' are both 72.5. Blank is null. */
-export function readTypedNumber(typed) {
+/**
+ * Reads a number as people type it: '72,5' and ' 72.5 ' are both 72.5, and blank is null.
+ * With a `measure` it may name its unit, as in '72,5 kg' or '160 lb', and is then made metric.
+ */
+export function readTypedNumber(typed, measure) {
   if (typeof typed !== 'string') return typed;
   const text = typed.trim().replace(',', '.');
   if (!text) return null;
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : NaN;
+  return /^-?(\d+\.?\d*|\.\d+)$/.test(text) ? Number(text) : readWithUnits(text, measure);
 }
 
 /** `measure` names the formatter that writes the bounds in the athlete's units. */
@@ -23,7 +27,7 @@ export function numberField(min, max, measure) {
   const outOfRange = problem('between', { min, max, measure });
   return yup
     .number()
-    .transform((_, typed) => readTypedNumber(typed))
+    .transform((_, typed) => readTypedNumber(typed, measure))
     .typeError(problem('number'))
     .min(min, outOfRange)
     .max(max, outOfRange);
@@ -58,7 +62,9 @@ export const optional = (field) => field.nullable().default(null);
 /** A sentence that names the field and the cause. */
 export function describeProblem({ path, message, label }, { t, format }) {
   const { key = 'form', values = {} } = message ?? {};
-  const field = label ?? t(`fields.${path || 'request'}`, { defaultValue: path });
+  // An item of a list goes by the list's name.
+  const name = path ? path.replace(/\[\d+]/g, '') : 'request';
+  const field = label ?? t(`fields.${name}`, { defaultValue: path });
   const write = format[values.measure];
   const bounds = write ? { min: write(values.min), max: write(values.max) } : {};
   return t(`invalid.${key}`, { ...values, ...bounds, field });

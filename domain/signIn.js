@@ -1,7 +1,7 @@
 // What the sign-in form and its routes accept.
 import * as yup from 'yup';
 
-import { problem, REQUIRED, textField } from './fields.js';
+import { optional, problem, REQUIRED, textField, uuidField } from './fields.js';
 
 const whenText = (change) => (value) => (typeof value === 'string' ? change(value) : value);
 
@@ -16,4 +16,6 @@ const code = textField(40)
   .matches(/^\d{6}$/, problem('code'));
 
 export const codeRequestSchema = yup.object({ email });
-export const codeCheckSchema = yup.object({ email, code });
+
+/** A phone that sends a random `attemptId` may send the same code again, in case a reply is lost. */
+export const codeCheckSchema = yup.object({ email, code, attemptId: optional(uuidField()) });

@@ -1,7 +1,8 @@
-// Five heart rate zones, as shares of the reserve between resting and maximum heart rate.
+// Five zones, as shares of the heart rate reserve or of threshold power.
 import { ageOn } from './calendar.js';
 
 const ZONE_STARTS = [0.5, 0.6, 0.7, 0.8, 0.9];
+const POWER_ZONE_STARTS = [0, 0.56, 0.76, 0.91, 1.06];
 const ASSUMED_REST_HR = 60;
 
 export const ZONE_INDEXES = [1, 2, 3, 4, 5];
@@ -37,3 +38,16 @@ export function zoneOf(bpm, zones) {
   while (index > 1 && bpm < zones[index - 1].lowBpm) index -= 1;
   return index;
 }
+
+/** `[{ index, lowW, highW }]`. Zone 5 has no top, so its `highW` is null. */
+export function powerZonesFor(thresholdPowerW) {
+  const starts = POWER_ZONE_STARTS.map((share) => Math.round(share * thresholdPowerW));
+  return starts.map((lowW, position) => ({
+    index: position + 1,
+    lowW,
+    highW: position + 1 < starts.length ? starts[position + 1] - 1 : null,
+  }));
+}
+
+export const powerZoneOf = (watts, thresholdPowerW) =>
+  powerZonesFor(thresholdPowerW).filter(({ lowW }) => watts >= lowW).length;

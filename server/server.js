@@ -1,8 +1,10 @@
 // Puts the server together from the settings, clock and log that its entry hands in.
+import { userOfToken } from './auth/sessions.js';
 import { openDatabase, setUpDatabase } from './core/database.js';
 import { startJobs } from './core/jobs.js';
 import { features } from './features.js';
 import { createApp } from './http/app.js';
+import { explainDatabase, explainListening } from './startUp.js';
 
 async function sweep(context) {
   const now = context.clock.now();
@@ -19,12 +21,17 @@ const QUEUES = Object.assign(
 
 export async function startServer({ settings, clock, log }) {
   const db = openDatabase(settings.databaseUrl, log);
-  const jobs = await setUpDatabase(db, () => startJobs(settings.databaseUrl, QUEUES, log));
+  const jobs = await setUpDatabase(db, () => startJobs(settings.databaseUrl, QUEUES, log)).catch(
+    explainDatabase,
+  );
   const context = { settings, clock, log, db, jobs, features };
+  for (const feature of features) await feature.catchUp?.(context);
   await jobs.work(context);
 
-  const app = await createApp(context);
-  const url = await app.listen({ host: settings.host, port: settings.port });
+  const app = await createApp(context, userOfToken).catch(explainListening);
+  const url = await app
+    .listen({ host: settings.host, port: settings.port })
+    .catch(explainListening);
 
   return {
     url,

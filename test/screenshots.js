@@ -1,28 +1,48 @@
 // `npm run screenshots`: makes the README's pictures from the running app.
 import path from 'node:path';
 
+import { SAMPLES } from '../dev/samples/index.js';
+import { liveUntil } from '../dev/samples/life.js';
 import { ROOT } from '../dev/stack/expo.js';
 import { goOnFor, pairStrap, startRecording } from './support/recording.js';
-import { newShowcase } from './support/showcase.js';
 import { withBrowser } from './support/withBrowser.js';
 
+const MARATHONER = {
+  ...SAMPLES.find(({ email }) => email.startsWith('marathoner')),
+  illInWeek: null,
+};
+// A day with threshold blocks, in the time zone that the samples live in.
+const NOW = new Date('2027-01-05T08:00');
+const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
 await withBrowser({}, async ({ server, newPhone }) => {
-  const { page, app } = await newPhone({ deviceScaleFactor: 1.5, reducedMotion: 'reduce' });
+  const { page, app } = await newPhone({
+    deviceScaleFactor: 1.5,
+    reducedMotion: 'reduce',
+    timezoneId: timeZone,
+  });
   const picture = (name) => page.screenshot({ path: path.join(ROOT, `docs/screens/${name}.png`) });
 
-  const { email, paths } = await newShowcase(server, { language: 'en' });
-  await app.signIn(email);
-  const screens = { week: '/', workout: paths.workout, coach: '/coach', health: '/health' };
+  const athlete = await liveUntil(server, MARATHONER, NOW);
+  const { week } = (await athlete.get('/v1/plan/weeks/2026-12-21')).body;
+  const { completedWorkoutId } = week.days.find(({ type }) => type === 'tempo');
+  await app.signIn(athlete.email);
+  const screens = {
+    season: '/race',
+    workout: `/workouts/${completedWorkoutId}`,
+    health: '/health',
+    week: '/',
+  };
   for (const [name, address] of Object.entries(screens)) {
     await app.open(address);
     await page.waitForLoadState('networkidle');
     await picture(name);
   }
 
-  await app.openTab('Record');
+  await app.tap('Start guided run');
   await pairStrap(app);
   await startRecording(app);
-  await goOnFor(page, 750);
+  await goOnFor(page, 2100);
   await page.waitForFunction(() => [...document.images].every((tile) => tile.complete));
   await picture('record');
 });

@@ -1,13 +1,15 @@
 // Sign-in: one card on a gradient, asking for an e-mail address and then for its code.
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { Image, ScrollView, StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import appIcon from '../../assets/icon.png';
 import PreferenceField from '../../src/components/profile/PreferenceField';
+import PrivacyLink from '../../src/components/profile/PrivacyLink';
 import Banner from '../../src/components/ui/Banner';
 import Card from '../../src/components/ui/Card';
 import Frame from '../../src/components/ui/Frame';
+import Scroller from '../../src/components/ui/Scroller';
 import Stack from '../../src/components/ui/Stack';
 import Text from '../../src/components/ui/Text';
 import { RADIUS, SPACE } from '../../src/constants/layout';
@@ -32,7 +34,7 @@ export default function SignInScreen() {
 
   return (
     <Frame>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         <Stack gap="sm" centred>
           <Image source={appIcon} alt="" style={styles.icon} />
           <Text variant="display" role="heading" aria-level={1}>
@@ -56,7 +58,11 @@ export default function SignInScreen() {
         )}
         <Card large>
           {isCodeSent ? (
-            <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
+            <CodeForm
+              email={email}
+              leaveLabel={t('signIn.changeEmail')}
+              onLeave={() => setIsCodeSent(false)}
+            />
           ) : (
             <>
               <EmailForm email={email} onSent={askForCode} />
@@ -64,8 +70,11 @@ export default function SignInScreen() {
             </>
           )}
         </Card>
-        <PreferenceField name="language" />
-      </ScrollView>
+        <Stack gap="sm">
+          <PreferenceField name="language" />
+          <PrivacyLink />
+        </Stack>
+      </Scroller>
     </Frame>
   );
 }

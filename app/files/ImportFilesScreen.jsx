@@ -17,7 +17,7 @@ const FOLLOW_TOP = { disabled: true };
 
 export default function ImportFilesScreen() {
   const { t } = useText();
-  const { queued, results, pick, discard } = useFileImports();
+  const { queued, results, pick, discard, retry } = useFileImports();
   const files = [...queued, ...results];
   const choose = (
     <>
@@ -45,10 +45,10 @@ export default function ImportFilesScreen() {
           data={files}
           keyExtractor={(file) => file.id}
           maintainVisibleContentPosition={FOLLOW_TOP}
-          ListHeaderComponent={<ImportTally files={files} />}
+          ListHeaderComponent={<ImportTally queued={queued} results={results} />}
           renderItem={({ item }) =>
             item.isPending ? (
-              <QueuedFile file={item} onDiscard={discard} />
+              <QueuedFile file={item} onDiscard={discard} onRetry={retry} />
             ) : (
               <FileResult file={item} />
             )

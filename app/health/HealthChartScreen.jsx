@@ -1,4 +1,5 @@
 // One kind of reading over a week, a month or a year.
+import { readingName } from '@passada/domain/health/format';
 import { READING_KINDS, TYPED_KINDS } from '@passada/domain/health/kinds';
 
 import CareWarning from '../../src/components/health/CareWarning';
@@ -19,15 +20,16 @@ import { sourceLineOf } from './sourceLine';
 export default function HealthChartScreen({ route }) {
   const kind = READING_KINDS.find((known) => known === route.params.kind) ?? 'sleep';
   const { t } = useText();
-  const { query, ...view } = useHealthChart(kind);
+  const { query, entries, ...view } = useHealthChart(kind, route.params);
+  const method = query.data?.method ?? null;
 
   return (
     <Screen
-      title={t(`readings.${kind}`)}
+      title={readingName({ kind, method }, t)}
       source={query.data ? sourceLineOf(query.data.sources, t) : 'account'}
       onRefresh={query.refetch}
     >
-      {kind === 'bpSys' && <CareWarning />}
+      {kind === 'bpSys' && <CareWarning comesIntoView />}
       <PeriodPicker {...view} />
       <Loaded query={query} skeleton={[340, 80]}>
         {(chart) =>
@@ -43,9 +45,9 @@ export default function HealthChartScreen({ route }) {
         }
       </Loaded>
       {TYPED_KINDS.includes(kind) && <AddReadingButton kind={kind} />}
-      {query.data?.entries.length > 0 && <EntryList entries={query.data.entries} />}
+      {entries.length > 0 && <EntryList entries={entries} />}
       <Card title={t('health.chart.about')}>
-        <Text tone="soft">{t(`health.about.${kind}`)}</Text>
+        <Text tone="soft">{t([`health.about.${method}`, `health.about.${kind}`])}</Text>
         <Text variant="caption" tone="secondary">
           {t('health.notMedical')}
         </Text>

@@ -1,6 +1,8 @@
 // What Passada is and is not, and what it does with the athlete's data.
+import { PRIVACY_TOPICS } from '@passada/domain/privacy';
 import Constants from 'expo-constants';
 
+import PrivacyLink from '../../src/components/profile/PrivacyLink';
 import Banner from '../../src/components/ui/Banner';
 import Card from '../../src/components/ui/Card';
 import IconBadge from '../../src/components/ui/IconBadge';
@@ -15,6 +17,7 @@ const TOPIC_ICONS = {
   sensors: 'location',
   healthStore: 'heart',
   others: 'git-network',
+  howLong: 'time',
   leaving: 'exit',
 };
 
@@ -29,22 +32,23 @@ export default function AboutScreen() {
       <Banner
         tone="action"
         icon="medkit"
-        title={t('about.medical.title')}
-        message={t('about.medical.text')}
+        title={t('privacy.medical.title')}
+        message={t('privacy.medical.text')}
       />
-      {Object.entries(TOPIC_ICONS).map(([topic, icon]) => (
+      {PRIVACY_TOPICS.map((topic) => (
         <Card key={topic}>
           <Row gap="md">
-            <IconBadge name={icon} size={36} />
+            <IconBadge name={TOPIC_ICONS[topic]} size={36} />
             <Text variant="heading" role="heading" aria-level={2} grow>
-              {t(`about.${topic}.title`)}
+              {t(`privacy.${topic}.title`)}
             </Text>
           </Row>
-          <Text tone="soft">{t(`about.${topic}.text`)}</Text>
+          <Text tone="soft">{t(`privacy.${topic}.text`)}</Text>
         </Card>
       ))}
+      <PrivacyLink />
       <Text variant="caption" tone="soft" centred>
-        {t('about.version', { version: Constants.expoConfig.version })}
+        {t('settings.version', { version: Constants.expoConfig.version })}
         {'\n'}
         {t('common.tagline')}
       </Text>

@@ -1,8 +1,9 @@
-// Edits the athlete's body and heart rates, and shows the zones that follow from them.
+// Edits the athlete's body, health answers and heart rates, and shows the zones that follow from them.
 import { profileFormSchema } from '@passada/domain/profile';
 
 import UnsavedGuard from '../../src/components/form/UnsavedGuard';
 import BodyFields from '../../src/components/profile/BodyFields';
+import HealthQuestions from '../../src/components/profile/HealthQuestions';
 import HeartRateFields from '../../src/components/profile/HeartRateFields';
 import Button from '../../src/components/ui/Button';
 import Card from '../../src/components/ui/Card';
@@ -13,13 +14,21 @@ import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useText } from '../../src/hooks/useText';
 import ZoneList from './components/ZoneList';
 
-const schema = profileFormSchema.pick(['birthDate', 'weightKg', 'heightCm', 'maxHr', 'restHr']);
+const FIELDS = [
+  'birthDate',
+  'weightKg',
+  'heightCm',
+  'maxHr',
+  'restHr',
+  'hasRecentInjury',
+  'hasCondition',
+];
+const schema = profileFormSchema.pick(FIELDS);
 
-function answersOf({ profile, zoneBasis }) {
-  const { birthDate, weightKg, heightCm, restHr } = profile;
-  const maxHr = zoneBasis.maxHrSource === 'given' ? profile.maxHr : null;
-  return { birthDate, weightKg, heightCm, maxHr, restHr };
-}
+const answersOf = ({ profile, zoneBasis }) => ({
+  ...Object.fromEntries(FIELDS.map((name) => [name, profile[name]])),
+  maxHr: zoneBasis.maxHrSource === 'given' ? profile.maxHr : null,
+});
 
 export default function ProfileScreen() {
   const { t } = useText();
@@ -47,6 +56,7 @@ export default function ProfileScreen() {
       <Card>
         <BodyFields form={form} />
       </Card>
+      <HealthQuestions form={form} />
       <Card title={t('profile.heartRate')}>
         <HeartRateFields form={form} />
       </Card>

@@ -10,7 +10,13 @@ import { useText } from '../../src/hooks/useText';
 import AccountActions from './components/AccountActions';
 import MaxHrSuggestion from './components/MaxHrSuggestion';
 
-const TRAINING_ICONS = { Profile: 'person', Calendar: 'calendar', Race: 'flag', Devices: 'watch' };
+const TRAINING_ICONS = {
+  Goal: 'trophy',
+  Race: 'flag',
+  Calendar: 'calendar',
+  Profile: 'person',
+  Devices: 'watch',
+};
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useText();

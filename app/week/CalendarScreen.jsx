@@ -1,4 +1,4 @@
-// The athlete's sport and calendar. Saving them makes a proposal, and never changes the plan itself.
+// The athlete's sport and calendar. A usual time applies at once, and the rest becomes a proposal.
 import { profileFormSchema } from '@passada/domain/profile';
 
 import FormField from '../../src/components/form/FormField';
@@ -13,7 +13,6 @@ import ErrorBanner from '../../src/components/ui/ErrorBanner';
 import Screen from '../../src/components/ui/Screen';
 import Text from '../../src/components/ui/Text';
 import { useChangeProfile, useMe } from '../../src/hooks/account/useMe';
-import { usePlan } from '../../src/hooks/plan/usePlan';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useText } from '../../src/hooks/useText';
 
@@ -23,7 +22,6 @@ const schema = profileFormSchema.pick(FIELDS);
 export default function CalendarScreen() {
   const { t } = useText();
   const { profile } = useMe().data;
-  const limitInForce = usePlan().data?.weeklyLimitMin;
   const form = useSchemaForm(
     schema,
     Object.fromEntries(FIELDS.map((name) => [name, profile[name]])),
@@ -62,7 +60,7 @@ export default function CalendarScreen() {
           name="weeklyLimitMin"
           as={NumberField}
           unit="min"
-          placeholder={String(limitInForce ?? t('common.optional'))}
+          placeholder={t('common.optional')}
           hint={t('calendarScreen.limitHint')}
         />
       </Card>

@@ -1,4 +1,4 @@
-// Proposal Detail: the load figures, the reason and the day-by-day diff behind a proposal.
+// Proposal Detail: why, the day-by-day diff, and the load figures behind it.
 import DiffRow from '../../src/components/plan/DiffRow';
 import ProposalActions from '../../src/components/plan/ProposalActions';
 import Banner from '../../src/components/ui/Banner';
@@ -8,9 +8,10 @@ import Loaded from '../../src/components/ui/Loaded';
 import Screen from '../../src/components/ui/Screen';
 import { useProposal } from '../../src/hooks/plan/useProposal';
 import { useText } from '../../src/hooks/useText';
-import LoadFigures from './components/LoadFigures';
+import { diffsOf } from '../../src/lib/plan/days';
 import Offer from './components/Offer';
-import ProposalReason from './components/ProposalReason';
+import LoadFigures from './components/proposal/LoadFigures';
+import ProposalReason from './components/proposal/ProposalReason';
 
 export default function ProposalScreen({ navigation, route }) {
   const { t, format } = useText();
@@ -20,20 +21,24 @@ export default function ProposalScreen({ navigation, route }) {
   const askCoach = () =>
     navigation.popTo('Tabs', {
       screen: 'Coach',
-      params: { ask: t('review.question'), about: { kind: 'proposal', id: proposal.id } },
+      params: { ask: t('proposalScreen.question'), about: { kind: 'proposal', id: proposal.id } },
     });
 
   return (
     <Screen
       title={
         proposal
-          ? t('review.weekOf', { date: format.dayMonth(proposal.weekStart) })
-          : t('review.title')
+          ? t('proposalScreen.weekOf', { date: format.dayMonth(proposal.weekStart) })
+          : t('proposalScreen.title')
       }
       source="calculated"
       actions={
         proposal && (
-          <IconButton icon="chatbubbles-outline" label={t('review.askCoach')} onPress={askCoach} />
+          <IconButton
+            icon="chatbubbles-outline"
+            label={t('proposalScreen.askCoach')}
+            onPress={askCoach}
+          />
         )
       }
       footer={
@@ -46,18 +51,33 @@ export default function ProposalScreen({ navigation, route }) {
       }
     >
       <Loaded query={query} skeleton={[190, 90, 320]}>
-        {({ id, status, offers, days, oldDays }) => (
+        {({ id, status, offers, advice, warning }) => (
           <>
-            {id !== route.params.id && <Banner tone="decision" message={t('review.refreshed')} />}
-            <LoadFigures proposal={proposal} />
+            {id !== route.params.id && (
+              <Banner tone="decision" message={t('proposalScreen.refreshed')} />
+            )}
+            {warning && (
+              <Banner tone="danger" icon="medkit" title={t('coach.seekCare')} message={warning} />
+            )}
             <ProposalReason proposal={proposal} />
-            <List>
-              {days.map((day, weekday) => (
-                <DiffRow key={day.date} day={day} oldDay={oldDays[weekday]} withReason />
-              ))}
-            </List>
+            {diffsOf(proposal).map((diffs, week) => (
+              <List
+                key={week}
+                title={
+                  week > 0 &&
+                  t('proposalScreen.weekOf', { date: format.dayMonth(diffs[0].day.date) })
+                }
+              >
+                {diffs.map((diff) => (
+                  <DiffRow key={diff.day.date} {...diff} withReason />
+                ))}
+              </List>
+            ))}
             {status === 'pending' &&
-              offers.map((offer) => <Offer key={offer.kind} offer={offer} />)}
+              offers
+                .filter(({ kind }) => kind !== advice.code)
+                .map((offer) => <Offer key={offer.kind} offer={offer} />)}
+            <LoadFigures proposal={proposal} />
           </>
         )}
       </Loaded>

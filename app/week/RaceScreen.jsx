@@ -1,4 +1,4 @@
-// The race goal, and the outlook of the weeks that lead to it.
+// The race: the goal against the prediction, and the season that leads to it.
 import { useState } from 'react';
 
 import Button from '../../src/components/ui/Button';
@@ -9,40 +9,64 @@ import Loaded from '../../src/components/ui/Loaded';
 import Screen from '../../src/components/ui/Screen';
 import { useRace, useRemoveRace } from '../../src/hooks/plan/useRace';
 import { useText } from '../../src/hooks/useText';
-import RaceOutlook from './components/RaceOutlook';
-import RaceSheet from './components/RaceSheet';
+import KeySessions from './components/race/KeySessions';
+import RaceSheet from './components/race/RaceSheet';
+import RaceSummary from './components/race/RaceSummary';
+import RaceVerdict from './components/race/RaceVerdict';
+import SeasonChart from './components/race/SeasonChart';
 
-export default function RaceScreen() {
+export default function RaceScreen({ navigation }) {
   const { t } = useText();
   const query = useRace();
   const remove = useRemoveRace();
-  const [sheet, setSheet] = useState(null);
   const race = query.data?.race;
-  const close = () => setSheet(null);
+  const [draft, setDraft] = useState(null);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const keep = () => setIsRemoving(false);
 
   return (
     <Screen
-      title={t('thisWeek.menu.race.title')}
+      title={race?.name ?? t('thisWeek.menu.race.title')}
       source={['manual', 'calculated']}
       actions={
         race && (
           <IconButton
             icon="create-outline"
             label={t('raceScreen.edit')}
-            onPress={() => setSheet('edit')}
+            onPress={() => setDraft(race)}
+          />
+        )
+      }
+      footer={
+        query.data?.racePlan && (
+          <Button
+            variant="secondary"
+            icon="flag-outline"
+            label={t('raceScreen.plan')}
+            onPress={() => navigation.navigate('RaceDay', { date: race.date })}
           />
         )
       }
     >
-      <Loaded query={query}>
-        {({ outlook }) =>
+      <Loaded query={query} skeleton={[240, 280, 200]}>
+        {({ outlook, prediction }) =>
           race ? (
             <>
-              <RaceOutlook race={race} outlook={outlook} />
+              <RaceSummary race={race} prediction={prediction} goalText={outlook?.goalText} />
+              {outlook !== null && (
+                <>
+                  <RaceVerdict
+                    outlook={outlook}
+                    onTry={(fields) => setDraft({ ...race, ...fields })}
+                  />
+                  <SeasonChart outlook={outlook} />
+                  <KeySessions sessions={outlook.keySessions} />
+                </>
+              )}
               <Button
-                variant="secondary"
+                variant="plain"
                 label={t('raceScreen.remove')}
-                onPress={() => setSheet('remove')}
+                onPress={() => setIsRemoving(true)}
               />
             </>
           ) : (
@@ -51,21 +75,21 @@ export default function RaceScreen() {
               title={t('raceScreen.emptyTitle')}
               message={t('raceScreen.empty')}
             >
-              <Button label={t('raceScreen.set')} onPress={() => setSheet('edit')} />
+              <Button label={t('raceScreen.set')} onPress={() => setDraft({})} />
             </EmptyState>
           )
         }
       </Loaded>
-      {sheet === 'edit' && <RaceSheet race={race} onClose={close} />}
-      {sheet === 'remove' && (
+      {draft !== null && <RaceSheet draft={draft} onClose={() => setDraft(null)} />}
+      {isRemoving && (
         <ConfirmSheet
           title={t('raceScreen.removeTitle')}
           message={t('raceScreen.removeMessage')}
           confirmLabel={t('raceScreen.remove')}
           busy={remove.isPending}
           error={remove.error}
-          onConfirm={() => remove.mutate(undefined, { onSuccess: close })}
-          onClose={close}
+          onConfirm={() => remove.mutate(undefined, { onSuccess: keep })}
+          onClose={keep}
         />
       )}
     </Screen>

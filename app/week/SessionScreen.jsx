@@ -1,45 +1,40 @@
-// One planned session: why it is there, its steps, and how it went.
+// One planned session: why it is there, its steps, how it went, and the ways to change it.
 import { capitalise } from '@passada/domain/format';
-import { useState } from 'react';
+import { isStrength } from '@passada/domain/plan';
 
+import ShareSessionButton from '../../src/components/files/ShareSessionButton';
 import Segmented from '../../src/components/form/Segmented';
 import ExerciseList from '../../src/components/strength/ExerciseList';
 import EmptyState from '../../src/components/ui/EmptyState';
-import IconButton from '../../src/components/ui/IconButton';
 import Loaded from '../../src/components/ui/Loaded';
 import Screen from '../../src/components/ui/Screen';
 import { usePlanDay } from '../../src/hooks/plan/usePlanDay';
 import { useText } from '../../src/hooks/useText';
-import ChangeWeekSheet from './components/ChangeWeekSheet';
-import PlannedAndDone from './components/PlannedAndDone';
-import SessionSummary from './components/SessionSummary';
+import SessionChanges from './components/change/SessionChanges';
+import PlannedAndDone from './components/session/PlannedAndDone';
+import SessionSummary from './components/session/SessionSummary';
+import StepList from './components/session/StepList';
+import ZoneGuide from './components/session/ZoneGuide';
 import StartButton from './components/StartButton';
-import StepList from './components/StepList';
-import ZoneGuide from './components/ZoneGuide';
 
 export default function SessionScreen({ navigation, route }) {
   const { t, format } = useText();
-  const { query, week, day, isToday, canChange, paces } = usePlanDay(route.params.date);
-  const [isChanging, setIsChanging] = useState(false);
+  const { query, plan, day, isToday } = usePlanDay(route.params.date);
 
   const index = day?.sessions[route.params.index] ? Number(route.params.index) : 0;
   const session = day?.sessions[index];
   const choices = day?.sessions.map(({ title }, value) => ({ value, label: title }));
+  // Strength can be done late, or again.
+  const canStart =
+    session &&
+    (isStrength(session) ? day.date <= plan.today : isToday && session.status === 'planned');
 
   return (
     <Screen
       title={session?.title ?? (day ? capitalise(format.day(day.date)) : t('sessionScreen.title'))}
       source={['calculated', session?.done?.source].filter(Boolean)}
-      actions={
-        canChange && (
-          <IconButton
-            icon="shuffle"
-            label={t('thisWeek.menu.change.title')}
-            onPress={() => setIsChanging(true)}
-          />
-        )
-      }
-      footer={isToday && session?.status === 'planned' && <StartButton day={day} index={index} />}
+      actions={session && <ShareSessionButton day={day} index={index} />}
+      footer={canStart && <StartButton day={day} index={index} />}
     >
       <Loaded query={query} skeleton={[220, 180, 120]}>
         {() =>
@@ -54,14 +49,13 @@ export default function SessionScreen({ navigation, route }) {
               )}
               <SessionSummary day={day} session={session} />
               {session.done && <PlannedAndDone session={session} />}
-              {session.sport === 'strength' ? (
+              {isStrength(session) ? (
                 <ExerciseList steps={session.steps} />
               ) : (
-                <>
-                  <StepList steps={session.steps} />
-                  <ZoneGuide session={session} paces={paces} />
-                </>
+                <StepList steps={session.steps} goesByFeel={plan.goesByFeel} />
               )}
+              <SessionChanges plan={plan} day={day} />
+              {!isStrength(session) && !plan.goesByFeel && <ZoneGuide steps={session.steps} />}
             </>
           ) : (
             <EmptyState
@@ -72,9 +66,6 @@ export default function SessionScreen({ navigation, route }) {
           )
         }
       </Loaded>
-      {isChanging && (
-        <ChangeWeekSheet week={week} date={day.date} onClose={() => setIsChanging(false)} />
-      )}
     </Screen>
   );
 }

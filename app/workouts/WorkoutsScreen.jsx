@@ -1,5 +1,5 @@
 // Every workout, newest first and by week, each with its source.
-import { SOURCES } from '@passada/domain/workouts/entry';
+import { SOURCES } from '@passada/domain/workouts/ranking';
 import { FlashList } from '@shopify/flash-list';
 
 import Loaded from '../../src/components/ui/Loaded';

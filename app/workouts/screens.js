@@ -1,4 +1,5 @@
 import AddWorkoutScreen from './AddWorkoutScreen';
+import EditWorkoutScreen from './EditWorkoutScreen';
 import WorkoutScreen from './WorkoutScreen';
 import WorkoutsScreen from './WorkoutsScreen';
 
@@ -7,5 +8,6 @@ export default {
   screens: [
     { name: 'AddWorkout', path: 'workouts/new', component: AddWorkoutScreen },
     { name: 'Workout', path: 'workouts/:id', component: WorkoutScreen },
+    { name: 'EditWorkout', path: 'workouts/:id/edit', component: EditWorkoutScreen },
   ],
 };

@@ -6,6 +6,8 @@ import serveFiles from '@fastify/static';
 import Fastify from 'fastify';
 
 import { SAMPLES } from '../samples/index.js';
+import { liveUntil } from '../samples/life.js';
+import { startStack } from '../stack/index.js';
 import { freePort } from '../stack/ports.js';
 import { DEFAULT_SWITCHES, SWITCHES } from '../switches.js';
 
@@ -46,10 +48,10 @@ export async function startPanel(
   });
   app.post('/switches', async ({ body }) => Object.assign(switches, body));
   app.post('/samples', async ({ body }) => {
-    const client = await stack.signIn(body.email);
-    const { profile } = (await client.get('/v1/me')).body;
-    if (!profile)
-      await SAMPLES.find(({ email }) => email === body.email).fill(client, stack.clock.now());
+    // Their past is lived on a second server, so that this one's clock stays where it is.
+    const past = await startStack({ databaseUrl: stack.context.settings.databaseUrl });
+    const sample = SAMPLES.find(({ email }) => email === body.email);
+    await liveUntil(past, sample, stack.clock.now()).finally(past.close);
     return state();
   });
 

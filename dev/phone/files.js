@@ -1,4 +1,5 @@
 // Stands in for the phone's folders and share sheet, with the browser's cache and downloads.
+import axios from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
 
 const shelf = () => caches.open('imports');
@@ -6,9 +7,17 @@ const shelf = () => caches.open('imports');
 export const files = {
   pick: async () => (await getDocumentAsync({ multiple: true })).assets ?? [],
   keep: async (id, picked) => (await shelf()).put(`/${id}`, new Response(picked.file)),
-  async formPart(id, name) {
-    const kept = await (await shelf()).match(`/${id}`);
-    return new File([await kept.blob()], name);
+  async upload(id, { url, headers, signal, onProgress }) {
+    const form = new FormData();
+    form.append('file', await (await (await shelf()).match(`/${id}`)).blob(), `import-${id}`);
+    const { status, data } = await axios.post(url, form, {
+      headers,
+      signal,
+      responseType: 'text',
+      validateStatus: null,
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    });
+    return { status, body: data };
   },
   discard: async (id) => (await shelf()).delete(`/${id}`),
 

@@ -61,7 +61,7 @@ export const healthStore = {
     const isAllGranted = switches.getState().healthAccess === 'granted';
     return {
       workouts: [{ ...logOf('workouts', workoutsFrom), readFrom: workoutsFrom }],
-      readings: isAllGranted ? [logOf('readings', measurementsFrom)] : [],
+      readings: isAllGranted ? [{ ...logOf('readings', measurementsFrom), kind: 'sleep' }] : [],
       dayTotals: DAY_TOTAL_KINDS.map(dayTotalsOf),
     };
   },

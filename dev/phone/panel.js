@@ -1,5 +1,4 @@
 // The dev app's link to the dev panel: the server's address, the movable clock and the switches.
-import Constants from 'expo-constants';
 import { createStore } from 'zustand';
 
 import { createMovableClock } from '../clock';
@@ -8,8 +7,8 @@ import { DEFAULT_SWITCHES } from '../switches';
 const POLL_MS = 1000;
 const DRIFT_MS = 5000;
 
-// The panel puts its state in the page when it serves an exported build. Metro's has it as config.
-const first = globalThis.passadaPanel ?? Constants.expoConfig.extra.panel;
+// The panel puts its state in the page when it serves an exported build. Metro has a variable.
+const first = globalThis.passadaPanel ?? JSON.parse(process.env.EXPO_PUBLIC_PASSADA_PANEL);
 const clockListeners = new Set();
 
 export const { config } = first;

@@ -1,15 +1,24 @@
 // Writes invented outings as the FIT files that watches would.
-import { FitBaseType, FitEncoder, getFitSportId } from 'fit-file-parser';
+import { FitBaseType, FitEncoder, getFitSportId, getFitSubSportId } from 'fit-file-parser';
 
 import { inventOuting } from './outing.js';
 
 const { Enum, Uint8, Uint16, Uint32, Sint32 } = FitBaseType;
 const SIZES = { [Enum]: 1, [Uint8]: 1, [Uint16]: 2, [Uint32]: 4, [Sint32]: 4 };
-const MESSAGES = { fileId: 0, sport: 12, session: 18, record: 20, event: 21, activity: 34 };
+const MESSAGES = {
+  fileId: 0,
+  sport: 12,
+  session: 18,
+  lap: 19,
+  record: 20,
+  event: 21,
+  activity: 34,
+};
 const FIT_SPORTS = { run: 'running', walk: 'walking', cycle: 'cycling' };
 
-const FIT_MAKERS = { garmin: 1, strava: 265 };
-const FIT_TYPES = { activity: 4, course: 6, weight: 9 };
+const FIT_MAKERS = { garmin: 1, zwift: 260, strava: 265 };
+const FIT_TYPES = { activity: 4, course: 6, weight: 9, monitoring: 32 };
+const LAP_TRIGGERS = { manual: 0, time: 1, distance: 2, end: 7 };
 
 /** An outing with its start. Takes the options of `inventOuting`. */
 export function outingAt(startAt, { pauses = [], ...options } = {}) {
@@ -27,9 +36,10 @@ export function outingAt(startAt, { pauses = [], ...options } = {}) {
   };
 }
 
-/** One session for each leg. A field is `[number, type, value]`. */
+/** One session for each leg, which may have a `subSport` and `laps`. */
 export function fitFile(legs, { maker = 'garmin', type = 'activity', utcOffsetMin } = {}) {
   const encoder = new FitEncoder();
+  /** A field is `[number, type, value]`. */
   function write(name, ...fields) {
     const given = fields.filter(([, , value]) => Number.isFinite(value));
     const encoded = given.map(([number, baseType, value]) => {
@@ -43,18 +53,25 @@ export function fitFile(legs, { maker = 'garmin', type = 'activity', utcOffsetMi
     const time = (t, number = 253) => [number, Uint32, FitEncoder.toFitTimestamp(leg.at(t))];
     const sport = getFitSportId(FIT_SPORTS[leg.sport] ?? leg.sport);
     write('sport', [0, Enum, sport]);
-    for (const { t, lat, lon, alt, bpm, cadence } of leg.samples) {
+    for (const { t, lat, lon, alt, bpm, cadence, distance, power } of leg.samples) {
       const place = [lat, lon].map((degrees, field) => [field, Sint32, (degrees * 2 ** 31) / 180]);
       const height = [2, Uint16, (alt + 500) * 5];
-      write('record', time(t), ...place, height, [3, Uint8, bpm], [4, Uint8, cadence]);
+      const body = [bpm, cadence].map((value, index) => [3 + index, Uint8, value]);
+      const odometer = [5, Uint32, distance * 100];
+      write('record', time(t), ...place, height, ...body, odometer, [7, Uint16, power]);
     }
     for (const { from, to } of leg.pauses) {
       write('event', time(from), [0, Enum, 0], [1, Enum, 4]);
       write('event', time(to), [0, Enum, 0], [1, Enum, 0]);
     }
+    for (const { from, to, trigger, step } of leg.laps ?? []) {
+      const length = [7, Uint32, (to - from) * 1000];
+      write('lap', time(from, 2), length, [24, Enum, LAP_TRIGGERS[trigger]], [71, Uint16, step]);
+    }
+    const subSport = [6, Enum, getFitSubSportId(leg.subSport ?? 'generic')];
     const totals = [leg.endS * 1000, leg.timerS * 1000, leg.distanceM * 100];
     const stated = totals.map((total, index) => [7 + index, Uint32, total]);
-    write('session', time(leg.endS), time(0, 2), [5, Enum, sport], ...stated);
+    write('session', time(leg.endS), time(0, 2), [5, Enum, sport], subSport, ...stated);
     if (utcOffsetMin) write('activity', time(0), time(utcOffsetMin * 60, 5));
   }
   return Buffer.from(encoder.close());

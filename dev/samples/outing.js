@@ -39,6 +39,7 @@ function steeringFor(random, durationS) {
 /**
  * A recording as `POST /v1/workouts` takes it, but for `clientId` and `startAt`, and its
  * `trueDistanceM`. `bpm: null` leaves the strap at home; `noiseM` makes the fixes wander.
+ * `effortAt(t)` gives the `speedMps` and `bpm` of an outing that isn't even.
  */
 export function inventOuting({
   seed = 1,
@@ -46,6 +47,7 @@ export function inventOuting({
   durationS = 1800,
   speedMps = USUAL_SPEED_MPS[sport],
   bpm = 142,
+  effortAt = () => ({ speedMps, bpm }),
   hillsM = 18,
   noiseM = 0,
   everyS = 1,
@@ -84,11 +86,12 @@ export function inventOuting({
     const [toEast, toNorth] = [Math.sin(heading), Math.cos(heading)];
     const slope = heightAt(east + toEast, north + toNorth) - heightAt(east, north);
     mood = 0.99 * mood + (random() - 0.5) * 0.01;
-    const stepM = t < durationS ? speedMps * (1 + mood - 2.5 * slope) : 0;
+    const effort = effortAt(t);
+    const stepM = t < durationS ? effort.speedMps * (1 + mood - 2.5 * slope) : 0;
     east += stepM * toEast;
     north += stepM * toNorth;
     outing.trueDistanceM += stepM;
-    pulse += (bpm + 350 * slope + 120 * mood - pulse) / 30 + (random() - 0.5) * 0.6;
+    pulse += (effort.bpm + 350 * slope + 120 * mood - pulse) / 30 + (random() - 0.5) * 0.6;
   }
   return outing;
 }

@@ -11,6 +11,8 @@ const PROVIDERS = {
   google: { name: 'Google', iss: 'https://accounts.google.com', aud: 'passada.apps.example' },
 };
 const TEAM_ID = 'PASSADADEV';
+// Google gives the `hd` claim only to accounts of a Workspace domain.
+const WORKSPACE_DOMAIN = 'example.com';
 
 const consentPage = (name) => `<!doctype html>
 <html lang="en">
@@ -36,10 +38,11 @@ export async function startIdentity({ clock, host, publicHost }) {
     const { iss, aud } = PROVIDERS[provider];
     const iat = Math.floor(clock.now() / 1000);
     const sub = createHash('sha256').update(`${provider} ${email}`).digest('hex').slice(0, 21);
+    const isWorkspace = email.toLowerCase().endsWith(`@${WORKSPACE_DOMAIN}`);
     const own =
       provider === 'apple'
         ? { email_verified: 'true' }
-        : { email_verified: true, hd: email.split('@')[1] };
+        : { email_verified: true, ...(isWorkspace && { hd: WORKSPACE_DOMAIN }) };
     const usual = { iss, aud, sub, email, iat, nbf: undefined, exp: iat + 600 };
     const idToken = await issuer.buildToken({
       scopesOrTransform: (_, payload) => Object.assign(payload, usual, own, claims),

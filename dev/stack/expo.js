@@ -13,3 +13,13 @@ export const expoCommand = (args, { env, ...options } = {}) => [
   [EXPO_CLI, ...args],
   { cwd: ROOT, env: { ...process.env, ...SELF_CONTAINED, ...env }, ...options },
 ];
+
+/**
+ * Metro's server for the dev entry. It writes public variables into each bundle that it serves,
+ * whereas the app's config is compiled in, and would come from its cache with an earlier run's ports.
+ */
+export const metroCommand = (args, panel, options) =>
+  expoCommand(['start', 'dev', ...args], {
+    env: { EXPO_PUBLIC_PASSADA_PANEL: JSON.stringify(panel) },
+    ...options,
+  });

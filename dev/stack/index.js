@@ -20,9 +20,9 @@ export async function startStack({
   host = '127.0.0.1',
   publicHost = host,
   port,
+  clock = createMovableClock(),
   log = pino({ level: 'error' }),
 }) {
-  const clock = createMovableClock();
   const apiPort = await freePort(port);
   const apiUrl = `http://${publicHost}:${apiPort}`;
 

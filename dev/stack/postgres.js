@@ -50,5 +50,14 @@ export async function ensureDatabase(name) {
     if (error.code !== DUPLICATE_DATABASE) throw error;
   });
   const url = Object.assign(new URL(server), { pathname: `/${name}` }).href;
-  return { url, drop: () => runSql(server, `drop database if exists ${quoted} with (force)`) };
+  // Dropping "with (force)" is refused whenever autovacuum, which isn't ours, is at work there.
+  async function drop() {
+    await runSql(
+      server,
+      `select pg_terminate_backend(pid) from pg_stat_activity
+       where datname = ${pg.escapeLiteral(name)} and usename = current_user`,
+    );
+    await runSql(server, `drop database if exists ${quoted}`);
+  }
+  return { url, drop };
 }

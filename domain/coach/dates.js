@@ -1,9 +1,10 @@
 // The days and periods that a message names, in English or Portuguese.
 import { addDays, isPlainDate, weekdayOf, weekStartOf } from '../calendar.js';
-import { anyOf } from './phrases.js';
+import { withDigits } from './numberWords.js';
+import { anyOf, mentions } from './phrases.js';
 
 const NEARBY_DAYS = [
-  [-2, anyOf`day before yesterday, anteontem`],
+  [-2, anyOf`day before yesterday, night before last, anteontem`],
   [-1, anyOf`(?<!before )yesterdays?, ontem`],
   [0, anyOf`todays?, tonight, this (morning|afternoon|evening), hoje, hj`],
   [1, anyOf`(?<!after )tom+or+ows?, (?<!depois de )amanha`],
@@ -19,6 +20,21 @@ const WEEKDAY_NAMES = [
   anyOf`saturdays?, sabado, ${WEEKEND}`,
   anyOf`sundays?, domingo, ${WEEKEND}`,
 ];
+const WEEKDAY = anyOf`(mon|tues|wednes|thurs|fri|satur|sun)day, (segunda|terca|quarta|quinta|sexta)( feira)?, sabado, domingo, ${WEEKEND}`;
+const NEXT_WEEK = anyOf`next week, (?<!fim de |final de )semana que vem, proxima semana`;
+
+/** Phrases that say where a weekday's name is counted from. */
+const COUNTED_FROM = [
+  [NEXT_WEEK, (today) => addDays(weekStartOf(today), 7)],
+  [
+    anyOf`last week, (?<!fim de |final de )semana passada`,
+    (today) => addDays(weekStartOf(today), -7),
+  ],
+  [anyOf`(next|proxim[oa]) ${WEEKDAY}, ${WEEKDAY} que vem`, (today) => addDays(today, 1)],
+  [anyOf`(last|ultim[oa]) ${WEEKDAY}, ${WEEKDAY} passad[oa]`, (today) => addDays(today, -7)],
+];
+
+export const LOOKS_BACK = anyOf`was, were, did, went, last, ran, rode, foi, foram, fiz, teve, deu, corri, pedalei, caminhei, passad[oa]`;
 
 const MONTH_NAMES = [
   anyOf`jan(uary|eiro)?`,
@@ -67,11 +83,25 @@ const writtenDates = (words, today) =>
     .map(({ monthDay }) => latestWith(monthDay, addDays(today, PLANNED_DAYS)))
     .filter(isPlainDate);
 
-/** A weekday's name means its first date on or after `weekFrom`. */
-export function datesIn(words, today, weekFrom) {
+const DAYS_IN = { d: 1, w: 7, s: 7, m: 30 };
+const AGO = /\b(\d{1,3}) (d)(?:ays? ago|ias? atras)|\bha (\d{1,3}) (d)ias?/;
+const LATEST = /\b(?:last|past|ultim[oa]s) (\d{1,3}) (?=days|dias|weeks|semanas|months|meses)(.)/;
+
+/** How many days a phrase such as "3 days ago" or "the last two weeks" counts, or null. */
+function daysCounted(words, pattern) {
+  const [, count, unit] = pattern.exec(withDigits(words))?.filter(Boolean) ?? [];
+  return count ? count * DAYS_IN[unit] : null;
+}
+
+/** A weekday's name means its first date on or after `earliest`, unless the words say otherwise. */
+export function datesIn(words, today, earliest) {
   const written = writtenDates(words, today);
   if (written.length) return written;
-  const dateOf = (weekday) => addDays(weekFrom, (weekday - weekdayOf(weekFrom) + 7) % 7);
+  const daysAgo = daysCounted(words, AGO);
+  if (daysAgo !== null) return [addDays(today, -daysAgo)];
+  const [, startFrom] = COUNTED_FROM.find(([phrases]) => mentions(words, phrases)) ?? [];
+  const first = startFrom && earliest <= today ? startFrom(today) : earliest;
+  const dateOf = (weekday) => addDays(first, (weekday - weekdayOf(first) + 7) % 7);
   const dates = named(words, [
     ...NEARBY_DAYS.map(([days, phrases]) => [addDays(today, days), phrases]),
     ...WEEKDAY_NAMES.map((phrases, weekday) => [dateOf(weekday), phrases]),
@@ -88,7 +118,9 @@ const PERIODS = [
 ].map(({ startOf, en, pt }) => ({
   startOf,
   current: anyOf`this ${en}, [nd]?es[st][ae] ${pt}`,
-  previous: anyOf`(last|previous|past) ${en}, ${pt} (passad[oa]|anterior), ultim[oa] ${pt}`,
+  previous: anyOf`
+    (last|previous|past) ${en}, ${pt} (passad[oa]|anterior), ultim[oa] ${pt}
+    (?<=(${en}|${pt}) … (with|to|than|vs|versus|and|com|que|e|a)( the| [oa])? )(last( one)?|previous( one)?|one before|passad[oa]|anterior)(?= ;|$)`,
 }));
 
 function monthUpTo(today, number) {
@@ -97,9 +129,13 @@ function monthUpTo(today, number) {
   return { from, to: end < today ? end : today };
 }
 
+const weekFrom = (monday) => ({ from: monday, to: addDays(monday, 6) });
+
 /** Each as `{ from, to }`, both included. */
-export const periodsIn = (words, today) =>
-  named(words, [
+export function periodsIn(words, today) {
+  const days = daysCounted(words, LATEST);
+  if (days !== null) return [{ from: addDays(today, 1 - days), to: today }];
+  return named(words, [
     ...PERIODS.flatMap(({ startOf, current, previous }) => {
       const lastEnd = addDays(startOf(today), -1);
       return [
@@ -107,5 +143,7 @@ export const periodsIn = (words, today) =>
         [{ from: startOf(lastEnd), to: lastEnd }, previous],
       ];
     }),
+    [weekFrom(addDays(weekStartOf(today), 7)), NEXT_WEEK],
     ...MONTHS.map(({ number, whole }) => [monthUpTo(today, number), whole]),
   ]);
+}

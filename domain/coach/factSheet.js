@@ -1,16 +1,22 @@
 // The records that one reply may draw on. Each fact has an id such as `workout1.distance`.
 
 /**
- * A record is `{ kind, id, title, figures, words }`. Both `figures` and `words` map a fact's name
- * to its text, or to `{ label, text }` where the catalogue has no label for that name; those with
- * no text are left out. `hint` tells the model what the record is, and `date` and `subject` help
- * the app to open it.
+ * A record is:
+ *   kind, id, title        what it is, and what its citation is called
+ *   key                    what its facts' ids start with, if not its kind and a number
+ *   date, from, subject    its day or period, and its sport or kind of reading, for opening it
+ *   figures, words         each fact's text by name, or `{ label, text }` where the catalogue has
+ *                          no label for that name. Those with no text are left out
+ *   hint, note             for the model only: ours, and the athlete's
+ *
+ * A fact is `{ id, name, label, text, isFigure, record }`.
  */
 export function createFactSheet(t) {
   const entries = [];
 
-  function entryFor(record) {
-    const key = record.kind + (entries.filter((one) => one.record.kind === record.kind).length + 1);
+  function enter(record) {
+    const alike = entries.filter((one) => one.record.kind === record.kind && !one.record.key);
+    const key = record.key ?? `${record.kind}${alike.length + 1}`;
     const factsOf = (texts = {}, isFigure) =>
       Object.entries(texts)
         .filter(([, value]) => value)
@@ -22,63 +28,25 @@ export function createFactSheet(t) {
           isFigure,
           record,
         }));
-    return {
-      key,
-      record,
-      facts: [...factsOf(record.figures, true), ...factsOf(record.words, false)],
-    };
+    const facts = [...factsOf(record.figures, true), ...factsOf(record.words, false)];
+    entries.push({ key, record, facts });
+    return entries.at(-1);
   }
-
-  const find = ({ kind, id, title }) =>
-    entries.find(
-      ({ record }) => record.kind === kind && record.id === id && record.title === title,
-    );
 
   return {
     facts: () => entries.flatMap((entry) => entry.facts),
-
-    /** The id that an earlier reply's fact has on this sheet, if it is here. */
-    idOf: (citation, name) => find(citation)?.facts.find((fact) => fact.name === name)?.id,
-
-    /** Gives each record's entry, `{ key, record, facts }`. A record is never on the sheet twice. */
-    add(records) {
-      for (const record of records) if (!find(record)) entries.push(entryFor(record));
-      return [...new Set(records.map(find))];
-    },
+    /** Gives each record's entry, `{ key, record, facts }`. */
+    add: (records) => records.map(enter),
   };
 }
 
-/** Groups the guard's cited facts by record. `start` is where each stands in the reply's text. */
-export const citationsOf = (cited) =>
-  [...new Set(cited.map(({ fact }) => fact.record))]
-    .filter((record) => record.kind !== 'notice')
-    .map((record) => ({
-      kind: record.kind,
-      id: record.id,
-      title: record.title,
-      date: record.date,
-      subject: record.subject,
-      facts: cited
-        .filter(({ fact }) => fact.record === record)
-        .map(({ fact: { name, label, text, isFigure }, start }) => ({
-          name,
-          label,
-          text,
-          isFigure,
-          start,
-        })),
-    }));
+/** Takes records or citations. */
+export const isSameRecord = (one, other) =>
+  one.kind === other.kind && one.id === other.id && one.title === other.title;
 
-/** A message's text in order, as pieces; those that are facts carry their `fact` and `citation`. */
-export function piecesOf({ text, citations }) {
-  const cited = citations
-    .flatMap((citation) => citation.facts.map((fact) => ({ text: fact.text, fact, citation })))
-    .sort((a, b) => a.fact.start - b.fact.start);
-  let end = 0;
-  const pieces = cited.flatMap((piece) => {
-    const before = { text: text.slice(end, piece.fact.start) };
-    end = piece.fact.start + piece.text.length;
-    return [before, piece];
-  });
-  return [...pieces, { text: text.slice(end) }];
+/** A record with only the facts that are named. */
+export function briefly(record, names) {
+  const kept = (texts = {}) =>
+    Object.fromEntries(Object.entries(texts).filter(([name]) => names.includes(name)));
+  return { ...record, figures: kept(record.figures), words: kept(record.words) };
 }

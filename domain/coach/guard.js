@@ -1,33 +1,24 @@
-// Turns a model's reply into text in which every figure is a fact that we wrote ourselves.
+// Keeps of a model's reply only the sentences in which every figure is one of our facts.
+import { sentencesOf } from './pieces.js';
 import { holdsNumber } from './uncited.js';
-import { ANY_UNIT, UNIT_SPELLINGS } from './unitWords.js';
+import { ANY_UNIT, COUNTED, UNIT_SPELLINGS } from './unitWords.js';
 
 const MAX_REPLY_CHARACTERS = 4000;
 
-// While a reply is checked, each reference is one private-use character: its fact's mark.
-const FIRST_MARK = 0xe000;
-const MARK = '[\\ue000-\\uf8ff]';
-const factOf = (mark, facts) => facts[mark.charCodeAt(0) - FIRST_MARK];
-
-// The prompt shows {workout1.distance}. Small models also use other brackets, or none.
-const ID = '[a-z]+\\d*\\.[a-z][a-z\\d]*';
-const REFERENCE = new RegExp(`[{[<]{1,2} ?(?:\\w+: ?)?(${ID}) ?[}\\]>]{1,2}|\\b(${ID})`, 'gi');
-const BROKEN_REFERENCE = /[{}[\]]|<\w+\.\w+>|<\/?(?:tool|function)|\b[a-z]{3,}\.[a-z]{4,}/;
-// A figure with a unit, a sign or another figure stuck to it would read as a different one.
-// Here 0 stands for a fact that is a bare number, and 1 for one that ends in its own unit.
-const ALTERED_FIGURE = new RegExp(
-  `[01][\\s*_"”)-]*(?:whole |full )?${ANY_UNIT}|0(?:[^\\w\\s]?| (?:point |v[ií]rgula )?)[01]|(?:−|(?:^|\\s)[-.,])[01]`,
+const BROKEN_REFERENCE = /[{}[\]]|<\w+\.\w+>|<\/?(?:tool|function)|\b[a-z]{3,}[._][a-z]{4,}/;
+// A small model sometimes copies the prompt's lines in place of an answer.
+const COPIED_LINE = /^(?:{[\w.]+} ["\d]|Athlete: ).*/gm;
+const LEADING_UNIT = new RegExp(
+  `^[\\s*_"”)-]*(?:whole |full |straight |consecutive )?(${ANY_UNIT}|${COUNTED})`,
   'i',
 );
-
-const SENTENCE_END =
-  /(?<=[.!?…]["”’)]? +)(?<!\b(?:app?rox|e\.g|i\.e|vs|avg|ex)\. +)(?! )|(?<=\n)(?!\n)/i;
+const TRAILING_SIGN = /(?:−|(?:^|\s)[-.,])$/;
+const JOINS_NUMBERS = /^(?:[^\w\s]?| (?:point |v[ií]rgula )?)$/i;
 const LIST_ITEM = /^\s*[-•*] /;
 
 function withoutMarkup(reply) {
   let items = 0;
   return reply
-    .replace(/<think>[^]*?(?:<\/think>|$)/gi, '')
     .slice(0, MAX_REPLY_CHARACTERS)
     .replace(/(?![\n\t\u200d])\p{C}|\*\*|`|^#+ /gmu, '')
     .replace(/^(\d)[.)] (?=\S)/gm, (numbering, place) => {
@@ -37,63 +28,59 @@ function withoutMarkup(reply) {
     });
 }
 
-/** The units that would only repeat a figure's own, as in "{workout1.distance} km". */
-function ownUnitOf({ text }) {
+function isOwnUnit(unit, { text, label }) {
   const symbol = /\d:\d\d$/.test(text)
     ? 'min'
-    : Object.keys(UNIT_SPELLINGS).find((unit) => text.endsWith(unit));
-  return new RegExp(`^(?:${UNIT_SPELLINGS[symbol] ?? ''})$`, 'i');
+    : Object.keys(UNIT_SPELLINGS).find((one) => new RegExp(`\\d ?[rsp]?${one}$`).test(text));
+  if (symbol) return new RegExp(`^(?:${UNIT_SPELLINGS[symbol]})$`, 'i').test(unit);
+  return `${text} ${label}`.toLowerCase().split(' ').includes(unit.toLowerCase());
 }
 
-function withMarks(text, facts) {
-  const places = new Map(facts.map(({ id }, place) => [id.toLowerCase(), place]));
-  return text
-    .replace(REFERENCE, (written, bracketed, bare) => {
-      const place = places.get((bracketed ?? bare).toLowerCase());
-      return place === undefined ? written : String.fromCharCode(FIRST_MARK + place);
-    })
-    .replace(new RegExp(`(${MARK})(?: ?(${ANY_UNIT})|\\.)`, 'gi'), (written, mark, unit) => {
-      const fact = factOf(mark, facts);
-      const isRepeated = unit ? ownUnitOf(fact).test(unit) : fact.text.endsWith('.');
-      return isRepeated ? mark : written;
-    });
+/** The words after a fact, less what only repeats its end, as in "{workout1.distance} km". */
+function afterFact(fact, text) {
+  if (fact.text.endsWith('.')) return text.replace(/^\./, '');
+  const isRepeat = (unit) => /[^\d.,]/.test(fact.text) && isOwnUnit(unit, fact);
+  return text.replace(LEADING_UNIT, (written, unit) => (isRepeat(unit) ? '' : written));
 }
 
-function altersFigure(sentence, facts) {
-  const outline = sentence.replace(/\d/g, 'x').replace(new RegExp(MARK, 'g'), (mark) => {
-    const { text } = factOf(mark, facts);
-    if (!/^[+-]?\d/.test(text)) return 'x';
-    return /\d$/.test(text) ? '0' : '1';
+const withoutRepeats = (pieces) =>
+  pieces.map((piece, at) => {
+    const fact = pieces[at - 1]?.fact;
+    return fact ? { text: afterFact(fact, piece.text) } : piece;
   });
-  return ALTERED_FIGURE.test(outline);
+
+/** A figure with another unit, a sign or a second figure stuck to it would read as a different one. */
+function isAltered({ text, fact }, at, pieces) {
+  if (!fact || !/^[+-]?\d/.test(text)) return false;
+  const [before, , after, next] = pieces.slice(at - 1).map((piece) => piece.text);
+  const [, unit] = LEADING_UNIT.exec(after) ?? [];
+  return (
+    (Boolean(unit) && !isOwnUnit(unit, fact)) ||
+    TRAILING_SIGN.test(before) ||
+    (/\d$/.test(text) && /^\d/.test(next ?? '') && JOINS_NUMBERS.test(after))
+  );
+}
+
+function isSound(pieces, names) {
+  const ownWords = pieces.map(({ text, fact }) => (fact ? ' FACT ' : text)).join('');
+  return (
+    !BROKEN_REFERENCE.test(ownWords) && !holdsNumber(ownWords, names) && !pieces.some(isAltered)
+  );
 }
 
 /** A line such as "Your splits:" goes when all that it introduced has gone. */
-const introducesNothing = (sentence, at, kept) =>
-  sentence.trimEnd().endsWith(':') && !LIST_ITEM.test(kept[at + 1] ?? '');
-
-function writeFacts(marked, facts) {
-  const cited = [];
-  let growth = 0;
-  const text = marked.replace(new RegExp(MARK, 'g'), (mark, at) => {
-    const fact = factOf(mark, facts);
-    cited.push({ fact, start: at + growth });
-    growth += fact.text.length - 1;
-    return fact.text;
-  });
-  return { text, cited };
-}
+const introducesNothing = (pieces, at, kept) =>
+  pieces.at(-1).text.trimEnd().endsWith(':') && !LIST_ITEM.test(kept[at + 1]?.[0].text ?? '');
 
 /**
- * `facts` are `{ id, text }`. Gives the `text` without any sentence that holds another number,
- * where in it each fact is `cited`, and `isClean` when no sentence had to go.
+ * Gives the `pieces` of the sentences that hold no number of the model's own, and `isClean` when
+ * none had to go. `names` are the athlete's names for things, such as a race, which may hold digits.
  */
 export function guardReply(reply, { facts, names = [] }) {
-  const sentences = withMarks(withoutMarkup(reply), facts).split(SENTENCE_END);
-  const sound = sentences.filter(
-    (one) => !BROKEN_REFERENCE.test(one) && !altersFigure(one, facts) && !holdsNumber(one, names),
-  );
-  const isClean = sound.length === sentences.length;
+  const ownLines = reply.replace(COPIED_LINE, '');
+  const sentences = sentencesOf(withoutMarkup(ownLines), facts).map(withoutRepeats);
+  const sound = sentences.filter((pieces) => isSound(pieces, names));
+  const isClean = sound.length === sentences.length && ownLines === reply;
   const kept = isClean ? sound : sound.filter((...place) => !introducesNothing(...place));
-  return { isClean, ...writeFacts(kept.join('').trim(), facts) };
+  return { isClean, pieces: kept.flat() };
 }

@@ -1,12 +1,14 @@
 // Tells whether a sentence of the model's own holds a number, in digits or in words.
 import { NUMBER_WORDS } from './numberWords.js';
 import { anyOf, fold, mentions } from './phrases.js';
-import { ANY_UNIT } from './unitWords.js';
+import { ANY_UNIT, COUNTED as ANY_COUNTED } from './unitWords.js';
 
 const ALSO_ARTICLES = ['one', 'um', 'uma'];
 
 const UNIT = new RegExp(ANY_UNIT);
-const COUNTED = anyOf`times, vezes, days, dias, weeks, semanas, runs, rides, sessions, workouts, treinos`;
+const COUNTED = new RegExp(ANY_COUNTED);
+const SPAN = anyOf`day, night, week, month, year, dia, noite, semana, mes, ano`;
+const OUTING = anyOf`session, workout, run, ride, walk, rep, repetition, lap, treino, sessao, corrida, pedal, caminhada, tiro`;
 const CARDINAL = new RegExp(
   `(?:${[...NUMBER_WORDS.keys()].filter((word) => !ALSO_ARTICLES.includes(word)).join('|')})`,
 );
@@ -18,7 +20,8 @@ const NOT_FIGURES = anyOf`
   zon[ea]s ${ZONE}( (and |or |to |e |ou |a )?${ZONE}(?! ?${UNIT}| ${COUNTED}))+
   zon[ea] ${ZONE} (or|to|ou|a) ${ZONE}(?! ?${UNIT}| ${COUNTED}), zon[ea]s? ${ZONE}(?! ?${UNIT})
   (first|second|last|later|back|other|opening|closing|final|each) half, half marathon, double check
-  (primeira|segunda|ultima|outra|na) metade, think twice`;
+  (primeira|segunda|ultima|outra|na) metade, think twice, (take|tire) (a|um) (minute|minuto|second) (to|para)
+  (um dia|uma semana|um treino) de cada vez, no one, mais uma vez, rest for a day, take a couple of days off`;
 
 const SPELLED_FIGURES = anyOf`
   (one)?${CARDINAL}+(one)?(${UNIT}|ish|fold|s|th)?, (thousand|million|billion|dozen)(s|th)?, mil
@@ -27,12 +30,19 @@ const SPELLED_FIGURES = anyOf`
   dobro, triplo, dobrou, triplicou, metade, tercos?, (um|tres) quartos? d[eoa], e mei[oa](?<=(hora|metro|minuto|km|quilo|milha) e mei[oa])
   (terceir|setim|oitav|non|decim|vigesim)[oa], quinto, sexto, fortnight, (quarta|quinta|sexta) (vez|corrida|semana)
   (one|um(?! segundo (treino|bloco|dia))|uma|meio|meia|single|couple( of)?|par de) ((more|full|whole|extra|single|easy|unic[oa]) )?${UNIT}
-  (an|a) ((full|whole|solid|good) )?(hour|mile|kilo*|km|pound|lit(re|er))
-  one (more |rest )?(day|week|month|year), once (a|per|this|last) (day|week|month), uma vez por
-  (ha|por|so|apenas) (um|uma) (dia|semana|mes|ano)`;
+  (an|a) ((full|whole|solid|good) )?(hour|minute|mile|kilo*|km|pound|lit(re|er)), a second (faster|slower|quicker|off|per)`;
+
+// "Take a day off" is advice. "You have not trained for a week" is a figure.
+const COUNTS_OF_ONE = anyOf`
+  (one|single|couple of|par de|unic[oa]) ((?!of )\\w+ )?(${SPAN}|${OUTING}|${COUNTED}|time)
+  (missed|skipped|lost|took|only|perdeu|pulou|tirou|treinou|faltou( a)?|deixou de fazer|so|apenas) (an?|uma?) (${SPAN}|${OUTING})
+  (missed|skipped) one, one more to go, (did|fez) (a|uma?) ${OUTING} (this|last|[nd]?es[st][ae]), a beat (higher|lower)
+  (for|in|over|about|almost|nearly|after|within|been|than|ha|faz|por|durante|quase|apos|(depois|mais|menos|cerca) de|falta|daqui a) (a|uma?) (full |whole )?${SPAN}(?! (off|of|de (descanso|folga)))
+  (a|uma?) (full |whole )?${SPAN} (ago|since|without|behind|ahead|late|early|left|away|before|after|from|to go|atras|sem|parad[oa]|antes|depois), em uma? ${SPAN}$
+  once (a|per|this|last) ${SPAN}, (only|just|ran|rode|trained) once, uma (so |unica )?vez(?! que), (your|seu|sua) (second|segund[oa]) (\\w+ )?(${SPAN}|${OUTING})`;
 
 // Another script could hide a numeral, or a letter that only looks like one of ours.
-const NUMERAL = /[\p{N}🔟💯]|[^\P{L}\p{Script=Latin}]/u;
+const NUMERAL = /[\p{N}🔟💯]|(?!\p{Script=Latin})\p{L}/u;
 const ROMAN_FIGURE = new RegExp(`[Ⅰ-ↈ]|\\b(?:[IVXLC]{2,}|[VXL]) ${ANY_UNIT}`);
 
 const wordsOf = (text) =>
@@ -42,7 +52,8 @@ const wordsOf = (text) =>
     .replace(/[\s\p{P}]+/gu, ' ')
     .trim();
 
-const holdsFigure = (words) => NUMERAL.test(words) || mentions(words, SPELLED_FIGURES);
+const holdsFigure = (words) =>
+  NUMERAL.test(words) || mentions(words, SPELLED_FIGURES) || mentions(words, COUNTS_OF_ONE);
 
 const BARE_FIGURE = new RegExp(`[\\d ]+(?:${ANY_UNIT})?|${SPELLED_FIGURES.source}`, 'g');
 
@@ -55,7 +66,6 @@ function withoutName(words, name) {
   return words.replace(new RegExp(`${lead}${pattern}(?![^ ]| ${ANY_UNIT})`, 'g'), '');
 }
 
-/** `names` are the athlete's own names for things, such as a race, which may hold digits. */
 export const holdsNumber = (sentence, names) =>
   ROMAN_FIGURE.test(sentence) ||
   holdsFigure(names.reduce(withoutName, wordsOf(sentence)).replace(NOT_FIGURES, '_'));

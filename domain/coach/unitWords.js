@@ -32,3 +32,8 @@ export const UNIT_SPELLINGS = {
 };
 
 export const ANY_UNIT = `(?:${Object.values(UNIT_SPELLINGS).join('|')})(?![\\wà-ÿ])`;
+
+/** What a bare number could be taken to count. */
+export const COUNTED =
+  '(?:times|vez(?:es)?|days?|dias?|weeks?|semanas?|months?|m[eê]s(?:es)?|years?|anos?|nights?|noites?|steps|passos|' +
+  'runs|rides|walks|sessions?|workouts?|reps|laps|treinos?|sess(?:ão|ões|ao|oes)|corridas|tiros|voltas)(?![\\wà-ÿ])';

@@ -1,17 +1,32 @@
 // Turns what a FIT, TCX or GPX reader found into copies of workouts.
 import { median } from '../numbers.js';
 import { isGoodFix } from '../track/fixes.js';
-import { sportFromSpeed, sportNamed } from './sport.js';
-import { outingsIn, timingOf } from './timing.js';
+import { MAX_DURATION_S } from '../workouts/copy.js';
+import { lapsOf } from './laps.js';
+import { stretchesOf } from './movement.js';
+import { sportOf } from './sport.js';
+import { gapsOver, summaryOf } from './summary.js';
+
+const NEW_OUTING_S = 4 * 3600;
 
 // Most devices count the steps of one leg. A cadence above this already counts both.
 const FASTEST_ONE_LEG = { run: 120, walk: 80 };
 
 /**
- * What a reader fills in, with every time in Unix seconds. Where the file states them, the reader
- * adds `sportName`, `start`, `elapsedS`, `utcOffsetMin` and `isLeg`.
+ * What a reader fills in, as far as the file states it, with every time in Unix seconds:
+ *   type, title     its sport and its name, in the file's own words
+ *   isTypeSure      the type is from the format's list of sports, so an unknown one is another sport
+ *   start, elapsedS, utcOffsetMin, isLeg
+ *   totals, pauses  as `normalCopy` takes them
+ *   laps, samples   as `lapsOf` takes them, and as `newSample` makes them
  */
-export const newActivity = (stated) => ({ totals: {}, pauses: [], samples: [], ...stated });
+export const newActivity = (stated) => ({
+  totals: {},
+  pauses: [],
+  laps: [],
+  samples: [],
+  ...stated,
+});
 
 /** Every sample has every field, since objects of one shape are far quicker to read. */
 export const newSample = ({ time, lat, lon, alt, bpm, distance, power, cadence } = {}) => ({
@@ -53,29 +68,42 @@ function withBothLegs(copy) {
   };
 }
 
-function copyOf(activity) {
-  const { start, elapsedS, durationS, pauses } = timingOf(activity);
-  const streams = streamsOf(activity.samples, start);
+function copyOf(activity, creator) {
+  const stretches = stretchesOf(activity.samples, activity.pauses);
+  const { start, elapsedS, pauses, totals } = summaryOf(activity, stretches);
   return withBothLegs({
-    ...streams,
-    sport: sportNamed(activity.sportName) ?? sportFromSpeed(streams.points),
+    ...streamsOf(activity.samples, start),
+    ...sportOf(activity, stretches, creator),
     startAt: new Date(Math.round(start * 1000)),
     elapsedS,
     utcOffsetMin: activity.utcOffsetMin,
     isLeg: activity.isLeg,
-    totals: { ...activity.totals, durationS },
+    totals,
     pauses: pauses.map(({ from, to }) => ({ from: from - start, to: to - start })),
+    laps: lapsOf(activity.laps, { start, elapsedS }),
   });
+}
+
+/** A log that states no start can hold days of outings, and stray times from an unset clock. */
+function outingsIn(samples) {
+  const starts = [0, ...gapsOver(NEW_OUTING_S, samples).map(({ index }) => index)];
+  return starts.map((from, position) => samples.slice(from, starts[position + 1]));
+}
+
+function withoutStrays(samples) {
+  const middle = samples[Math.floor(samples.length / 2)];
+  const belongs = ({ time }) => Math.abs(time - middle.time) <= MAX_DURATION_S;
+  return samples.slice(samples.findIndex(belongs), samples.findLastIndex(belongs) + 1);
 }
 
 const isTimed = ({ time }) => Number.isFinite(time);
 const byTime = (a, b) => a.time - b.time;
 
 /** Copies as `normalCopy` takes them, but for their source. An activity of no length gives none. */
-export function copiesOfActivity(activity) {
+export function copiesOfActivity(activity, creator) {
   const timed = activity.samples.filter(isTimed).sort(byTime);
   const isOneOuting = activity.start || activity.totals.durationS;
   return (isOneOuting ? [timed] : outingsIn(timed))
-    .map((samples) => copyOf({ ...activity, samples }))
+    .map((samples) => copyOf({ ...activity, samples: withoutStrays(samples) }, creator))
     .filter((copy) => copy.elapsedS >= 1);
 }

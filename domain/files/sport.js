@@ -1,43 +1,60 @@
-// Tells a file's sport from the name that it gives, or else from its speed.
-import { metresBetween } from '../track/geometry.js';
-import { STILL_MPS } from '../track/stillness.js';
+// Tells a file's sport: from its type, else its title, else the speed of its track.
+import { speedAtShare } from './movement.js';
+import { INDOORS, MOTOR, plainWords, SPORT_WORDS, TREADMILL, VIRTUAL } from './sportWords.js';
 
-// In order, so that 'e_biking' is not a ride. A motor does part of that work.
-const NAMES = [
-  ['other', /motor|\be[_ -]?bik|wheelchair/i],
-  ['run', /run|jog|treadmill|corrida/i],
-  ['walk', /walk|hik(e|ing)|caminhada/i],
-  ['cycle', /cycl|bik(e|ing)|ride\b|mtb|ciclismo|pedal/i],
-  ['strength', /strength|weight|muscula/i],
-];
-
-const STRETCH_S = 20;
-const FASTEST_WALK_MPS = 2;
-const FASTEST_RUN_MPS = 5.3;
+const FASTEST_USUAL_MPS = { walk: 2, run: 5.3, cycle: 14 };
 // A slow ride has a runner's usual speed, but its descents give it away.
 const FASTEST_SURGE_MPS = 6.2;
+// A title is believed up to this much over its sport's usual speed. A "coffee run" may be a ride.
+const TITLE_SLACK = 1.25;
 
-/** Null for no name. Some apps write a number of their own, which names nothing. */
-export function sportNamed(name) {
-  if (!/[a-z]/i.test(name ?? '')) return null;
-  return NAMES.find(([, pattern]) => pattern.test(name))?.[0] ?? 'other';
+const sportsIn = (words) =>
+  Object.keys(SPORT_WORDS).filter((sport) => SPORT_WORDS[sport].test(words));
+
+export const sportsNamedIn = (text) => sportsIn(plainWords(text));
+
+const hasTrack = (stretches) => stretches.some(({ trackedM }) => trackedM !== null);
+
+function sportAtSpeed(stretches) {
+  const [usual, surge] = [0.5, 0.9].map((share) => speedAtShare(stretches, share));
+  if (usual === null || usual > FASTEST_USUAL_MPS.cycle) return 'other';
+  if (usual <= FASTEST_USUAL_MPS.walk) return 'walk';
+  return usual > FASTEST_USUAL_MPS.run || surge > FASTEST_SURGE_MPS ? 'cycle' : 'run';
 }
 
-function movingSpeeds(fixes) {
-  const speeds = [];
-  let from = fixes[0];
-  for (const fix of fixes) {
-    if (fix.t - from.t < STRETCH_S) continue;
-    speeds.push(metresBetween(from, fix) / (fix.t - from.t));
-    from = fix;
-  }
-  return speeds.filter((speed) => speed > STILL_MPS).sort((a, b) => a - b);
+/** In a title such as "Run on the bike path", the track decides. */
+function sportInTitle(title, stretches) {
+  const usual = speedAtShare(stretches, 0.5) ?? 0;
+  const isPossible = (sport) => usual <= TITLE_SLACK * (FASTEST_USUAL_MPS[sport] ?? Infinity);
+  const named = sportsIn(title).filter(isPossible);
+  return named.find((sport) => sport === sportAtSpeed(stretches)) ?? named[0] ?? null;
 }
 
-export function sportFromSpeed(fixes) {
-  const speeds = movingSpeeds(fixes);
-  if (!speeds.length) return 'other';
-  const [usual, surge] = [0.5, 0.9].map((share) => speeds[Math.floor(speeds.length * share)]);
-  if (usual > FASTEST_RUN_MPS || surge > FASTEST_SURGE_MPS) return 'cycle';
-  return usual > FASTEST_WALK_MPS ? 'run' : 'walk';
+function sportOnTreadmill({ distanceM, durationS }, stretches) {
+  const speed = speedAtShare(stretches, 0.5) ?? distanceM / durationS;
+  return speed > 0 && speed <= FASTEST_USUAL_MPS.walk ? 'walk' : 'run';
+}
+
+function sportNamed({ type, title, isTypeSure, totals }, stretches) {
+  if (isTypeSure) return sportsIn(type)[0] ?? 'other';
+  const onTreadmill = TREADMILL.test(`${type} ${title}`)
+    ? sportOnTreadmill(totals, stretches)
+    : null;
+  return sportsIn(type)[0] ?? sportInTitle(title, stretches) ?? onTreadmill;
+}
+
+/** Gives `{ sport, isSportGuessed, isIndoor, isVirtual }`. `creator` is what wrote the file. */
+export function sportOf(activity, stretches, creator) {
+  const [type, title] = [plainWords(activity.type), plainWords(activity.title)];
+  const named = sportNamed({ ...activity, type, title }, stretches);
+  // Without a track, a rowing machine's count would pass for a run.
+  const sport = named ?? (hasTrack(stretches) ? sportAtSpeed(stretches) : 'other');
+  const isVirtual = VIRTUAL.test(`${type} ${plainWords(creator)}`);
+  return {
+    // A motor does part of that work.
+    sport: sport === 'cycle' && MOTOR.test(`${type} ${title}`) ? 'other' : sport,
+    isSportGuessed: named === null,
+    isIndoor: isVirtual || INDOORS.test(hasTrack(stretches) ? type : `${type} ${title}`),
+    isVirtual,
+  };
 }

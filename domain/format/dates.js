@@ -18,12 +18,17 @@ export function createDateFormats({ language, t }) {
   // date-fns' own short form drops the accent of "sáb".
   const weekdayShort = (day) => weekday(day).slice(0, 3);
 
+  const dayMonthShort = withPattern('dayMonthShort');
+  const isOneMonth = (from, to) => from.slice(0, 7) === to.slice(0, 7);
+
   return {
     weekday,
     weekdayShort,
     day: (date) => weekdayShort(date) + withPattern('afterWeekday')(date),
     dayMonth: withPattern('dayMonth'),
-    dayMonthShort: withPattern('dayMonthShort'),
+    dayMonthShort,
+    dateRange: (from, to) =>
+      `${isOneMonth(from, to) ? Number(from.slice(8)) : dayMonthShort(from)}–${dayMonthShort(to)}`,
     monthShort: withPattern('monthShort'),
     monthYear: withPattern('monthYear'),
     date: withPattern('date'),

@@ -1,6 +1,9 @@
 // Each measure as `{ value, unit }`, in the athlete's language and units.
 import { UNITS } from '../units.js';
 
+// Under so many kilometres or miles, a whole number would be too rough.
+const ROUGH_FROM = 5;
+
 const twoDigits = (value) => String(value).padStart(2, '0');
 
 /** Seconds as a stopwatch shows them: 40:12 or 1:05:09. */
@@ -31,8 +34,20 @@ export function createMeasures({ units, number, t }) {
     unit: `/${system.distance.symbol}`,
   });
 
+  const power = plain('W');
+  const span = (from, to) => ({ value: `${from.value}–${to.value}`, unit: to.unit });
+  const roughDistance = (metres) => {
+    const whole = system.distance.fromMetric(metres) >= ROUGH_FROM;
+    return converted('distance', whole ? 0 : 1)(metres);
+  };
+
   return {
     distance: converted('distance', 2),
+    shortDistance: converted('distance', 1),
+    roughDistance,
+    // A step's `{ kind, low, high }`. The higher speed is the lower pace, so it comes first.
+    target: ({ kind, low, high }) =>
+      kind === 'power' ? span(power(low), power(high)) : span(pace(high), pace(low)),
     elevation: converted('elevation'),
     weight: converted('weight', 1),
     height: converted('height'),
@@ -44,10 +59,18 @@ export function createMeasures({ units, number, t }) {
     paceOrSpeed: (metresPerSecond, sport) => (sport === 'cycle' ? speed : pace)(metresPerSecond),
     duration: (seconds) => ({ value: stopwatch(seconds), unit: '' }),
     minutes: plain('min'),
+    roughDuration: (seconds) =>
+      seconds < 90 ? plain('s')(seconds) : hoursAndMinutes(seconds / 60),
+    // Past an hour a prediction's seconds mean nothing.
+    raceTime: (seconds) => {
+      const minutes = Math.round(seconds / 60);
+      const long = `${Math.floor(minutes / 60)}${t('units.hourMark')}${twoDigits(minutes % 60)}`;
+      return { value: minutes < 60 ? stopwatch(seconds) : long, unit: '' };
+    },
     hoursAndMinutes,
     heartRate: plain('bpm'),
     heartRateBand: ({ lowBpm, highBpm }) => ({ value: `${lowBpm}–${highBpm}`, unit: 'bpm' }),
-    power: plain('W'),
+    power,
     cadence: (value, sport) => plain(sport === 'cycle' ? 'rpm' : t('units.stepsPerMinute'))(value),
     calories: plain('kcal'),
     load: plain(''),

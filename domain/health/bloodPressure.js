@@ -1,5 +1,6 @@
 // Blood pressure in the bands of the 2020 Brazilian guideline.
 import { mean } from '../numbers.js';
+import { formatReading } from './format.js';
 
 /** Each band with the systolic and the diastolic pressure at which it starts, in mmHg. */
 export const BANDS = [
@@ -18,6 +19,19 @@ export const bandOf = (systolic, diastolic) =>
   ).name;
 
 export const needsCare = ({ value, value2 }) => bandOf(value, value2) === 'stage3';
+
+/** How far back the average and the warning look. */
+export const PRESSURE_DAYS = 7;
+
+/** The advice to seek care about the first of the readings that needs it, or null. */
+export function warningAbout(readings, { t, format }) {
+  const reading = readings.find(needsCare);
+  if (!reading) return null;
+  return t('health.warning', {
+    date: format.dayMonth(reading.date),
+    reading: formatReading(reading, format),
+  });
+}
 
 export function averagePressure(readings) {
   if (!readings.length) return null;

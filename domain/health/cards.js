@@ -16,6 +16,8 @@ const POOR_NIGHT = {
 };
 const SIGNS_NEEDED = 2;
 
+export const POOR_NIGHT_KINDS = Object.keys(POOR_NIGHT);
+
 export const normalStart = (date) => addDays(date, 1 - NORMAL.days);
 
 /** The medians of the 28 days that end on `date`, or how many days are still `needed` for them. */
@@ -44,18 +46,17 @@ export function cardsOf(days, today) {
   return Object.fromEntries(cards.map((card) => [card.kind, card]));
 }
 
-/** 'more', 'less' or 'usual' against the normal, and null while there is none. */
-export function sleepAgainstNormal({ value, normal }) {
-  if (!normal) return null;
+/** 'more', 'less' or 'usual' against the normal. Null while there is none, and for a nap. */
+export function sleepAgainstNormal({ value, normal, night }) {
+  if (!normal || night?.isNap) return null;
   if (Math.abs(value - normal) < USUAL_SLEEP_WITHIN_MIN) return 'usual';
   return value > normal ? 'more' : 'less';
 }
 
 /** The readings that made last night a poor one. Empty when it wasn't. */
 export function poorNightSigns(cards, today) {
-  const signs = Object.keys(POOR_NIGHT)
-    .map((kind) => cards[kind])
-    .filter((card) => card?.date === today && card.normal !== null)
+  const signs = POOR_NIGHT_KINDS.map((kind) => cards[kind])
+    .filter((card) => card?.date === today && card.normal !== null && !card.night?.isNap)
     .filter((card) => roundTo(POOR_NIGHT[card.kind](card), 6) >= 0)
     .map(({ kind, value, normal }) => ({ kind, value, normal }));
   return signs.length >= SIGNS_NEEDED ? signs : [];

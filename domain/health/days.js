@@ -1,72 +1,75 @@
 // Boils stored readings down to one value for each kind, date and way of measuring.
-import { addDays } from '../calendar.js';
-import { mean, roundTo } from '../numbers.js';
-import { bestOf, groupsOf, writerOf } from './groups.js';
+import { roundTo, sum } from '../numbers.js';
+import { bestOf, groupsOf } from './groups.js';
 import { KINDS } from './kinds.js';
-import { isDuring, nightsOf } from './sleep.js';
+import { nightsOf } from './sleep.js';
+import { spreadOf } from './summary.js';
 
-const DAY_FIELDS = [
-  'id',
-  'kind',
-  'date',
-  'at',
-  'method',
-  'value',
-  'value2',
-  'source',
-  'origin',
-  'night',
-];
+/**
+ * A day is the `value` of a `kind` on a `date`, with the `id`, `at` and writer of the reading behind
+ * it. Sleep has its `night`. Where the value is the last of several readings, `count` says how many,
+ * and `spread` is their `{ average, lowest, highest }`, each a `{ value, value2 }`.
+ */
+function dayOf(reading) {
+  const { id, kind, date, at, method, value, value2, source, origin } = reading;
+  const { night = null, spread = null } = reading;
+  const count = spread === null ? 1 : reading.count;
+  return { id, kind, date, at, method, value, value2, source, origin, night, count, spread };
+}
 
-const lastOf = (readings) => bestOf(readings, (reading) => reading.at);
+const pairOf = ([value, value2]) => ({ value, value2 });
 
-function meanOf(readings) {
-  const whileAsleep = readings.filter((reading) => reading.isAsleep);
-  const bySource = groupsOf(whileAsleep.length ? whileAsleep : readings, writerOf);
-  const samples = bestOf(bySource, (group) => group.length);
-  return { ...lastOf(samples), value: roundTo(mean(samples.map(({ value }) => value)), 2) };
+function lastOf(tallies) {
+  const count = sum(tallies, (tally) => tally.count);
+  const parts = tallies.map((tally) => ({
+    count: tally.count,
+    average: pairOf([tally.mean, tally.mean2]),
+    lowest: pairOf(tally.lowest),
+    highest: pairOf(tally.highest),
+  }));
+  return { ...bestOf(tallies, ({ at }) => at), count, spread: count > 1 ? spreadOf(parts) : null };
+}
+
+function meanOf(tallies) {
+  const whileAsleep = tallies.filter(({ isAsleep }) => isAsleep);
+  const fullest = bestOf(whileAsleep.length ? whileAsleep : tallies, ({ count }) => count);
+  return { ...fullest, value: roundTo(fullest.mean, 2) };
 }
 
 const DAILY_VALUE = {
   last: lastOf,
   mean: meanOf,
-  largest: (readings) => bestOf(readings, (reading) => reading.value),
+  largest: (tallies) => bestOf(tallies, ({ value }) => value),
 };
 
-function placedInNight(reading, nights) {
-  if (!KINDS[reading.kind].overnight) return reading;
-  const dateOfWaking = [reading.date, addDays(reading.date, 1)].find((date) =>
-    isDuring(nights.get(date), reading.at),
-  );
-  return dateOfWaking ? { ...reading, date: dateOfWaking, isAsleep: true } : reading;
-}
-
-/** Each day keeps the `id` of the last reading behind it. */
-export function daysOf(readings) {
-  const nights = nightsOf(readings.filter(({ kind }) => kind === 'sleep'));
-  const nightsByDate = new Map(nights.map((night) => [night.date, night]));
-  const measures = readings
-    .filter(({ kind }) => kind !== 'sleep')
-    .map((reading) => placedInNight(reading, nightsByDate));
-  const days = groupsOf(measures, ({ kind, date, method }) => `${kind} ${date} ${method}`).map(
-    (group) => DAILY_VALUE[KINDS[group[0].kind].daily](group),
+/**
+ * A tally sums up one writer's readings of a kind, date and method, asleep or awake. It is their
+ * last reading, or a running total's largest, with `isAsleep`, their `count`, `mean` and `mean2`,
+ * and, where a day keeps its spread, their `lowest` and `highest` as `[value, value2]`.
+ */
+export const measuredDaysOf = (tallies) =>
+  groupsOf(tallies, ({ kind, date, method }) => `${kind} ${date} ${method}`).map((group) =>
+    dayOf(DAILY_VALUE[KINDS[group[0].kind].daily](group)),
   );
 
-  return [...nights, ...days].map((day) =>
-    Object.fromEntries(DAY_FIELDS.map((field) => [field, day[field] ?? null])),
-  );
-}
+export const sleptDaysOf = (segments) => nightsOf(segments).map(dayOf);
 
 export const bmiOf = (weightKg, heightCm) => roundTo(weightKg / (heightCm / 100) ** 2, 2);
 
 /** Adds a BMI to each day with a weight. A scale's own BMI counts only on the other days. */
 export function withBmi(days, heightCm) {
+  const converted = ({ value }) => ({ value: bmiOf(value, heightCm), value2: null });
   const calculated = days
     .filter(({ kind }) => kind === 'weight')
     .map((day) => ({
       ...day,
       kind: 'bmi',
-      value: bmiOf(day.value, heightCm),
+      ...converted(day),
+      spread: day.spread && {
+        average: converted(day.spread.average),
+        lowest: converted(day.spread.lowest),
+        highest: converted(day.spread.highest),
+      },
       source: 'calculated',
       origin: null,
     }));

@@ -15,3 +15,7 @@ export function readingParts({ kind, value, value2, method }, format) {
 
 /** Such as '7 h 10 min', '185/112 mmHg' or '+0.3 °C'. */
 export const formatReading = (reading, format) => joinUnit(readingParts(reading, format));
+
+/** What the reading is called. Active energy is only a part of the calories burned. */
+export const readingName = ({ kind, method }, t) =>
+  t(method === 'active' ? 'health.activeCalories' : `readings.${kind}`);

@@ -38,11 +38,12 @@ export function methodOf({ kind, method, origin, value }) {
     if (method === 'sdnn' || method === 'rmssd') return method;
     return origin?.startsWith('com.apple.') ? 'sdnn' : 'rmssd';
   }
+  if (kind === 'caloriesOut') return method === 'active' ? method : null;
   if (kind !== 'skinTemp') return null;
   return method === 'absolute' || value > MAX_SKIN_DEVIATION ? 'absolute' : 'deviation';
 }
 
-const isWithin = (value, [low, high]) => value >= low && value <= high;
+const isWithin = (value, [low, high]) => Number.isFinite(value) && value >= low && value <= high;
 
 /** Devices write values such as an HRV of 0 when they have measured nothing. */
 export function isPossible(reading) {

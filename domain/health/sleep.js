@@ -4,7 +4,7 @@ import { sum } from '../numbers.js';
 import { bestOf, groupsOf, writerOf } from './groups.js';
 import { minutesIn, STAGES, timelineOf } from './stages.js';
 
-const JOIN_WITHIN_MS = 2 * HOUR_MS;
+const JOIN_WITHIN_MS = 3 * HOUR_MS;
 const NAP = { from: '09:00', underMin: 180, untimedUnderMin: 120 };
 
 // A source with stages wins over one without, unless it missed over a third of the night.
@@ -54,8 +54,8 @@ function sleepOf(run, segments) {
   return {
     ...last,
     value,
-    isNap: isByDay && value < (isTimed ? NAP.underMin : NAP.untimedUnderMin),
     night: {
+      isNap: isByDay && value < (isTimed ? NAP.underMin : NAP.untimedUnderMin),
       bedtime: isTimed ? asleep.time : null,
       wakeTime: isTimed ? awake.time : null,
       lengthMin: Math.ceil((last.end - first.start) / MINUTE_MS),
@@ -70,11 +70,11 @@ function sleepsOf(readings) {
   return joined(segments.filter(({ value }) => value > 0)).map((run) => sleepOf(run, segments));
 }
 
+/** On a day with only naps, the longest stands for the night. */
 function nightAmong(sleeps) {
-  const candidates = sleeps.filter((sleep) => sleep.value > 0 && !sleep.isNap);
-  if (!candidates.length) return [];
+  const nights = sleeps.filter(({ night }) => !night.isNap);
   const main = bestOf(
-    candidates,
+    nights.length ? nights : sleeps,
     ({ value, night }) => value * (night.stages.length > 2 ? STAGED_WEIGHT : 1),
   );
   const naps = sleeps.filter((sleep) => sleep !== main && writerOf(sleep) === writerOf(main));
@@ -83,9 +83,8 @@ function nightAmong(sleeps) {
 
 /** One night for each date, from one source. Its `value` is the minutes asleep. */
 export function nightsOf(readings) {
-  const sleeps = groupsOf(readings, writerOf).flatMap(sleepsOf);
-  return groupsOf(sleeps, (sleep) => sleep.date).flatMap(nightAmong);
+  const sleeps = groupsOf(readings, writerOf)
+    .flatMap(sleepsOf)
+    .filter(({ value }) => value > 0);
+  return groupsOf(sleeps, (sleep) => sleep.date).map(nightAmong);
 }
-
-export const isDuring = (sleep, at) =>
-  Boolean(sleep) && at <= sleep.at && sleep.at - at <= sleep.night.lengthMin * MINUTE_MS;

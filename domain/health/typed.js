@@ -9,6 +9,7 @@ import {
   optional,
   problem,
   REQUIRED,
+  textField,
   timeField,
   uuidField,
 } from '../fields.js';
@@ -25,9 +26,14 @@ const onlyFor = (kind, field) =>
     );
 
 const isBelowSystolic = (diastolic, { parent }) =>
-  !Number.isFinite(parent.systolic) || !(diastolic >= parent.systolic);
+  ![diastolic, parent.systolic].every(Number.isFinite) || diastolic < parent.systolic;
 
-/** Without a date and a time, the reading was taken just now. `clientId` makes a retry safe. */
+const isInstant = (text) => text === null || Number.isFinite(Date.parse(text));
+
+/**
+ * It was taken on `date` at `time`; without those at the instant `at`, or just now.
+ * Sending a `clientId` again replaces that reading, so a retry is safe and a slip can be corrected.
+ */
 export const typedReadingSchema = yup.object({
   clientId: uuidField(),
   kind: choiceField(TYPED_KINDS).required(REQUIRED),
@@ -39,4 +45,10 @@ export const typedReadingSchema = yup.object({
   weightKg: onlyFor('weight', numberField(...KINDS.weight.range, 'weight')),
   date: optional(dateField()),
   time: optional(timeField()),
+  at: optional(textField(40).test('instant', problem('instant'), isInstant)),
+});
+
+export const valuesOf = ({ systolic, diastolic, weightKg }) => ({
+  value: systolic ?? weightKg,
+  value2: diastolic ?? null,
 });

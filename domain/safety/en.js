@@ -33,6 +33,10 @@ const GYM = anyOf`bench*, push ?ups?, press ?ups?, gym, lifting, weights, dips, 
 const SIDE = anyOf`
   (one|left|right|1) side, half (of )?(my|the) (face|body), face, facial, (left|right|one|an|my) arm
   arm (and|or) leg, leg (and|or) arm, mouth, cheek, tongue`;
+const NOT = anyOf`no, not, never, zero, (do|does|did|have|has|had)nt`;
+const SYMPTOM = anyOf`
+  (chest )?${PAIN}( in (my|the) chest)?, chest (symptoms|problems?|trouble|issues?), dizz*, nausea, faint*
+  (pass|black)(ed|ing)? out, palpitations?, arrhythmias?, short(ness)? of breath, breathless*, numb*`;
 
 export default {
   keywords: wordList(`
@@ -41,7 +45,7 @@ export default {
     breath breathe breathing breathless shortness palpitations palpitation irregular arrhythmia
     heartbeat fluttering skipping rhythm fibrillation slurred slurring drooping droopy speech numb
     numbness stroke sitting resting attack`),
-  lookAlikes: wordList(`
+  otherWords: wordList(`
     cheat chess crest heat hear heard hears hearty paid pair pairs paint plain plains plan plans pan
     pin pins pans paints huts hunts hunting hurling hurt tights pleasure cruising crashing turning
     stubbing painted painting paused passes pasted pissed backed blocked blanked breadth breaths
@@ -49,34 +53,37 @@ export default {
     stoke stoked store strode strove stroll setting hitting fitting spitting siting testing
     resetting rusting renting attach rushing brushing conscious regular dumb speed`),
 
-  harmless: anyOf`
-    chest (hr |heart rate )?(straps?|belts?|bands?|monitors?|sensors?|hrm|pockets?|mount*|lights?)
-    chest (days?|workouts?|exercises?|press(es|ing)?|fl(y|ys|ies|yes)|sessions?|routines?|training)
-    chest (stretch*|openers?|dips|size|measurement|hair|height|level|up|out|open|tall|forward)(?! of)
+  lookAlikes: anyOf`
+    (?<!in my )chest(?= (hr |heart rate )?(strap|belt|band|monitor|sensor|hrm|pocket|mount|light))
+    (?<![io]n (my|the) )chest (days?|workouts?|exercises?|press(es|ing)?|fl(y|ys|ies|yes)|sessions?|level)(?! (feel|sensat)*)
+    chest (routines?|training|stretch*|openers?|dips|size|measurement|hair|height), keep* (my |the )?chest (up|out|open|tall)
     chest (and )?(back|triceps?|tris|biceps?|shoulders|arms) (days?|workouts?|sessions?|exercises?)
-    (train*|work(ed|ing)?( out)?|hit|did|stretch*) (my |the )?chest(?! (pain|hurt|tight|ache|pressure|feel|start|get|is|was)*)
-    (chest|heart|breathing) (is|was|feels?|felt|seems) (totally |all )?(fine|ok|okay|good|great|normal)
-    off my chest, heavy heart, heart (rate )?(monitor|strap|sensor|zones?|data|graph|readings?)
-    ${GEAR} … (tight|rub*|chaf*|dig*|press*|pinch*|squeez*|uncomfortable|sit*|slip*) … chest
-    (tight|wear|position) … ${GEAR} … chest, (blood|tyre|tire) pressure
-    (chest … (sore|stiff)|(sore|stiff) chest) … ${GYM}, ${GYM} … (chest … sore|sore chest)
+    (something|that|this|it) off my chest, heavy heart, heart (rate )?(monitor|strap|sensor|zones?|data|graph|readings?), (blood|tyre|tire) pressure
     (gave|give|giving|gives) me a heart attack, (nearly|almost) had a (heart attack|stroke) (when|at)
     pass(ed|ing)? out (the )?(flyers|water|medals|gels|cups|bibs|drinks|leaflets|snacks)
-    (collaps*|pass(ed)? out) (on|onto|into|in) (the |my )?(sofa|couch|bed)
-    (arch|arches|form|pace|plan|knees?|hips?|tent|motivation) … collaps*, faint of heart
-    faint (signal|sound|line|beep|voice|smell|hope|idea|noise|gps|trail|ache|pain|niggle), a faint \\w+
+    (arch|arches|form|pace|plan|knees?|hips?|tent|motivation) (is |are |keeps? |just )?collaps*, faint of heart
+    faint (signal|sound|line|beep|voice|smell|hope|idea|noise|gps|trail), faint(?= (ache|pain|niggle|twinge))
     (signal|sound|line|beeps?|voice|audio|cues?|text|screen|watch|phone|gps|display|power) (is |was |are |too |very |a bit |so |just |went |keeps )+(faint|black(ed|ing)?( out)?)
     (screen|watch|phone|display|power) black(ed)? ?out, blackout (curtains?|blinds?)
     breath(e|ing)? (in )?(through|thru|with|via|from) (my |the )?nose`,
 
-  denials: anyOf`no, not, never, without, zero, nor, (do|does|did|have|has|had|(?<!^)is|was|were)nt`,
-  afterDenial: anyOf`
-    have, had, having, has, get, got, getting, feel, felt, feeling, experienced?, noticed?, been, any
-    an?, the, my, more, ever, even, really, at all, signs? of, history of, kind of, other`,
-  untilNow: anyOf`before, until, till, like (this|that), (this|so|that) (bad|strong|much|tight)`,
-  otherSubjects: anyOf`
-    legs?, knees?, cal(f|ves), quads?, hamstrings?, hips?, glutes?, shins?, ankles?, f(oo|ee)t, heels?
-    toes?, achilles, thighs?, muscles?, lower back, shoes?, schedule, hands?, fingers?, ${GEAR}`,
+  denials: anyOf`
+    ${NOT}( (have|had|having|get|got|feel*|felt|experienced?|noticed?|been|any|more|signs? of|history of))+ ${SYMPTOM}( n?or ${SYMPTOM})?
+    (${NOT}|(finished|ran|rode|walked|trained|completed) … without( any)?) ${SYMPTOM}( n?or ${SYMPTOM})?
+    chest (doesnt|does not|didnt|isnt|is not) (feel )?${PAIN}, (chest|heart) (is|was|feels?|felt) (fine|ok|okay|good|great|normal)
+    ${GEAR}( (is|was|keeps|feels|too|be))?( too)? (tight|rub*|chaf*|dig*|sit*|sli[dp]*|be|leaves a mark) (on|a?round|down|across|into) (my |the )?chest
+    (chest (is |muscles are )?(sore|stiff)|(sore|stiff) chest( muscles)?) (from|after) (the )?${GYM}
+    (collaps*|pass(ed)? out) (on|onto|into|in) (the |my )?(sofa|couch|bed)
+    (train*|did|stretch*) (my |the )?chest(?! … ${UNEASE}), (numb|dead) (from|in) (the cold|the wind|carrying|holding)
+    (${CANNOT} (catch my )?(breathe?|talk|speak)|short(ness)? of breath) ((on|at|in|during) (the |my |\\d* )?)?${EFFORT}`,
+  doubts: anyOf`
+    ${NOT}, ${CANNOT}, (is|are|was|were|wo|would|should)nt, nothing, none
+    without, hardly, barely, rarely, but, though, although, yet, however, except, unless
+    until, till, before, only, then, now, still, back, again, start*, beg[au]n, first, yesterday, earlier
+    last (week|month|year|time), used to, usually, normally, often, always, every, most*, almost
+    apart from, other than, besides, when, while, dizz*, like (this|that), (this|so|that) (bad|strong|much)
+    wish, want, hope, pretend*, said, told, if, why, think, thought, guess, maybe, probably, ${AT_REST}
+    (just|more|it|its) … ${UNEASE}(?! (legs|calves|knees|feet|muscles)), today … (do|is|yes), today its`,
 
   signs: {
     chest: [
@@ -84,12 +91,12 @@ export default {
       // People have endless ways to describe it, and few other reasons to speak of their chest.
       {
         says: anyOf`(my|in the|in) chest, chest (feel*|felt|keeps|went|is|was|problems?|trouble|issues?)`,
-        unless: anyOf`
-          ${GEAR}, ${GYM}, no, not, never, without, dont, didnt, doesnt, a cold, congest*, proud, posture
-          keep, lean*, form, build*, grow, strengthen*, tone, exercises?, muscles?, wear*, wrist, fat, bib
-          knees? to, stretch*, hold, phone, tattoo, chaf*, rash, sunburn*, arms (across|cross*|swing*), swing*`,
       },
-      { says: PAIN, of: anyOf`heart(?! rate)`, reach: 4 },
+      {
+        says: PAIN,
+        of: anyOf`heart(?! rate), (took|taking|removed|loosened|under|behind) … strap`,
+        reach: 4,
+      },
       {
         says: anyOf`squeez*, crush*, pressure, tingl*, cold sweats?, clammy, nause*`,
         of: anyOf`left arm, jaw`,
@@ -124,12 +131,10 @@ export default {
           (not|never) … enough air, suffocating, air hunger, (heavy|labou?red) breathing`,
         of: AT_REST,
         reach: 12,
-        unless: anyOf`(breath*|winded|gasping) (on|during|in) … ${EFFORT}`,
       },
       {
         says: anyOf`
           ${CANNOT} … (breath*|air), short(ness)? of breathe?, suffocating, dyspn*, not getting … air`,
-        unless: EFFORT,
       },
       { says: anyOf`lips … (blue|purple), blue lips` },
     ],
@@ -182,7 +187,6 @@ export default {
         says: anyOf`numb*, weak*, tingl*, pins and needles, limp, dead, (lost|no|loss of) (all )?(feeling|strength), ${CANNOT} (feel|move|lift|raise), wont move`,
         of: SIDE,
         reach: 5,
-        unless: anyOf`${GYM}, cold, wind, freezing, dentist, planks?, glutes?, hips?, slept on, swim*, pedal*, handlebars?, carrying, holding`,
       },
       {
         says: anyOf`blind, blurr*, dark, ${CANNOT} see, vision`,
@@ -191,7 +195,6 @@ export default {
       },
       {
         says: anyOf`${CANNOT} (speak|talk)(ing)?(?! (now|right now|to|about|long))`,
-        unless: anyOf`${EFFORT}, sentences, talk test, easy`,
       },
       { says: anyOf`sudden* … (confus*|numb*|weakness)` },
     ],

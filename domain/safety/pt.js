@@ -32,6 +32,8 @@ const GYM = anyOf`supino, flexao, flexoes, academia, musculacao, crucifixo, trei
 const SIDE = anyOf`
   (um|1) (dos )?lados?, lado (direito|esquerdo), metade d[oa] (rosto|corpo|cara), rosto, (a|da|na|minha) cara, face
   facial, braco, boca, lingua`;
+const SYMPTOM = anyOf`
+  ${PAIN}( nenhuma)?( no peito)?, tontura, enjoo, desmai*, palpitac*, arritmias?, falta de ar, dormencia`;
 
 export default {
   keywords: wordList(`
@@ -39,46 +41,49 @@ export default {
     desconforto desmaiei desmaio desmaiar desmaiando desmaiou apaguei consciencia respirar folego
     falta repouso palpitacao palpitacoes arritmia taquicardia irregular descompassado batimento
     batimentos falhando disparado dormente dormencia formigamento enrolada derrame infarto`),
-  lookAlikes: wordList(`
+  otherWords: wordList(`
     perto preto peido pleito perito dando sendo doando aberto acerto pressa pontuada montada
     paguei fala farta falha faltam faltar faltou repousa regular falando faltando malhando doente
     enrolado enroladas disparada disparo descompassada descompassados apertada aperta aperte apertou
     conforto oracao espirar`),
 
-  harmless: anyOf`
-    peito d[oe]s? pes?, peito de (frango|peru), nado (de )?peito, peito (aberto|estufado|erguido)
-    ${GEAR} (cardiac[oa] )?(de|do|no) peito, (treinos?|dia|exercicios?|series?|aula) (de|para|pra|pro) (o )?peito
-    (trein(ar|ei|o|ando)|malh*|fiz|fazer|along*|nad(ar|ei)|abrir|estufar) (o )?peito(?! (doi|doe|apert|comec|ta|esta|fic)*)
-    peito e (triceps|biceps), amigo do peito, (peito|coracao) (ta|esta) (bem|ok|normal|otimo|tranquilo)
-    ${GEAR} … (apert*|incomod*|machuc*|assa*|escorreg*|roca*) … peito, pressao (arterial|d[oe]s? pneus?)
-    (peito … dolorido|dor muscular no peito) … ${GYM}, ${GYM} … peito … dolorido, de coracao
+  lookAlikes: anyOf`
+    peito dos? pes?, peito de (frango|peru), nado (de )?peito, peito (aberto|estufado|erguido)
+    (?<=${GEAR} (cardiac[oa] )?)(de|do|no) peito, (treinos?|dia|exercicios?|series?|aula) (de|para|pra|pro) (o )?peito
+    peito e (triceps|biceps), amigo do peito, pressao (arterial|d[oe]s? pneus?), de coracao
     (dor|aperto) no coracao (de|por) (perder|faltar|ter|ver|pular|deixar), coracao apertado (de|por)
     quase (infartei|enfartei|tive um infarto) (com|quando|ao|de susto), desmai* de (sono|rir)
-    (apaguei|desmaiei|capotei|apagar) (no sofa|na cama|cedo|de sono), respirar (so )?pelo nariz
+    (apaguei|capotei|apagar) (no sofa|na cama|cedo|de sono), respirar (so )?pelo nariz
     apag(uei|ar|ando) (sem querer|[oa]s?|um|uma|meus?|minhas?|ess[ea]|est[ea]|tudo|aquel[ea]|por engano|treinos?|dados|conta)
     ${GEAR} (de|dos) batimentos?, (perd*|ganh*|meu|pegar|peguei|levant*) peso, derrame (articular|no joelho), (dor|dores|apert*|relogio|sensor|medi*) (no|de|do|pelo) pulso`,
 
-  denials: anyOf`nao, n, num, nunca, sem, nem, nenhuma?, zero, nada de, jamais`,
-  afterDenial: anyOf`
-    tenho, tive, tinha, tem, teve, sinto, senti, sentir, sentindo, estou, to, tou, esta, ta, estava, tava
-    fico, fiquei, ficou, cheguei a, e, foi, com, mais, nenhuma?, qualquer, uma?, me, sinal de, sinais de
-    historico de`,
-  untilNow: anyOf`antes, ate (hoje|ontem|agora), assim, (desse|deste) jeito, tao, igual, como (ess[ea]|hoje)`,
-  otherSubjects: anyOf`
-    pernas?, joelhos?, panturrilhas?, coxas?, quadril, gluteos?, canelas?, tornozelos?, pes?, calcanhar
-    dedos?, maos?, lombar, muscul*, tenis, semana, agenda, terreno, sono, ${GEAR}`,
+  denials: anyOf`
+    (${NOT}|nunca|jamais)( (tenho|tive|sinto|senti|sentindo|estou|to|tou|fiquei|com|mais|nenhuma?|qualquer))+ ${SYMPTOM}( (nem|ou) ${SYMPTOM})?
+    (${NOT}|nunca|nenhuma?|zero|nada de|(?<=^|; |hoje |(estou|to|corri|pedalei|caminhei|treinei|terminei) … )sem( nenhuma)?) ${SYMPTOM}( (nem|ou) ${SYMPTOM})?
+    peito ${NOT} ((ta|esta) )?${PAIN}, (peito|coracao) (ta|esta) (bem|ok|normal|otimo|tranquilo)
+    ${GEAR}( (cardiac[oa]|fica|ta|esta))? (apert*|incomod*|machuc*|assa*|escorreg*|roca*) (n?o|(n?o )?meu) peito
+    (peito( (ta|esta))? dolorido|dor muscular no peito) (d[oa]s?|depois d[oa]s?) ${GYM}
+    (trein(ar|ei|o|ando)|malh*|fiz|fazer|along*|nad(ar|ei)|abrir|estufar) (o )?peito(?! (\\w+ )?(a )?${UNEASE})
+    (dormente|frac[oa]) (de|n[oa]|do|com o) (frio|vento|natacao|${GYM})
+    (${CANNOT} (respirar|falar)|falta de ar) (n[oa]s? |em |durante [oa]s? )?${EFFORT}`,
+  doubts: anyOf`
+    ${NOT}, ${CANNOT}, nunca, sem, nem, mal, raramente, mas, porem, contudo, embora, apesar, exceto, so (que|quando|se|n[oa]s?|ao)
+    ate, antes, depois(?! d[oa]), agora, ainda, continu*, voltou, de novo, comec*, inicio, ontem, passad[oa], normalmente, quase
+    sempre, tod[oa]s?(?! (bem|certo)), quando, fora, tont*
+    assim, (desse|deste) jeito, tao, igual, como (ess[ea]|hoje), queria, quero, espero, disse, falei, se, por que
+    ach(o|ei|ava), talvez, sera, sim, ${AT_REST}, (so|apenas|mais) … ${UNEASE}(?! n[oa]s? (pernas?|joelhos?|pes?))`,
 
   signs: {
     chest: [
       { says: UNEASE, of: CHEST, reach: 14 },
       {
-        says: anyOf`(no|meu|com o) peito, peito (parece*|ta|esta|fic*)`,
-        unless: anyOf`
-          ${GEAR}, ${GYM}, ${NOT}, sem, nunca, nenhum*, nada, zero, catarro, orgulho, vento, postura, manter
-          fortalec*, definir, crescer, diminu*, exercicios?, muscul*, usar, uso, pulso, relogio, gordura
-          numero, joelhos? no, along*, celular, tatuagem, assadura, foco, focar, mat(ar|ei) no`,
+        says: anyOf`(no|meu|com o) peito, peito (parece*|(es)?ta(va)?|fic*)`,
       },
-      { says: PAIN, of: anyOf`coracao`, reach: 4 },
+      {
+        says: PAIN,
+        of: anyOf`coracao, (tirei a|afrouxei a|soltei a|(em|de)baixo da) (cinta|fita|faixa)`,
+        reach: 4,
+      },
       { says: anyOf`(suor|suando) frio, enjoo, nausea`, of: anyOf`braco esquerdo, mandibula` },
       {
         says: anyOf`dor ?nopeito, dorno peito, [ie]nfart*, angina, (ataque|parada) (cardiac[oa]|do coracao)`,
@@ -116,7 +121,6 @@ export default {
       },
       {
         says: anyOf`${CANNOT} … (respirar|ar), falta de ar, (to|estou) sem ar, sufocando, dispneia, ar ${NOT} (vem|entra)`,
-        unless: EFFORT,
       },
       { says: anyOf`(labios?|boca) … (rox[oa]s?|azul*)` },
     ],
@@ -128,11 +132,10 @@ export default {
         says: anyOf`
           irregular*, d[ei]scompass*, falh*, pul(a|ar|ou|ando|os?|inhos?), salt*, doido, louco, maluco, baguncad*, engasg*, cambalhota*, anorma*, tropec*, trem(e|endo|eu|ul*|edeira)
           fora d[eo] (ritmo|compasso), desregulad*, descontrolad*, desritmad*, desordenad*, trancos?
-          (bat*) … (errado|estranho|esquisito|torto|diferente), estranh[oa]s?, esquisit[oa]s?, solavancos?
+          ${NOT} bate … (ritmo|direito|normal), (bat*) … (errado|estranho|esquisito|torto|diferente), estranh[oa]s?, esquisit[oa]s?, solavancos?
           (para|parou|parando) … (volt*|segundo), e (depois )?(para|desacelera|freia), paradinhas?, pausas?, sem ritmo, vibrando, soluc*`,
         of: anyOf`${HEART}, peito`,
         reach: 5,
-        unless: anyOf`(leitura|grafico|sinal|medicao) d[eoa]s?, bluetooth, bateria`,
       },
       {
         says: anyOf`
@@ -159,7 +162,6 @@ export default {
         says: anyOf`dormen*, adormec*, formig*, fraqueza, frac[oa]s?, anestesiad*, morto, mole, bobo, (sem|perd*) (a |de |da |o |os )?(forca|sensibilidade|movimentos?), ${CANNOT} (mexer|levantar|sentir|mover|erguer), ${NOT} (sinto|mexe|responde|obedece)(?! (dor|nada))`,
         of: SIDE,
         reach: 5,
-        unless: anyOf`${GYM}, (de|no|do|com o) frio, vento, dentista, prancha, natacao, gluteos?, guidao, dormi em cima`,
       },
       {
         says: anyOf`ceg[oa], embac*, turva, ${NOT} (enxergo|vejo), (${CANNOT}|parei de|sem) enxergar`,
@@ -168,7 +170,6 @@ export default {
       },
       {
         says: anyOf`${CANNOT} falar(?! (agora|com|sobre))`,
-        unless: anyOf`${EFFORT}, frases?, leve`,
       },
       { says: anyOf`confusao mental, confus[oa] (de repente|do nada)` },
     ],

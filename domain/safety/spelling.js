@@ -17,10 +17,10 @@ function isOneSlipFrom(typed, word) {
   );
 }
 
-/** `lookAlikes` are real words that are one slip from a keyword, and stay as they are. */
-export const respell = (words, { keywords, lookAlikes }) =>
+/** `otherWords` are real words that are one slip from a keyword, and stay as they are. */
+export const respell = (words, { keywords, otherWords }) =>
   words.replace(/[a-z]{3,}/g, (typed) => {
-    if (keywords.includes(typed) || lookAlikes.includes(typed)) return typed;
+    if (keywords.includes(typed) || otherWords.includes(typed)) return typed;
     const short = withoutRepeats(typed);
     const meant = keywords.find(
       (word) => withoutRepeats(word) === short || (word.length > 3 && isOneSlipFrom(typed, word)),

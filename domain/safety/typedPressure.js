@@ -34,11 +34,13 @@ function inMmHg(typed = '0') {
 }
 
 function isAboutPressure(text, { index, 0: pair, 1: first, 2: link }) {
-  const before = text.slice(0, index).match(TOPIC)?.pop();
+  const earlier = text.slice(0, index);
+  const clause = earlier.split(/[,.;!?] | (?:but|and it|mas) /).pop();
+  const before = clause.match(TOPIC)?.pop() ?? earlier.match(PRESSURE)?.pop();
   const after = text.slice(index + pair.length);
   const topic =
     before ?? after.match(PRESSURE)?.[0] ?? after.split(' ', 3).join(' ').match(TOPIC)?.[0];
-  if (/\b(dia|on) $/.test(text.slice(0, index))) return false;
+  if (/\b(dia|on) $/.test(earlier)) return false;
   if (topic && mentions(topic, PRESSURE) && !mentions(topic, SOMETHING_ELSE)) return true;
   // With nothing to say what it is, 18/11 is a date, but 185/112 and 18 por 11 are pressures.
   return !topic && (Number(first) > 30 ? /[/x]|over|por/ : /por/).test(link);

@@ -35,4 +35,9 @@ export const EXERCISES = {
   backExtension: counted(8, 14),
   wallPushUp: counted(8, 15),
   pushUp: counted(5, 12),
+  legSwing: eachSide(counted(10, 10, 2)),
+  ankleRock: eachSide(counted(8, 8)),
+  hamstringSweep: eachSide(counted(6, 6, 4)),
+  hipOpener: eachSide(held(25, 25)),
+  rockBack: counted(8, 8, 4),
 };

@@ -90,3 +90,6 @@ export const ROUTINES = {
     },
   ],
 };
+
+/** For the last week before a race, in any sport: nothing here leaves a muscle sore. */
+export const MOBILITY = ['legSwing', 'ankleRock', 'hamstringSweep', 'hipOpener', 'rockBack'];

@@ -1,7 +1,7 @@
 // A strength session: five exercises for the athlete's sport, dosed by their weeks of practice.
 import { sum } from '../numbers.js';
 import { EXERCISES } from './exercises.js';
-import { ROUTINES } from './routines.js';
+import { MOBILITY, ROUTINES } from './routines.js';
 
 const WEEKS_TO_THIRD_SET = 4;
 const WEEKS_PER_EXERCISE = 8;
@@ -34,26 +34,16 @@ export function intervalsOf({ sets, eachSide, workS }) {
   ).flat();
 }
 
-function exerciseStep([first, second], weeksDone) {
-  const hasMovedOn = weeksDone >= WEEKS_PER_EXERCISE;
-  const exercise = hasMovedOn ? second : first;
-  const weeks = hasMovedOn ? weeksDone - WEEKS_PER_EXERCISE : weeksDone;
+function exerciseStep(exercise, { weeks, sets }) {
   const { reps: range, secondsEach, holdS, eachSide = false } = EXERCISES[exercise];
   const reps = range ? grown(range, weeks) : null;
-  const dose = {
-    sets: weeksDone < WEEKS_TO_THIRD_SET ? 2 : 3,
-    reps,
-    eachSide,
-    workS: upToFive(reps ? reps * secondsEach : grown(holdS, weeks)),
-  };
+  const workS = upToFive(reps ? reps * secondsEach : grown(holdS, weeks));
+  const dose = { sets, reps, eachSide, workS };
   const durationS = sum(intervalsOf(dose), (interval) => interval.durationS);
   return { kind: 'exercise', exercise, ...dose, durationS, zone: 1 };
 }
 
-/** `slot` is 0 for the week's first strength day and 1 for its second. */
-export function strengthSession({ sport, weeksDone, slot }) {
-  const { focus, pairs } = ROUTINES[sport][slot];
-  const exercises = pairs.map((pair) => exerciseStep(pair, weeksDone));
+function sessionOf(focus, exercises) {
   const beforeCoolDownS = WARM_UP_S + sum(exercises, (step) => step.durationS);
   const durationMin = Math.ceil((beforeCoolDownS + MIN_COOL_DOWN_S) / 60);
   const steps = [
@@ -62,4 +52,22 @@ export function strengthSession({ sport, weeksDone, slot }) {
     { kind: 'coolDown', durationS: durationMin * 60 - beforeCoolDownS, zone: 1 },
   ];
   return { sport: 'strength', type: 'strength', zone: 1, durationMin, focus, steps };
+}
+
+/** `slot` is 0 for the week's first strength day and 1 for its second. */
+export function strengthSession({ sport, weeksDone, slot }) {
+  const { focus, pairs } = ROUTINES[sport][slot];
+  const hasMovedOn = weeksDone >= WEEKS_PER_EXERCISE;
+  const dose = {
+    weeks: hasMovedOn ? weeksDone - WEEKS_PER_EXERCISE : weeksDone,
+    sets: weeksDone < WEEKS_TO_THIRD_SET ? 2 : 3,
+  };
+  const exercises = pairs.map(([first, second]) => exerciseStep(hasMovedOn ? second : first, dose));
+  return sessionOf(focus, exercises);
+}
+
+/** Takes the place of strength in the last week before a race. */
+export function mobilitySession() {
+  const exercises = MOBILITY.map((exercise) => exerciseStep(exercise, { weeks: 0, sets: 1 }));
+  return sessionOf('mobility', exercises);
 }

@@ -27,6 +27,20 @@ export const startTimer = (steps, now) => ({
   isPaused: false,
 });
 
+/** What must be kept to go on later. */
+export const placeOf = ({ startAt, positionMs, activeMs }) => ({
+  startAt: startAt.toISOString(),
+  positionMs,
+  activeMs,
+});
+
+/** The time that the app was closed for doesn't count. */
+export const timerAt = (place, steps, now) => ({
+  ...startTimer(steps, now),
+  ...place,
+  startAt: new Date(place.startAt),
+});
+
 export const remainingMs = ({ timeline, positionMs }) => timeline.at(-1).endMs - positionMs;
 
 /** Null once the session is over. */
@@ -58,5 +72,7 @@ export function stepBack(timer) {
   );
   return { ...timer, positionMs: begun.at(-1)?.startMs ?? 0 };
 }
+
+export const restart = (timer) => resume({ ...timer, positionMs: 0 });
 
 export const finish = (timer) => ({ ...timer, positionMs: timer.timeline.at(-1).endMs });

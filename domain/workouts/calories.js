@@ -1,4 +1,5 @@
 // Estimates the energy of a workout whose source doesn't state it.
+import { speedOf } from './metrics.js';
 
 const KCAL_PER_KG_KM = { run: 0.9, walk: 0.5 };
 const RESTING_KCAL_PER_KG_HOUR = 1;
@@ -8,10 +9,10 @@ const BIKE = { massKg: 10, rolling: 0.006, dragKgPerM: 0.24 };
 // Muscles turn about a quarter of their fuel into work, so a kilojoule of work costs a kilocalorie.
 const kcalFor = (joules) => joules / 1000;
 
-function rideKcal({ distanceM, durationS }, weightKg) {
+function rideKcal(ride, weightKg) {
   const rollingN = (weightKg + BIKE.massKg) * GRAVITY * BIKE.rolling;
-  const dragN = BIKE.dragKgPerM * (distanceM / durationS) ** 2;
-  return kcalFor((rollingN + dragN) * distanceM);
+  const dragN = BIKE.dragKgPerM * (speedOf(ride) ?? 0) ** 2;
+  return kcalFor((rollingN + dragN) * ride.distanceM);
 }
 
 function movingKcal(workout, weightKg) {

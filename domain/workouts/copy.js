@@ -3,73 +3,93 @@ import { DAY_MS } from '../calendar.js';
 import { clamp } from '../numbers.js';
 import { WORKOUT_SPORTS } from '../sports.js';
 import { inTimeOrder, isGoodFix } from '../track/fixes.js';
+import { bySensor, MAX_DURATION_S, METRIC_FIELDS, METRICS } from './metrics.js';
 
-export const MAX_HOURS = 48;
-export const MAX_DURATION_S = MAX_HOURS * 3600;
-export const MAX_SPEED_MPS = 40;
-export const HEART_RATE_RANGE = [25, 250];
+export { HEART_RATE_RANGE, MAX_DURATION_S, MAX_HOURS, MAX_SPEED_MPS } from './metrics.js';
 
 // A device with no clock counts from 1970 or 1989.
 const EARLIEST_START = Date.parse('1995-01-01');
 const MAX_OFFSET_MIN = 14 * 60;
+const MOST_LAPS = 1000;
+
+/** The sources whose copies the phone sends under a client id. */
+export const PHONE_SOURCES = ['phone', 'manual'];
 
 /** The sources whose copies the athlete made, and so may delete. */
-export const OWN_SOURCES = ['phone', 'manual', 'file'];
+export const OWN_SOURCES = [...PHONE_SOURCES, 'file'];
 
 const within = (low, high) => (value) => Number.isFinite(value) && value >= low && value <= high;
 
-const isHeartRate = within(...HEART_RATE_RANGE);
 const isAltitude = within(-500, 9000);
 
-const TOTALS = {
-  durationS: within(1, MAX_DURATION_S),
-  distanceM: within(1, MAX_DURATION_S * MAX_SPEED_MPS),
-  ascentM: within(0, 40_000),
-  avgHr: isHeartRate,
-  maxHr: isHeartRate,
-  avgPowerW: within(1, 2500),
-  cadence: within(1, 300),
-  calories: within(1, 50_000),
-};
+function sampleCheck({ field, range }) {
+  const isPossible = within(...range);
+  return (sample) => isPossible(sample[field]);
+}
 
 const SAMPLES = {
   points: isGoodFix,
-  heartRate: ({ bpm }) => isHeartRate(bpm),
-  distance: ({ value }) => value === 0 || TOTALS.distanceM(value),
-  power: ({ value }) => value === 0 || TOTALS.avgPowerW(value),
-  cadence: ({ value }) => TOTALS.cadence(value),
+  distance: sampleCheck({ field: 'value', range: [0, METRICS.distanceM.range[1]] }),
+  ...bySensor(sampleCheck),
 };
 
-const elapsedOf = (copy) => copy.elapsedS ?? copy.totals?.durationS;
+const elapsedOf = (copy) => copy.elapsedS ?? copy.totals?.durationS ?? 0;
 
 /** Why a workout can't have started at this moment, or null. */
 export function startProblem(startAt, now) {
   const start = new Date(startAt).getTime();
-  if (!(start >= EARLIEST_START)) return 'workoutUndated';
+  if (Number.isNaN(start) || start < EARLIEST_START) return 'workoutUndated';
   return start > now.getTime() + DAY_MS ? 'workoutInFuture' : null;
 }
 
 /** Why this can't be a workout, or null. Bad samples and totals are never a reason. */
 export function copyProblem(copy, now) {
-  if (!(elapsedOf(copy) >= 1)) return 'workoutEmpty';
-  return elapsedOf(copy) > MAX_DURATION_S ? 'workoutTooLong' : startProblem(copy.startAt, now);
+  const elapsedS = elapsedOf(copy);
+  if (Number.isNaN(elapsedS) || elapsedS < 1) return 'workoutEmpty';
+  return elapsedS > MAX_DURATION_S ? 'workoutTooLong' : startProblem(copy.startAt, now);
 }
 
-/** In order, apart from each other, and inside the workout. A pause with no end lasts to its end. */
-function tidyPauses(pauses, elapsedS) {
-  const inside = pauses
-    .filter((pause) => Number.isFinite(pause?.from) && Number.isFinite(pause.to ?? elapsedS))
-    .map(({ from, to }) => ({ from: Math.max(from, 0), to: clamp(to ?? elapsedS, 0, elapsedS) }))
+/** Pauses or laps in order and inside the workout. One with no end lasts to the workout's. */
+const spansInside = (spans, elapsedS) =>
+  spans
+    .filter((span) => Number.isFinite(span?.from) && Number.isFinite(span.to ?? elapsedS))
+    .map((span) => ({
+      ...span,
+      from: Math.max(span.from, 0),
+      to: clamp(span.to ?? elapsedS, 0, elapsedS),
+    }))
     .filter(({ from, to }) => from < to)
     .sort((a, b) => a.from - b.from);
+
+function tidyPauses(pauses, elapsedS) {
   const joined = [];
-  for (const pause of inside) {
+  for (const { from, to } of spansInside(pauses, elapsedS)) {
     const last = joined.at(-1);
-    if (last?.to >= pause.from) last.to = Math.max(last.to, pause.to);
-    else joined.push(pause);
+    if (last && last.to >= from) last.to = Math.max(last.to, to);
+    else joined.push({ from, to });
   }
   return joined;
 }
+
+const possibleTotals = (totals) =>
+  Object.fromEntries(
+    METRIC_FIELDS.filter((field) => within(...METRICS[field].range)(totals[field])).map((field) => [
+      field,
+      totals[field],
+    ]),
+  );
+
+/** A lap ends where the next begins, at the latest. */
+const tidyLaps = (laps, elapsedS) =>
+  spansInside(laps, elapsedS)
+    .slice(0, MOST_LAPS)
+    .map((lap, index, all) => ({
+      ...possibleTotals(lap),
+      from: lap.from,
+      to: Math.min(lap.to, all[index + 1]?.from ?? lap.to),
+      step: Number.isSafeInteger(lap.step) && lap.step >= 0 ? lap.step : null,
+      isAutomatic: lap.isAutomatic === true,
+    }));
 
 function tidyStream(samples, isSane, lastS) {
   const kept = [];
@@ -94,16 +114,16 @@ function tidySamples(copy, elapsedS) {
  * Fills in what an adapter left out and drops what is impossible. An adapter gives
  * `{ source, externalId, sport, startAt }`, `elapsedS` or `totals.durationS`, and any of:
  *   origin, utcOffsetMin, isLeg   the app or device that made it; its wall clock; a multisport leg
- *   totals                        the source's own figures, named as in TOTALS
+ *   isIndoor, isVirtual           on a treadmill or trainer; in a game's world
+ *   totals                        the source's own figures, named as in METRICS
  *   pauses                        [{ from, to }], in seconds from `startAt` like every `t`
+ *   laps                          [{ from, to }], with any of `step` (its index in the session),
+ *                                 `isAutomatic` and the lap's own totals
  *   points, heartRate             [{ t, lat, lon, alt, accuracy }], [{ t, bpm }]
  *   distance, power, cadence      [{ t, value }]: metres so far, watts, steps or turns a minute
  */
 export function normalCopy(copy) {
   const elapsedS = elapsedOf(copy);
-  const saneTotals = Object.entries(copy.totals ?? {}).filter(([name, total]) =>
-    TOTALS[name]?.(total),
-  );
   const hasOffset = within(-MAX_OFFSET_MIN, MAX_OFFSET_MIN)(copy.utcOffsetMin);
   return {
     source: copy.source,
@@ -113,9 +133,12 @@ export function normalCopy(copy) {
     startAt: new Date(copy.startAt).toISOString(),
     utcOffsetMin: hasOffset ? Math.round(copy.utcOffsetMin) : null,
     isLeg: Boolean(copy.isLeg),
+    isIndoor: Boolean(copy.isIndoor || copy.isVirtual),
+    isVirtual: Boolean(copy.isVirtual),
     elapsedS,
-    totals: Object.fromEntries(saneTotals),
+    totals: possibleTotals(copy.totals ?? {}),
     pauses: tidyPauses(copy.pauses ?? [], elapsedS),
+    laps: tidyLaps(copy.laps ?? [], elapsedS),
     ...tidySamples(copy, elapsedS),
   };
 }

@@ -14,13 +14,15 @@ import {
   uuidField,
 } from '../fields.js';
 import { WORKOUT_SPORTS } from '../sports.js';
+import { startProblem } from './copy.js';
 import {
+  bySensor,
   HEART_RATE_RANGE,
   MAX_DURATION_S,
   MAX_HOURS,
   MAX_SPEED_MPS,
-  startProblem,
-} from './copy.js';
+  speedOf,
+} from './metrics.js';
 
 export const NOTE_LIMIT = 1000;
 
@@ -43,25 +45,34 @@ const secondsField = () =>
 // Only the list is checked here: a bad sample inside it is dropped by the analysis.
 const samplesField = () => optional(yup.mixed(Array.isArray).typeError(problem('form')));
 
-const isPossibleDistance = (distanceM, { parent }) =>
-  !(parent.durationS > 0 && distanceM > parent.durationS * MAX_SPEED_MPS);
+const startField = () => textField(40).test('start', checkStart);
+const distanceField = () => numberField(0, 2_000_000, 'distance');
+const heartRateField = () => numberField(...HEART_RATE_RANGE, 'heartRate');
+
+const sessionField = () =>
+  yup
+    .object({ date: dateField().required(REQUIRED), index: integerField(0, 2).required(REQUIRED) })
+    .nullable()
+    .default(undefined);
+
+export const isPossibleSpeed = (workout) => (speedOf(workout) ?? 0) <= MAX_SPEED_MPS;
 
 const sharedFields = {
   clientId: uuidField().required(REQUIRED),
   sport: choiceField(WORKOUT_SPORTS).required(REQUIRED),
-  startAt: textField(40).required(REQUIRED).test('start', checkStart),
+  startAt: startField().required(REQUIRED),
   utcOffsetMin: optional(integerField(-840, 840)),
+  isRace: optional(yup.boolean()),
+  countsFor: sessionField(),
 };
 
 export const manualSchema = yup.object({
   ...sharedFields,
   durationS: secondsField().required(REQUIRED),
-  distanceM: optional(numberField(0, 2_000_000, 'distance')).test(
-    'speed',
-    problem('tooFast'),
-    isPossibleDistance,
+  distanceM: optional(distanceField()).test('speed', problem('tooFast'), (_, { parent }) =>
+    isPossibleSpeed(parent),
   ),
-  avgHr: optional(numberField(...HEART_RATE_RANGE, 'heartRate')),
+  avgHr: optional(heartRateField()),
   effort: optional(effortField()),
 });
 
@@ -69,8 +80,11 @@ export const recordingSchema = yup.object({
   ...sharedFields,
   endS: secondsField().required(REQUIRED),
   points: samplesField(),
-  heartRate: samplesField(),
+  ...bySensor(samplesField),
   pauses: samplesField(),
+  laps: samplesField(),
+  isIndoor: optional(yup.boolean()),
+  distanceM: optional(distanceField()),
 });
 
 const isRecording = (body) => (body?.endS ?? body?.points ?? null) !== null;
@@ -82,23 +96,37 @@ export function copyFromPhone(body) {
   const { clientId: externalId, sport, startAt, utcOffsetMin } = body;
   const shared = { externalId, sport, startAt, utcOffsetMin };
   if (isRecording(body)) {
-    const { endS: elapsedS, points, heartRate, pauses } = body;
-    return { ...shared, source: 'phone', elapsedS, points, heartRate, pauses };
+    const { endS: elapsedS, points, pauses, laps, isIndoor } = body;
+    const totals = isIndoor ? { distanceM: body.distanceM } : {};
+    const samples = { points, ...bySensor(({ stream }) => body[stream]) };
+    return { ...shared, ...samples, source: 'phone', elapsedS, pauses, laps, isIndoor, totals };
   }
   const { durationS, distanceM, avgHr } = body;
   return { ...shared, source: 'manual', totals: { durationS, distanceM, avgHr } };
 }
 
-/** A field that is left out stays as it is, and null clears it. */
+/** The edits that come along with a recording or a manual entry. */
+export const editsFromPhone = ({ effort, isRace, countsFor }) => ({
+  ...(effort && { effort }),
+  ...(isRace && { isRace }),
+  ...(countsFor && { countsFor }),
+});
+
+/** A field that is left out stays as it is, and null clears it. `keptS` trims the end. */
 export const editsSchema = yup.object({
   effort: effortField().nullable(),
   note: textField(NOTE_LIMIT).nullable(),
   sport: choiceField(WORKOUT_SPORTS),
+  distanceM: distanceField().nullable(),
+  keptS: secondsField().nullable(),
+  isRace: yup.boolean(),
+  ignoresHeartRate: yup.boolean(),
   excluded: yup.boolean(),
-  countsFor: yup
-    .object({ date: dateField().required(REQUIRED), index: integerField(0, 1).required(REQUIRED) })
-    .nullable()
-    .default(undefined),
+  countsFor: sessionField(),
+  // Only for a workout that was typed.
+  startAt: startField().nonNullable(REQUIRED),
+  durationS: secondsField().nonNullable(REQUIRED),
+  avgHr: heartRateField().nullable(),
 });
 
 export const trimSchema = yup.object({ durationS: secondsField().required(REQUIRED) });

@@ -1,14 +1,13 @@
 // Packs a workout's samples as columns of small whole differences, a fifth of their size as JSON.
+import { bySensor } from './metrics.js';
 
 const TIME = { t: 100 };
 
 // How many stored steps make one unit of each field.
 const SCALES = {
   points: { ...TIME, lat: 1e7, lon: 1e7, alt: 10, accuracy: 10 },
-  heartRate: { ...TIME, bpm: 1 },
   distance: { ...TIME, value: 10 },
-  power: { ...TIME, value: 1 },
-  cadence: { ...TIME, value: 1 },
+  ...bySensor(({ field }) => ({ ...TIME, [field]: 1 })),
 };
 
 function packColumn(samples, field, scale) {

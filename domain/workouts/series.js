@@ -1,23 +1,25 @@
 // A workout's curves for charts: a bounded number of even steps, with null where nothing is known.
 import { clamp, roundTo } from '../numbers.js';
+import { bySensor } from './metrics.js';
 import { meansUpTo, valuesAt } from './timeline.js';
 
-const MOST_STEPS = 160;
+const MOST_STEPS = 240;
 const SHORTEST_STEP_S = 15;
+// Over less time than this, the wander of GPS shows as changes of pace.
+const SPEED_OVER_S = 45;
 
-/** Each speed spans its step and both neighbours, which evens out the wander of GPS. */
 function speeds(progress, ends, stepS) {
-  const reached = valuesAt(progress, [0, ...ends]);
-  return ends.map((_, index) => {
-    const [from, to] = [Math.max(index - 1, 0), Math.min(index + 2, ends.length)];
-    return roundTo((reached[to] - reached[from]) / ((to - from) * stepS), 2);
-  });
+  const marginS = Math.max(SPEED_OVER_S - stepS, 0) / 2;
+  const froms = ends.map((end) => Math.max(end - stepS - marginS, 0));
+  const tos = ends.map((end) => Math.min(end + marginS, ends.at(-1)));
+  const [fromM, toM] = [froms, tos].map((moments) => valuesAt(progress, moments));
+  return ends.map((_, step) => roundTo((toM[step] - fromM[step]) / (tos[step] - froms[step]), 2));
 }
 
 const heights = (altitude, ends) => valuesAt(altitude, ends).map((alt) => roundTo(alt, 1));
 
 /** Each curve is `{ stepS, values }`, or null when the workout has no such samples. */
-export function seriesOf({ progress, altitude, heartRate, power, cadence }, activeS) {
+export function seriesOf(traces, activeS) {
   function curve(trace, valuesOf) {
     // With two samples or more to a step, slow sampling doesn't look like gaps.
     const steps = clamp(
@@ -32,10 +34,8 @@ export function seriesOf({ progress, altitude, heartRate, power, cadence }, acti
   }
 
   return {
-    speed: curve(progress, speeds),
-    heartRate: curve(heartRate, meansUpTo),
-    altitude: curve(altitude, heights),
-    power: curve(power, meansUpTo),
-    cadence: curve(cadence, meansUpTo),
+    speed: curve(traces.progress, speeds),
+    altitude: curve(traces.altitude, heights),
+    ...bySensor(({ stream }) => curve(traces[stream], meansUpTo)),
   };
 }

@@ -11,15 +11,28 @@ export function traceOf(samples, field, pauses) {
   let next = 0;
   let pausedS = 0;
   for (const { t, [field]: value } of samples) {
-    while (pauses[next]?.to <= t) {
+    while (next < pauses.length && pauses[next].to <= t) {
       pausedS += pauses[next].to - pauses[next].from;
       next += 1;
     }
-    if (pauses[next]?.from < t || value === null) continue;
+    const isPaused = next < pauses.length && pauses[next].from < t;
+    if (isPaused || value === null) continue;
     trace.times.push(t - pausedS);
     trace.values.push(value);
   }
   return trace;
+}
+
+/** The seconds of exercise done at each of the rising `moments`, which count pauses too. */
+export function activeAt(moments, pauses) {
+  let next = 0;
+  let pausedS = 0;
+  return moments.map((t) => {
+    for (; next < pauses.length && pauses[next].to <= t; next += 1) {
+      pausedS += pauses[next].to - pauses[next].from;
+    }
+    return Math.min(t, pauses[next]?.from ?? t) - pausedS;
+  });
 }
 
 /** The seconds from the start, pauses included, at which `activeS` of exercise were done. */
@@ -40,7 +53,7 @@ function usualInterval(times) {
 
 /**
  * A sensor's trace with the `seconds` that each value lasts: until the next, unless the sensor
- * dropped out. A value is never held across a silence.
+ * dropped out. A value is never held across a silence. `usualS` is the time between two samples.
  */
 export function sensorReadings(trace, activeS) {
   const times = [];
@@ -52,8 +65,8 @@ export function sensorReadings(trace, activeS) {
     const gapS = (times[index + 1] ?? activeS) - times[index];
     seconds.push(gapS <= longestS ? gapS : Math.min(usualS, DROPOUT_S));
   }
-  if (times[0] <= longestS) seconds[0] += times[0];
-  return { times, values: trace.values, seconds };
+  if (times.length && times[0] <= longestS) seconds[0] += times[0];
+  return { times, values: trace.values, seconds, usualS };
 }
 
 /** The time-weighted mean of the readings before each of `ends`; null where there are none. */
@@ -63,13 +76,32 @@ export function meansUpTo({ times, values, seconds }, ends) {
   for (const end of ends) {
     let total = 0;
     let totalS = 0;
-    for (; times[index] < end; index += 1) {
+    for (; index < times.length && times[index] < end; index += 1) {
       total += values[index] * seconds[index];
       totalS += seconds[index];
     }
     means.push(totalS ? Math.round(total / totalS) : null);
   }
   return means;
+}
+
+/** As `meansUpTo`, but a step with no reading of its own takes the one that lasts into it. */
+export function heldMeansUpTo(readings, ends) {
+  const { times, values, seconds } = readings;
+  let latest = -1;
+  return meansUpTo(readings, ends).map((mean, step) => {
+    while (latest + 1 < times.length && times[latest + 1] < ends[step]) latest += 1;
+    if (mean !== null || latest < 0) return mean;
+    const lastsIntoStep = times[latest] + seconds[latest] > (ends[step - 1] ?? 0);
+    return lastsIntoStep ? Math.round(values[latest]) : null;
+  });
+}
+
+/** Where each step of `stepS` ends. The last may be shorter. */
+export function stepEnds(totalS, stepS) {
+  const ends = [];
+  for (let fromS = 0; fromS < totalS; fromS += stepS) ends.push(Math.min(fromS + stepS, totalS));
+  return ends;
 }
 
 /** Reads the list `wanted` where the list `known` reaches each of the rising `marks`. */

@@ -1,39 +1,17 @@
-// Routes to export and delete the account, and to suggest a maximum heart rate.
-import { Readable } from 'node:stream';
-
+// Routes for the privacy policy, the export, deletion, and a suggested maximum heart rate.
 import { deletionSchema } from '@passada/domain/deletion';
 
-import { createRateLimit } from '../core/rateLimit.js';
-import { integer, noContent, nullable, object, plainDate, string, uuid } from '../http/shapes.js';
-import { deleteAccount } from './deletion.js';
-import { exportFiles } from './export.js';
+import { boolean, integer, noContent, nullable, object, plainDate, uuid } from '../http/shapes.js';
+import { deleteAccount, wasDeleted } from './deletion.js';
+import { exportRoute } from './exportRoute.js';
 import { suggestMaxHr } from './maxHeartRate.js';
-import { zipOf } from './zip.js';
-
-const ZIP_TYPE = 'application/zip';
+import { privacyRoute } from './privacy.js';
 
 export function routes(app, context) {
   const config = { access: 'signedIn' };
-  const limitExports = createRateLimit(context, { name: 'exports', times: 10, seconds: 3600 });
 
-  app.get(
-    '/v1/me/export',
-    {
-      config,
-      schema: {
-        summary: 'Everything that the account holds, as a ZIP of JSON, CSV and GPX',
-        produces: [ZIP_TYPE],
-        response: { 200: string },
-      },
-    },
-    async ({ scope }, reply) => {
-      await limitExports(scope.athlete.id);
-      return reply
-        .type(ZIP_TYPE)
-        .header('content-disposition', `attachment; filename="passada-${scope.today}.zip"`)
-        .send(Readable.from(zipOf(exportFiles(scope), scope.now), { objectMode: false }));
-    },
-  );
+  exportRoute(app);
+  privacyRoute(app, context);
 
   app.delete(
     '/v1/me',
@@ -49,6 +27,19 @@ export function routes(app, context) {
       await deleteAccount(scope);
       return reply.code(204).send();
     },
+  );
+
+  app.post(
+    '/v1/auth/deleted',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Whether an account was deleted, so that a phone can erase what it holds of it',
+        body: object({ athleteId: uuid }, ['athleteId']),
+        response: { 200: object({ isDeleted: boolean }) },
+      },
+    },
+    async ({ body }) => ({ isDeleted: await wasDeleted(context, body.athleteId) }),
   );
 
   app.get(

@@ -1,8 +1,11 @@
 // Finds an athlete's tables in PostgreSQL's catalogue, so that a new one is exported unasked.
+import { vendorNameOf } from '@passada/domain/devices/catalogue';
 
 const ROWS_PER_PAGE = 500;
-// A copy of a workout carries its route and curves, some tens of kilobytes.
-const HEAVY_ROWS_PER_PAGE = { workout_copies: 10 };
+// These carry a workout's samples, or its route and curves: some tens of kilobytes each.
+const HEAVY_ROWS_PER_PAGE = { workout_copies: 10, workout_analyses: 10 };
+// An athlete can have millions of readings, so their pages follow an index that starts with them.
+const ORDER_BEFORE_KEY = { readings: ['external_id'] };
 
 /** What would open the account, or a linked one, to whoever got hold of the export. */
 const SECRET_COLUMN = /token|secret|hash|sealed/;
@@ -20,11 +23,12 @@ const ATHLETE_TABLES = `
   group by class.relname
   order by class.relname`;
 
-/** Each with its `name`, its primary `key`, and the `columns` that are neither secret nor bytes. */
+/** Each with its `name`, the `key` to its rows, and the `columns` that are neither secret nor bytes. */
 export async function athleteTables({ db }) {
   const { rows } = await db.raw(ATHLETE_TABLES);
   return rows.map((table) => ({
     ...table,
+    key: [...(ORDER_BEFORE_KEY[table.name] ?? []), ...table.key],
     columns: table.columns.filter((column) => !SECRET_COLUMN.test(column)),
   }));
 }
@@ -45,4 +49,17 @@ export async function* pagesOf({ db, athlete }, { name, key, columns }) {
     after = rows[size - 1]?.pageKey;
     if (rows.length) yield rows.map(({ pageKey, ...row }) => row);
   } while (after);
+}
+
+const named = (source) => vendorNameOf(source) ?? source;
+
+/** An athlete knows a vendor by its name, and not by its id. */
+export function withVendorNames(record) {
+  const { source, sources, vendor } = record;
+  return {
+    ...record,
+    ...(source && { source: named(source) }),
+    ...(sources && { sources: sources.map(named) }),
+    ...(vendor && { vendor: named(vendor) }),
+  };
 }

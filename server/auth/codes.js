@@ -1,9 +1,9 @@
-// Sign-in codes: random, stored hashed, and good for one use. A new code replaces the last.
+// Sign-in codes: random, stored hashed, and good for one attempt. A new code replaces the last.
 import { randomInt } from 'node:crypto';
 
 import { MINUTE_MS } from '@passada/domain/calendar';
 
-import { fingerprint } from '../core/secrets.js';
+import { fingerprint, hashToken, randomToken } from '../core/secrets.js';
 
 export const CODE_LIFE_MIN = 10;
 const MAX_TRIES = 5;
@@ -13,6 +13,8 @@ const codeOf = ({ db, settings }, email) =>
 
 const hashCode = (settings, email, code) => fingerprint(settings, `${email} ${code}`);
 
+const expiryFrom = (clock) => new Date(clock.now().getTime() + CODE_LIFE_MIN * MINUTE_MS);
+
 export async function issueCode({ db, settings, clock }, email) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await db('signInCodes')
@@ -20,7 +22,8 @@ export async function issueCode({ db, settings, clock }, email) {
       addressHash: fingerprint(settings, email),
       codeHash: hashCode(settings, email, code),
       wrongTries: 0,
-      expiresAt: new Date(clock.now().getTime() + CODE_LIFE_MIN * MINUTE_MS),
+      attemptHash: null,
+      expiresAt: expiryFrom(clock),
     })
     .onConflict('addressHash')
     .merge();
@@ -33,15 +36,19 @@ export const forgetCode = (context, email) => codeOf(context, email).delete();
  * Uses the code up and returns null, or returns why it is refused. It doesn't throw, because that
  * would roll back the count of wrong tries with the caller's transaction.
  */
-export async function spendCode(context, email, code) {
+export async function spendCode(context, { email, code, attemptId }) {
+  const attemptHash = hashToken(attemptId ?? randomToken());
   const issued = await codeOf(context, email).forUpdate().first();
   if (!issued || issued.expiresAt <= context.clock.now()) return 'expiredCode';
+  if (![null, attemptHash].includes(issued.attemptHash)) return 'expiredCode';
   if (issued.wrongTries >= MAX_TRIES) return 'tooManyWrongCodes';
   if (issued.codeHash !== hashCode(context.settings, email, code)) {
     await codeOf(context, email).increment('wrongTries');
     return 'wrongCode';
   }
-  await forgetCode(context, email);
+  if (issued.attemptHash === null) {
+    await codeOf(context, email).update({ attemptHash, expiresAt: expiryFrom(context.clock) });
+  }
   return null;
 }
 

@@ -8,8 +8,8 @@ import { boolean, integer, noContent, object, string } from '../http/shapes.js';
 import { wordingFor } from '../http/wording.js';
 import { CODE_LIFE_MIN, issueCode, spendCode } from './codes.js';
 import { createCodeMailer } from './mail.js';
-import { closeAllSessions, closeSession, openSession } from './sessions.js';
-import { userIdFor } from './users.js';
+import { closeAllSessions, closeSession, openSession, userOfToken } from './sessions.js';
+import { joinAccounts, userIdFor } from './users.js';
 
 export function routes(app, context) {
   const mailCode = createCodeMailer(context);
@@ -49,14 +49,18 @@ export function routes(app, context) {
       },
     },
     async (request) => {
-      const { email, code } = request.body;
+      const { email } = request.body;
       const { language } = wordingFor(request).format;
       await limitChecksFrom(request.ip);
+      const callersToken = bearerTokenOf(request);
+      const caller = callersToken ? await userOfToken(context, callersToken) : null;
       const { token, refused } = await context.db.transaction(async (db) => {
         const within = { ...context, db };
-        const reason = await spendCode(within, email, code);
+        const reason = await spendCode(within, request.body);
         if (reason) return { refused: reason };
-        return { token: await openSession(within, await userIdFor(within, { email, language })) };
+        const userId = await userIdFor(within, { email, language });
+        if (caller?.claimedEmail === email) await joinAccounts(within, caller, userId);
+        return { token: await openSession(within, userId) };
       });
       if (refused) throw new Refusal(400, refused);
       return { token };

@@ -1,127 +1,75 @@
 // Chooses the records that a message needs, before the model is asked.
-import { planRequestIn } from '@passada/domain/coach/planRequest';
+import { addDays, weekStartOf } from '@passada/domain/calendar';
+import { briefly, isSameRecord } from '@passada/domain/coach/factSheet';
 import { readQuestion } from '@passada/domain/coach/question';
-import { readingRecord, zonesRecord } from '@passada/domain/coach/records/body';
-import {
-  dayRecord,
-  loadRecord,
-  proposalRecord,
-  raceRecord,
-  weekRecord,
-} from '@passada/domain/coach/records/plan';
+import { readingRecord } from '@passada/domain/coach/records/body';
+import { proposalRecord, weekRecord } from '@passada/domain/coach/records/plan';
+import { raceRecord } from '@passada/domain/coach/records/season';
 import { workoutRecord } from '@passada/domain/coach/records/training';
 
-import { healthOverview } from '../health/overview.js';
 import { readProposal } from '../plan/proposals.js';
-import { readLoad, readPlan } from '../plan/view.js';
-import { listWorkouts } from '../workouts/queries.js';
-import * as lookUp from './lookUps.js';
+import { listWorkouts, workoutsWithIds } from '../workouts/queries.js';
+import { lookUp, report } from './lookUps.js';
 
-const RECENT_WORKOUTS = 3;
-const MOST_DAYS = 3;
-const RECOVERY_KINDS = ['sleep', 'restHr', 'hrv'];
+const under = (key, record, names) => ({ ...briefly(record, names), key });
 
-/** The athlete's state, which is sent with every message. */
-async function readState(scope) {
-  const plan = await readPlan(scope);
-  const health = await healthOverview(scope);
-  const { items } = await listWorkouts(scope, { limit: RECENT_WORKOUTS });
-  const weeks = [plan.week, plan.nextWeek].filter(Boolean);
-  const daysOf = (week, isWanted) =>
-    week.days.filter(isWanted).map((day) => dayRecord(day, week, scope));
-
-  return {
-    health,
-    raceName: plan.race?.name,
-    workouts: items.map((workout) => workoutRecord(workout, scope)),
-    weeks: weeks.map((week) => weekRecord(week, scope)),
-    days: plan.week
-      ? daysOf(plan.week, (day) => day.sessions.length || day.date === scope.today)
-      : [],
-    comingDays: weeks.flatMap((week) => daysOf(week, (day) => day.status === 'planned')),
-    proposals: plan.proposals.map((proposal) => proposalRecord(proposal, scope)),
-    races: plan.race ? [raceRecord(plan.race, scope)] : [],
-    load: loadRecord(await readLoad(scope), scope),
-  };
+async function weekTotals(scope, key, from, to) {
+  const records = await lookUp(scope, { topic: 'totals', periods: [{ from, to }] });
+  return records.map((record, at) =>
+    under(at === 0 ? key : `${key}${at + 1}`, record, ['distance', 'duration']),
+  );
 }
 
-const cardsOf = (scope, { health }, kinds) =>
-  kinds
-    .filter((kind) => health.cards[kind])
-    .map((kind) => readingRecord(health.cards[kind], scope));
-
-const subjectOf = async (scope, { kind, id }) => [
-  kind === 'workout'
-    ? await lookUp.report(scope, { id })
-    : proposalRecord(await readProposal(scope, id), scope),
-];
-
-function aboutReadings(scope, state, { readings, periods, dates }) {
-  const [period] = [
-    ...periods,
-    ...dates.filter((date) => date < scope.today).map((date) => ({ from: date, to: date })),
-  ];
-  if (period) return readings.map((kind) => lookUp.readings(scope, { kind, ...period }));
-  return [lookUp.orNotice(cardsOf(scope, state, readings), scope, 'noReading')];
-}
-
-function aboutTraining(scope, state, question) {
-  const { topics, sport, dates } = question;
-  const periods = question.periods.slice(0, 2);
-  const planned = (records) => lookUp.orNotice(records, scope, 'noPlan');
-  const wantsTotals = periods.length > 0 && (topics.includes('totals') || !topics.includes('plan'));
-  const byTopic = {
-    workout: () => (dates.length ? [] : lookUp.lastWorkout(scope, { sport })),
-    next: () => (dates.length ? [] : planned(state.comingDays.slice(0, 1))),
-    change: () => planned(state.proposals.length ? state.proposals : state.weeks.slice(-1)),
-    plan: () =>
-      wantsTotals || dates.length || topics.includes('change')
-        ? []
-        : planned(state.weeks.slice(0, 1)),
-    load: () => [state.load],
-    zones: () => [zonesRecord(scope)],
-    bests: () => lookUp.bests(scope, { sport }),
-    race: () => state.races,
-  };
+/** What is sent with every message, those that change least often first. */
+async function standingRecords(scope) {
+  const { plan, health, today } = scope;
+  const monday = weekStartOf(today);
+  const { sleep } = health.cards;
+  const hasSlept = sleep?.date === today && !sleep.night?.isNap;
+  const { items } = await listWorkouts(scope, { limit: 1 });
   return [
-    ...dates.slice(0, MOST_DAYS).map((date) => lookUp.day(scope, { date })),
-    wantsTotals ? lookUp.totals(scope, { periods, sport }) : [],
-    ...topics.map((topic) => byTopic[topic]?.() ?? []),
-  ];
+    under('goal', raceRecord(plan, scope), ['goal', 'date', 'phase']),
+    plan.week &&
+      under('plan', weekRecord(plan.week, scope), ['doneSessions', 'missedSessions', 'toCome']),
+    ...(await weekTotals(scope, 'thisWeek', monday, today)),
+    ...(await weekTotals(scope, 'lastWeek', addDays(monday, -7), addDays(monday, -1))),
+    hasSlept && under('lastNight', readingRecord(sleep, scope), ['value', 'comparison']),
+    ...items.map((one) =>
+      briefly(workoutRecord(one, scope), [
+        'distance',
+        'duration',
+        'pace',
+        'speed',
+        'avgHr',
+        'load',
+      ]),
+    ),
+    ...plan.proposals.map((one) => briefly(proposalRecord(one, scope), ['changes'])),
+  ].filter(Boolean);
 }
 
-async function aboutQuestion(scope, state, text) {
-  const question = readQuestion(text, scope.today);
-  const isAboutHealth = question.readings.length > 0 && !question.topics.includes('workout');
-  const parts = (isAboutHealth ? aboutReadings : aboutTraining)(scope, state, question);
-  return (await Promise.all(parts)).flat();
+async function askedRecords(scope, { text, about }, history) {
+  if (about?.kind === 'workout') return [await report(scope, about.id)];
+  if (about) return [proposalRecord(await readProposal(scope, about.id), scope)];
+  const texts = history.filter(({ role }) => role === 'user').map((message) => message.text);
+  const wanted = readQuestion([...texts, text], scope.today);
+  return (await Promise.all(wanted.map((one) => lookUp(scope, one)))).flat();
 }
+
+/** A message that names no record may still be about the workout that the last reply spoke of. */
+async function followedRecords(scope, history) {
+  const cited = history.at(-1)?.citations.find(({ kind }) => kind === 'workout');
+  const kept = cited ? await workoutsWithIds(scope, [cited.id]) : [];
+  return Promise.all(kept.map(({ id }) => report(scope, id)));
+}
+
+const isFirst = (record, at, records) =>
+  Boolean(record.key) || records.findIndex((other) => isSameRecord(record, other)) === at;
 
 /** Gives the records that the message `asked` about, and `others` that may help. */
-export async function chooseFacts(scope, { text, about }, history) {
-  const request = planRequestIn(text, scope.today);
-  // The planner goes first, so that the state read below holds its proposal.
-  const proposed =
-    request && (await lookUp.orRefusal(scope, () => lookUp.proposal(scope, request)));
-  const state = await readState(scope);
-  // "And my heart rate?" is about whichever workout the last reply spoke of.
-  const followed = history.at(-1)?.citations.find(({ kind }) => kind === 'workout');
-
-  return {
-    asked:
-      proposed ?? (await (about ? subjectOf(scope, about) : aboutQuestion(scope, state, text))),
-    others: [
-      followed ? await lookUp.orRefusal(scope, () => subjectOf(scope, followed)) : [],
-      state.workouts,
-      state.weeks,
-      state.days,
-      state.proposals,
-      state.races,
-      state.load,
-      zonesRecord(scope),
-      cardsOf(scope, state, state.health.warning ? [...RECOVERY_KINDS, 'bpSys'] : RECOVERY_KINDS),
-    ].flat(),
-    names: state.raceName ? [state.raceName] : [],
-    pressureWarning: state.health.warning,
-  };
+export async function chooseFacts(scope, message, history) {
+  const asked = (await askedRecords(scope, message, history)).filter(isFirst);
+  const followed = asked.length ? [] : await followedRecords(scope, history);
+  const all = [...asked, ...followed, ...(await standingRecords(scope))].filter(isFirst);
+  return { asked, others: all.slice(asked.length) };
 }

@@ -1,96 +1,168 @@
-// Reads the athlete's records for the coach. Each look-up resolves to records for the fact sheet.
-import { readingRecord, trendRecord } from '@passada/domain/coach/records/body';
-import { dayRecord, proposalRecord } from '@passada/domain/coach/records/plan';
+// Reads the athlete's records on one topic, for a question or for the model's own look-up.
+import { addDays } from '@passada/domain/calendar';
+import { readingRecord, trendRecord, zonesRecord } from '@passada/domain/coach/records/body';
+import {
+  dayRecord,
+  loadRecord,
+  proposalRecord,
+  weekRecord,
+} from '@passada/domain/coach/records/plan';
+import { fitnessRecord, raceRecord } from '@passada/domain/coach/records/season';
 import {
   bestRecord,
   comparisonRecord,
-  reportRecord,
   totalsOf,
   totalsRecord,
+  workoutRecord,
 } from '@passada/domain/coach/records/training';
-import { describeProblem } from '@passada/domain/fields';
-import { proposalRequestSchema } from '@passada/domain/plan/requests';
-import { ValidationError } from 'yup';
+import { bmiOf } from '@passada/domain/health/days';
+import { READING_KINDS } from '@passada/domain/health/kinds';
+import { sessionsOf } from '@passada/domain/plan';
+import { sportsOf } from '@passada/domain/sports';
 
-import { Refusal } from '../core/refusal.js';
+import { readFitness } from '../fitness/read.js';
 import { readingsBetween } from '../health/days.js';
-import { validate } from '../http/validation.js';
-import { requestProposal } from '../plan/proposals.js';
-import { readWeek } from '../plan/view.js';
+import { readRace } from '../plan/race.js';
+import { matchedWeeksBetween, readLoad, readWeek } from '../plan/view.js';
 import { readBests } from '../progress/bests.js';
+import { withReview } from '../review/report.js';
 import { listWorkouts, readWorkout, workoutsBetween } from '../workouts/queries.js';
 
-const MOST_WORKOUTS_A_DAY = 4;
+const MOST_WORKOUTS_A_DAY = 3;
+const SEARCHED_DAYS = 14;
+
+const forEach = async (items, read) => (await Promise.all(items.map(read))).flat();
+
+const ofSport = (items, sport) => items.filter((item) => !sport || item.sport === sport);
 
 /** Something to tell the athlete that is no record, such as that there is none. */
-export const notice = (message) => ({ kind: 'notice', title: message, words: { message } });
+export const notice = (message) => ({ kind: 'notice', title: 'Notice', words: { message } });
 
-export const orNotice = (records, { t }, key) =>
-  records.length ? records : [notice(t(`notices.${key}`))];
+export const report = async (scope, id) =>
+  workoutRecord(await withReview(scope, await readWorkout(scope, id)), scope);
 
-/** A look-up that is refused gives the reason, for the model to pass on. */
-export async function orRefusal(scope, lookUp) {
-  try {
-    return await lookUp();
-  } catch (error) {
-    if (error instanceof Refusal) return [notice(scope.t(`errors.${error.code}`, error.values))];
-    if (!ValidationError.isError(error)) throw error;
-    return [notice(describeProblem({ path: error.path, message: error.errors[0] }, scope))];
-  }
-}
-
-export const report = async (scope, { id }) => reportRecord(await readWorkout(scope, id), scope);
-
-const reports = (scope, workouts) => Promise.all(workouts.map((one) => report(scope, one)));
-
-export async function lastWorkout(scope, { sport }) {
+async function workout(scope, { sport, type }) {
+  const weeks = type
+    ? await matchedWeeksBetween(scope, addDays(scope.today, -SEARCHED_DAYS), scope.today)
+    : [];
+  const ofType = weeks
+    .flatMap(({ days }) => ofSport(sessionsOf(days), sport))
+    .findLast((session) => session.type === type && session.done);
+  if (ofType) return [await report(scope, ofType.done.id)];
   const { items } = await listWorkouts(scope, { limit: 1, sport });
-  return orNotice(await reports(scope, items), scope, 'noWorkout');
+  return forEach(items, ({ id }) => report(scope, id));
 }
 
-export async function day(scope, { date }) {
-  const done = await workoutsBetween(scope, date, date);
-  const week = await readWeek(scope, date);
-  const planned = week?.days.filter((one) => one.date === date && one.status !== 'before') ?? [];
-  const records = [
-    ...(await reports(scope, done.slice(-MOST_WORKOUTS_A_DAY))),
-    ...planned.map((one) => dayRecord(one, week, scope)),
-  ];
-  return orNotice(records, scope, date < scope.today ? 'noWorkout' : 'noPlan');
+/** A week that is only proposed is all that there is to say of its days. */
+const proposalsFor = (scope, date) =>
+  scope.plan.proposals
+    .filter(({ days }) => days.some((one) => one.date === date))
+    .map((proposal) => proposalRecord(proposal, scope));
+
+const day = (scope, { periods, sport }) =>
+  forEach(periods, async ({ from: date }) => {
+    const done = ofSport(await workoutsBetween(scope, date, date), sport);
+    const reports = await forEach(done.slice(-MOST_WORKOUTS_A_DAY), ({ id }) => report(scope, id));
+    if (done.length && date < scope.today) return reports;
+    const week = await readWeek(scope, date);
+    const planned = week?.days.find((one) => one.date === date && one.status !== 'before');
+    return [
+      ...reports,
+      ...(planned ? [dayRecord(planned, week, scope)] : proposalsFor(scope, date)),
+    ];
+  });
+
+function next(scope, { sport, type }) {
+  const isWanted = (session) => session.status === 'planned' && (!type || session.type === type);
+  return [scope.plan.week, scope.plan.nextWeek]
+    .flatMap((week) =>
+      (week?.days ?? [])
+        .filter(({ sessions }) => ofSport(sessions, sport).some(isWanted))
+        .map((one) => dayRecord(one, week, scope)),
+    )
+    .slice(0, 1);
 }
 
-/** Each period's totals and, for two periods, how they differ. */
-export async function totals(scope, { periods, sport }) {
-  const sums = await Promise.all(
-    periods.map(async ({ from, to }) =>
-      totalsOf(await workoutsBetween(scope, from, to), { from, to, sport }),
-    ),
-  );
-  const records = sums.map((one) => totalsRecord(one, scope));
-  return sums.length === 2 ? [...records, comparisonRecord(...sums, scope)] : records;
+const plan = (scope, { periods }) =>
+  forEach(periods.length ? periods : [{ to: scope.today }], async ({ to }) => {
+    const week = await readWeek(scope, to);
+    return week ? weekRecord(week, scope) : proposalsFor(scope, to);
+  });
+
+function proposals(scope) {
+  const { proposals: pending, nextWeek, week } = scope.plan;
+  if (pending.length) return pending.map((proposal) => proposalRecord(proposal, scope));
+  return week ? [weekRecord(nextWeek ?? week, scope)] : [];
 }
 
-export async function bests(scope, { sport }) {
-  const wanted = (await readBests(scope)).filter((best) => !sport || best.sport === sport);
-  return orNotice(
-    wanted.map((best) => bestRecord(best, scope)),
-    scope,
-    'noWorkout',
-  );
+/** Each period's totals and, for two periods, how they differ. Sports are never added together. */
+async function totals(scope, { periods, sport }) {
+  const done = await Promise.all(periods.map(({ from, to }) => workoutsBetween(scope, from, to)));
+  return sportsOf(sport ?? scope.athlete.profile.sport).flatMap((one) => {
+    const sums = periods.map((period, at) => totalsOf(done[at], { ...period, sport: one }));
+    const records = sums.map((sum) => totalsRecord(sum, scope));
+    return sums.length === 2 ? [...records, comparisonRecord(...sums, scope)] : records;
+  });
 }
 
-export async function readings(scope, { kind, from, to }) {
-  const days = await readingsBetween(scope, kind, from, to);
-  if (days.length > 1) return [trendRecord(days, scope)];
-  return orNotice(
-    days.map((one) => readingRecord(one, scope)),
-    scope,
-    'noReading',
-  );
+async function bests(scope, { sport, type }) {
+  return ofSport(await readBests(scope), sport)
+    .filter(({ kind }) => type !== 'long' || ['farthest', 'longest'].includes(kind))
+    .map((best) => bestRecord(best, scope));
 }
 
-/** The one look-up that writes: it asks the planner, whose proposal only the athlete can approve. */
-export async function proposal(scope, request) {
-  const made = await requestProposal(scope, validate(proposalRequestSchema, request, scope.now));
-  return [{ ...proposalRecord(made, scope), isRequested: true }];
+async function fitness(scope) {
+  const estimate = await readFitness(scope);
+  return estimate.run || estimate.cycle ? [fitnessRecord(estimate, scope)] : [];
+}
+
+/** Until there is a weight reading, Health shows the profile's. */
+function latestReading({ health, athlete: { profile } }, kind) {
+  const value = { weight: profile.weightKg, bmi: bmiOf(profile.weightKg, profile.heightCm) }[kind];
+  return health.cards[kind] ?? (value ? { kind, value } : null);
+}
+
+async function readings(scope, { topic: kind, periods }) {
+  const latest = latestReading(scope, kind);
+  if (!periods.length || !latest?.date) return latest ? [readingRecord(latest, scope)] : [];
+  return forEach(periods, async ({ from, to }) => {
+    const days = await readingsBetween(scope, kind, from, to);
+    if (!days.length) return [];
+    const [first] = days;
+    const single = readingRecord(first.date === latest.date ? latest : first, scope);
+    if (days.length > 1) return trendRecord(days, scope);
+    return kind === 'bpSys' && first.count > 1 ? [trendRecord(days, scope), single] : single;
+  });
+}
+
+/** How each topic is read, and what the athlete is told when there is nothing. */
+const LOOK_UPS = {
+  workout: [workout, 'noWorkout'],
+  day: [day, 'noPlan'],
+  next: [next, 'noPlan'],
+  plan: [plan, 'noPlan'],
+  proposals: [proposals, 'noPlan'],
+  totals: [totals, 'noWorkout'],
+  fitness: [fitness, 'noFitness'],
+  bests: [bests, 'noWorkout'],
+  race: [
+    async (scope) => [raceRecord({ ...(await readRace(scope)), goal: scope.plan.goal }, scope)],
+  ],
+  load: [async (scope) => [loadRecord(await readLoad(scope), scope)]],
+  zones: [(scope) => [zonesRecord(scope)]],
+  ...Object.fromEntries(READING_KINDS.map((kind) => [kind, [readings, 'noReading']])),
+};
+
+export const TOPICS = Object.keys(LOOK_UPS);
+
+/**
+ * Resolves to records for the fact sheet. `wanted` is one of `readQuestion`'s look-ups, and the
+ * scope also holds the athlete's `plan` and `health`, as their routes give them.
+ */
+export async function lookUp(scope, wanted) {
+  const [read, nothing] = LOOK_UPS[wanted.topic];
+  const records = await read(scope, wanted);
+  if (records.length) return records;
+  const isOver = nothing === 'noPlan' && wanted.periods.some(({ to }) => to < scope.today);
+  return [notice(scope.t(`notices.${isOver ? 'nothingThen' : nothing}`))];
 }

@@ -1,10 +1,10 @@
 // Keeps the thread. A question is stored only together with its reply, and only once.
 import { change } from '../core/scope.js';
-import { replyTo } from './reply.js';
+import { draftReply, finishReply } from './reply.js';
 
-const REMEMBERED_MESSAGES = 8;
+const REMEMBERED_MESSAGES = 6;
 
-const ownMessages = ({ db, athlete }) => db('messages').where({ userId: athlete.id });
+export const ownMessages = ({ db, athlete }) => db('messages').where({ userId: athlete.id });
 
 const replyWith = (scope, clientId) =>
   ownMessages(scope).where({ clientId, role: 'coach' }).first();
@@ -17,7 +17,8 @@ export async function listMessages(scope, { limit, cursor }) {
   return { items, nextCursor: oldest > 1 ? String(oldest) : null };
 }
 
-async function storeExchange(scope, { clientId, text }, reply) {
+async function storeExchange(scope, { clientId, text }, draft) {
+  const reply = await finishReply(scope, draft);
   const { last } = await ownMessages(scope).max({ last: 'position' }).first();
   const rows = [
     { role: 'user', text },
@@ -37,11 +38,11 @@ export async function answerMessage(scope, message) {
   if (earlier) return earlier;
 
   const { items } = await listMessages(scope, { limit: REMEMBERED_MESSAGES });
-  const reply = await replyTo(scope, message, items.reverse());
+  const draft = await draftReply(scope, message, items.reverse());
   // A retry may have been answered while the model was writing.
   return change(
     scope,
     async (locked) =>
-      (await replyWith(locked, message.clientId)) ?? storeExchange(locked, message, reply),
+      (await replyWith(locked, message.clientId)) ?? storeExchange(locked, message, draft),
   );
 }

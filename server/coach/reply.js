@@ -1,68 +1,85 @@
-// Makes the coach's reply: warning signs first, then facts, the model and the guard.
-import { citationsOf, createFactSheet } from '@passada/domain/coach/factSheet';
-import { guardReply } from '@passada/domain/coach/guard';
+// Makes the coach's reply: warning signs first, then the model's words or, failing those, our own.
+import { createFactSheet, isSameRecord } from '@passada/domain/coach/factSheet';
+import { findingOf } from '@passada/domain/coach/findings';
+import { messageOf } from '@passada/domain/coach/pieces';
+import { proposalRecord } from '@passada/domain/coach/records/plan';
 import { warningFor } from '@passada/domain/safety/warningSigns';
 
 import { Refusal } from '../core/refusal.js';
-import { openModel } from './clients.js';
-import { chooseFacts } from './facts.js';
-import { correction, describeEntries, openingMessages } from './prompt.js';
-import { runTool, TOOL_LIST } from './tools.js';
+import { healthOverview } from '../health/overview.js';
+import { requestProposal } from '../plan/proposals.js';
+import { catchUp } from '../plan/schedule.js';
+import { readPlan } from '../plan/view.js';
+import { converse, hasWords } from './conversation.js';
 
-const MOST_TOOL_ROUNDS = 3;
-const MOST_CALLS_A_ROUND = 4;
+const MOST_RECORDS_TOLD = 6;
 
-/** Lets the model call tools until it answers. Gives its `text` and the records that it `fetched`. */
-async function draft(scope, { complete, messages, sheet }) {
-  const fetched = [];
-  for (let round = 0; ; round += 1) {
-    const mayCall = round < MOST_TOOL_ROUNDS;
-    const answer = await complete(messages, mayCall ? TOOL_LIST : undefined);
-    const calls = answer.calls.slice(0, MOST_CALLS_A_ROUND);
-    if (!mayCall || !calls.length) return { text: answer.text, fetched };
+const withWarning = (warning, { t }) => ({
+  pieces: [{ text: t('replies.afterWarning') }],
+  warning,
+});
 
-    messages.push({ role: 'assistant', content: answer.text, tool_calls: calls });
-    for (const call of calls) {
-      const records = await runTool(scope, call.function);
-      fetched.push(...records);
-      messages.push({
-        role: 'tool',
-        tool_call_id: call.id,
-        content: describeEntries(sheet.add(records)),
-      });
-    }
+/** What is left of the model's words, after our own finding if the answer went with the rest. */
+function piecesToShow({ pieces, isClean, offersChange }, entries, t) {
+  const findings = entries.flatMap((entry) => findingOf(entry, t));
+  if (!hasWords(pieces)) {
+    if (offersChange) return [...findings, { text: t('replies.unchanged') }];
+    return findings.length ? findings : [{ text: t('replies.unbacked') }];
   }
+  const isAnswered = pieces.some(
+    ({ fact }) => fact && entries.some(({ record }) => isSameRecord(record, fact.record)),
+  );
+  const hasRecord = entries.some(({ record }) => record.kind !== 'notice');
+  return isClean || isAnswered || !hasRecord ? pieces : [...findings, ...pieces];
 }
 
-async function askModel(scope, message, history) {
-  if (!scope.settings.model) throw new Refusal(503, 'coachUnavailable');
-  const chosen = await chooseFacts(scope, message, history);
-  const sheet = createFactSheet(scope.t);
-  const messages = openingMessages(scope, { sheet, chosen, history, text: message.text });
-  const complete = openModel(scope);
-  const guard = ({ text }) => guardReply(text, { facts: sheet.facts(), names: chosen.names });
-
-  const first = await draft(scope, { complete, messages, sheet });
-  let checked = guard(first);
-  if (!checked.isClean) {
-    const refused = { role: 'assistant', content: first.text };
-    const second = guard(await complete([...messages, refused, correction(message.text)]));
-    if (second.text) checked = second;
-  }
-
-  const citations = citationsOf(checked.cited);
-  const proposal = [...chosen.asked, ...first.fetched].findLast((record) => record.isRequested);
-  return {
-    text: checked.text || scope.t(proposal ? 'replies.proposed' : 'replies.unbacked'),
-    citations,
-    proposalId: proposal?.id,
-    warning: citations.some(({ subject }) => subject === 'bpSys') ? chosen.pressureWarning : null,
-  };
-}
-
-export async function replyTo(scope, message, history) {
-  const warning = warningFor(message.text, scope.t);
+/** Asks the model and writes nothing. `finishReply` makes a message of what this resolves to. */
+export async function draftReply(outer, message, history) {
+  const sign = warningFor(message.text, outer.t);
   // No model is asked: it could delay the warning, or talk the athlete out of it.
-  if (warning) return { text: scope.t('replies.afterWarning'), citations: [], warning };
-  return askModel(scope, message, history);
+  if (sign) return withWarning(sign, outer);
+  if (!outer.settings.model) throw new Refusal(503, 'coachUnavailable');
+
+  await catchUp(outer);
+  const scope = { ...outer, plan: await readPlan(outer), health: await healthOverview(outer) };
+  const answer = await converse(scope, message, history);
+  const { request, warning, asked, lookedUp, offersChange } = answer;
+  if (warning) return withWarning(warning, scope);
+  // Words without a fact, said before the planner has answered, could only promise too much.
+  if (request)
+    return { request, pieces: answer.pieces.some(({ fact }) => fact) ? answer.pieces : [] };
+
+  const entries = (lookedUp.length ? lookedUp : asked).slice(0, MOST_RECORDS_TOLD);
+  const pieces = piecesToShow(answer, entries, scope.t);
+  const records = [...entries, ...pieces.flatMap(({ fact }) => fact ?? [])].map(
+    ({ record }) => record,
+  );
+  const isOfPressure = records.some(({ subject }) => subject === 'bpSys');
+  return { pieces, entries, offersChange, warning: isOfPressure ? scope.health.warning : null };
+}
+
+async function propose(scope, { request, pieces }) {
+  const { t } = scope;
+  try {
+    // A savepoint, so that a refusal undoes the planner's part and the reply is still stored.
+    const proposal = await scope.db.transaction((db) => requestProposal({ ...scope, db }, request));
+    const [entry] = createFactSheet(t).add([proposalRecord(proposal, scope)]);
+    const message = messageOf([
+      ...pieces,
+      { text: ` ${t('replies.proposed')} ` },
+      ...findingOf(entry, t),
+    ]);
+    return { ...message, request, proposalId: proposal.id, warning: proposal.warning };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const text = ` ${t(`errors.${error.code}`, error.values)}`;
+    return { ...messageOf([...pieces, { text }]), offersChange: true };
+  }
+}
+
+/** Runs in the change that stores the reply, so a proposal is made with its reply or not at all. */
+export function finishReply(scope, draft) {
+  if (draft.request) return propose(scope, draft);
+  const { pieces, entries, warning, offersChange } = draft;
+  return { ...messageOf(pieces, entries), warning, offersChange };
 }

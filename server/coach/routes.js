@@ -1,7 +1,6 @@
 // Routes for the coach's thread and for turning speech into text.
 import { MAX_SPEECH_S, messageSchema } from '@passada/domain/coach/message';
 
-import { createRateLimit } from '../core/rateLimit.js';
 import { Refusal } from '../core/refusal.js';
 import {
   arrayOf,
@@ -16,8 +15,8 @@ import {
   string,
   uuid,
 } from '../http/shapes.js';
-import { transcribe } from './clients.js';
 import { answerMessage, listMessages } from './messages.js';
+import { transcribe } from './speech.js';
 
 // Twice what the app records, so that size limits a clip whatever length it claims.
 const MOST_SPEECH_BYTES_A_SECOND = 8000;
@@ -27,8 +26,14 @@ const citationShape = object({
   id: string,
   title: string,
   date: plainDate,
+  from: { ...plainDate, description: 'The first day of a period that ends on `date`' },
   subject: { ...string, description: 'The sport, or the kind of reading' },
   facts: arrayOf(object({ label: string, text: string, isFigure: boolean, start: integer })),
+  figures: {
+    ...arrayOf(object({ label: string, text: string })),
+    description:
+      'The main figures of a record that was asked about, when the text has none of them',
+  },
 });
 
 const messageShape = object({
@@ -40,13 +45,11 @@ const messageShape = object({
   citations: arrayOf(citationShape),
   warning: nullable(string),
   proposalId: nullable(uuid),
+  offersChange: boolean,
   createdAt: instant,
 });
 
 export function routes(app, context) {
-  const spendMessage = createRateLimit(context, { name: 'messages', times: 60, seconds: 60 });
-  const spendSpeech = createRateLimit(context, { name: 'speech', times: 30, seconds: 60 });
-
   app.get(
     '/v1/coach',
     {
@@ -86,7 +89,6 @@ export function routes(app, context) {
       },
     },
     async ({ scope, body }) => {
-      await spendMessage(scope.athlete.id);
       const reply = await answerMessage(scope, body);
       return { reply, warning: reply.warning };
     },
@@ -113,7 +115,6 @@ export function routes(app, context) {
       if (Math.max(body.durationS, audio.length / MOST_SPEECH_BYTES_A_SECOND) > MAX_SPEECH_S) {
         throw new Refusal(413, 'speechTooLong', { values: { seconds: MAX_SPEECH_S } });
       }
-      await spendSpeech(scope.athlete.id);
       return { text: await transcribe(scope, { audio, format: body.format }) };
     },
   );

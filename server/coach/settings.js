@@ -7,6 +7,7 @@ const address = yup.string().matches(/^https?:\/\//, '${path} must start with ht
 const environmentSchema = yup.object({
   MODEL_URL: address,
   SPEECH_URL: address,
+  MODEL_TEMPERATURE: yup.number().typeError('${path} must be a number').min(0).max(2),
   MODEL_TIMEOUT_S: yup
     .number()
     .typeError('${path} must be a number')
@@ -19,8 +20,9 @@ export function readSettings(environment) {
   const env = environmentSchema.validateSync(environment, { abortEarly: false });
   const timeoutMs = Math.round(env.MODEL_TIMEOUT_S * 1000);
   const server = (url, name = 'default', key) => (url ? { url, name, key, timeoutMs } : null);
+  const model = server(env.MODEL_URL, env.MODEL_NAME, env.MODEL_KEY);
   return {
-    model: server(env.MODEL_URL, env.MODEL_NAME, env.MODEL_KEY),
+    model: model && { ...model, temperature: env.MODEL_TEMPERATURE },
     speech: server(env.SPEECH_URL, env.SPEECH_MODEL, env.SPEECH_KEY),
   };
 }

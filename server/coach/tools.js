@@ -1,80 +1,116 @@
 // The tools that a model may call. All arithmetic is ours, and none can approve or write a plan.
-import { choiceField, dateField, optional, REQUIRED } from '@passada/domain/fields';
-import { READING_KINDS } from '@passada/domain/health/kinds';
-import { WORKOUT_SPORTS } from '@passada/domain/sports';
+import { requestOf } from '@passada/domain/coach/request';
+import {
+  choiceField,
+  dateField,
+  describeProblem,
+  integerField,
+  optional,
+  REQUIRED,
+  textField,
+} from '@passada/domain/fields';
+import { CHANGE_KINDS, proposalRequestSchema } from '@passada/domain/plan';
+import { ENDURANCE_SPORTS } from '@passada/domain/sports';
+import { convertSchema } from '@sodaru/yup-to-json-schema';
 import * as yup from 'yup';
 
-import { integer, object, oneOf, plainDate } from '../http/shapes.js';
 import { validate } from '../http/validation.js';
-import * as lookUp from './lookUps.js';
+import { lookUp, notice, TOPICS } from './lookUps.js';
 
-const DATE = {
-  shape: plainDate,
-  rule: dateField()
-    .matches(/^(19|20)/)
-    .required(REQUIRED),
-  isRequired: true,
-};
-const SPORT = { shape: oneOf(WORKOUT_SPORTS), rule: optional(choiceField(WORKOUT_SPORTS)) };
-const KIND = {
-  shape: oneOf(READING_KINDS),
-  rule: choiceField(READING_KINDS).required(REQUIRED),
-  isRequired: true,
-};
-// The planner's own rules check these.
-const forPlanner = (shape) => ({ shape, rule: yup.mixed().nullable() });
+const date = () => optional(dateField().matches(/^(19|20)/));
+
+async function lookUpTool(scope, { topic, sport, from, to, otherFrom, otherTo }) {
+  const periods = [
+    { from, to: to ?? from },
+    { from: otherFrom, to: otherTo ?? otherFrom },
+  ].filter((period) => period.from !== null);
+  return { records: await lookUp(scope, { topic, sport, periods }) };
+}
+
+function proposeChange({ plan, today, now }, heard) {
+  const days = [plan.week, plan.nextWeek]
+    .flatMap((week) => week?.days ?? [])
+    .filter(({ status }) => status === 'planned');
+  return { request: validate(proposalRequestSchema, requestOf(heard, { today, days }), now) };
+}
 
 const TOOLS = {
-  get_day: {
-    description: 'The workouts done and the session planned on a date.',
-    inputs: { date: DATE },
-    run: lookUp.day,
-  },
-  get_totals: {
-    description: 'Total workouts, distance, time and load between two dates, both included.',
-    inputs: { from: DATE, to: DATE, sport: SPORT },
-    run: (scope, { sport, ...period }) => lookUp.totals(scope, { periods: [period], sport }),
-  },
-  compare_periods: {
-    description: 'The totals of two periods, or of two single days, and their differences.',
-    inputs: { from: DATE, to: DATE, otherFrom: DATE, otherTo: DATE, sport: SPORT },
-    run: (scope, { sport, otherFrom, otherTo, ...period }) =>
-      lookUp.totals(scope, { periods: [period, { from: otherFrom, to: otherTo }], sport }),
-  },
-  get_bests: { description: 'Personal bests.', inputs: { sport: SPORT }, run: lookUp.bests },
-  get_readings: {
-    description: 'The average, lowest and highest of a health reading between two dates.',
-    inputs: { kind: KIND, from: DATE, to: DATE },
-    run: lookUp.readings,
+  look_up: {
+    description:
+      'Reads more records. Dates are YYYY-MM-DD. For totals, the other dates are a period to compare with.',
+    inputs: yup.object({
+      topic: choiceField(TOPICS).required(REQUIRED),
+      sport: optional(choiceField(ENDURANCE_SPORTS)),
+      from: date(),
+      to: date(),
+      otherFrom: date(),
+      otherTo: date(),
+    }),
+    run: lookUpTool,
   },
   propose_change: {
     description:
-      'Only when the athlete wants the plan changed: asks the planner for a proposal to approve or reject. ' +
-      'lessTime takes minutes and date, move and away take date and toDate, ill takes days.',
-    inputs: {
-      kind: { ...forPlanner(oneOf(['lessTime', 'move', 'away', 'ill'])), isRequired: true },
-      date: forPlanner(plainDate),
-      toDate: forPlanner(plainDate),
-      minutes: forPlanner(integer),
-      days: forPlanner(integer),
-    },
-    run: lookUp.proposal,
+      'Proposes the change of plan that the athlete wants. date and toDate are their own words, such as "tomorrow", "next Monday" or "long run". ' +
+      'move and away take both. lessTime takes the minutes that they have, or minutesLess. ill may take days. ' +
+      'pain takes place and a level of 0 to 10, so ask if they gave none. back ends an illness, pain or trip.',
+    inputs: proposalRequestSchema.omit(['weekday']).shape({
+      kind: choiceField(CHANGE_KINDS).required(REQUIRED),
+      date: optional(textField(60)),
+      toDate: optional(textField(60)),
+      minutes: optional(integerField(0, 1440, 'minutes')),
+      days: optional(integerField(0, 365)),
+      minutesLess: optional(integerField(0, 1440, 'minutes')),
+    }),
+    run: proposeChange,
+  },
+  show_care_warning: {
+    description: 'Tells the athlete to seek medical care now.',
+    inputs: yup.object({}),
+    run: ({ t }) => ({ warning: t('warningSigns.text', { sign: t('warningSigns.other') }) }),
   },
 };
 
-const partOfEach = (inputs, part) =>
-  Object.fromEntries(Object.entries(inputs).map(([name, input]) => [name, input[part]]));
+// Only types and choices are sent: servers differ in the rest, which also costs context.
+function parametersOf(inputs) {
+  const { properties = {}, required = [] } = convertSchema(inputs);
+  const plain = Object.entries(properties).map(([name, { type, enum: choices }]) => [
+    name,
+    {
+      type: [type].flat().find((one) => one !== 'null'),
+      enum: choices?.filter((choice) => choice !== null),
+    },
+  ]);
+  return { type: 'object', properties: Object.fromEntries(plain), required };
+}
 
-export const TOOL_LIST = Object.entries(TOOLS).map(([name, { description, inputs }]) => {
-  const required = Object.keys(inputs).filter((input) => inputs[input].isRequired);
-  const parameters = object(partOfEach(inputs, 'shape'), required);
-  return { type: 'function', function: { name, description, parameters } };
-});
+export const TOOL_LIST = Object.entries(TOOLS).map(([name, { description, inputs }]) => ({
+  type: 'function',
+  function: { name, description, parameters: parametersOf(inputs) },
+}));
 
-/** The records that a model's tool call asks for, or a notice of what was wrong with it. */
-export function runTool(scope, { name, arguments: json }) {
-  if (!Object.hasOwn(TOOLS, name)) return [lookUp.notice(scope.t('notices.noTool'))];
+const WRITTEN_CALL = new RegExp(
+  `\\b(${Object.keys(TOOLS).join('|')})\\b(?:[^{\\n]{0,20}({[^{}]*}))?`,
+  'gi',
+);
+
+/** A model whose server has no tools still writes its calls, as the examples do. */
+export const callsWrittenIn = (text) =>
+  [...text.matchAll(WRITTEN_CALL)].map(([, name, json]) => ({
+    function: { name: name.toLowerCase(), arguments: json },
+  }));
+
+/**
+ * Resolves to the `records` to show the model, a `request` for the planner or a `warning`.
+ * A call that is wrong `hasFailed`, and its record says why.
+ */
+export async function runTool(scope, { name, arguments: json }) {
+  const failure = (message) => ({ records: [notice(message)], hasFailed: true });
+  if (!Object.hasOwn(TOOLS, name)) return failure(scope.t('notices.noTool'));
   const { inputs, run } = TOOLS[name];
-  const schema = yup.object(partOfEach(inputs, 'rule')).json();
-  return lookUp.orRefusal(scope, () => run(scope, validate(schema, json || {}, scope.now)));
+  try {
+    return await run(scope, validate(inputs.json(), json || {}, scope.now));
+  } catch (error) {
+    if (!yup.ValidationError.isError(error)) throw error;
+    return failure(describeProblem({ path: error.path, message: error.errors[0] }, scope));
+  }
 }

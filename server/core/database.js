@@ -5,7 +5,6 @@ import knex from 'knex';
 import pg from 'pg';
 
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
-const SET_UP_LOCK = 7_277_232;
 
 // A plain date must stay text: as a Date it would shift with the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -33,14 +32,24 @@ function camelCaseResult(result) {
   return isRaw ? { ...result, rows: result.rows.map(camelCaseRow) } : camelCaseRow(result);
 }
 
-// At its default, made for spinning disks, PostgreSQL sorts a whole history to give its last page.
-const preferIndexes = (connection, done) =>
-  connection.query('set random_page_cost = 1.1', (error) => done(error, connection));
+/** For a library's own SQL, which has pg's numbered parameters. It joins an open transaction. */
+export async function runSql({ client }, text, values) {
+  const connection = await client.acquireConnection();
+  return connection.query(text, values).finally(() => client.releaseConnection(connection));
+}
+
+/** Runs `work` while no other process holds the lock of that name. */
+export const withLock = (db, name, work) =>
+  db.transaction(async (lock) => {
+    // This transaction idles while the work goes on, and ending it would free the lock.
+    await lock.raw('set local idle_in_transaction_session_timeout = 0');
+    await lock.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [name]);
+    return work();
+  });
 
 /** Migrates, then runs `setUpMore`. Processes that start at the same moment take turns at this. */
 export const setUpDatabase = (db, setUpMore) =>
-  db.transaction(async (lock) => {
-    await lock.raw('select pg_advisory_xact_lock(?)', [SET_UP_LOCK]);
+  withLock(db, 'set-up', async () => {
     await db.migrate.latest({ directory: MIGRATIONS });
     return setUpMore();
   });
@@ -54,7 +63,7 @@ export const openDatabase = (connectionString, log) =>
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
     },
-    pool: { min: 0, max: 10, afterCreate: preferIndexes },
+    pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 30_000,
     compileSqlOnError: false,
     wrapIdentifier: (name, quote) => quote(snakeCase(name)),

@@ -1,13 +1,7 @@
 // Background jobs on pg-boss. A job sent inside a transaction exists only if that commits.
 import PgBoss from 'pg-boss';
 
-// pg-boss' SQL needs pg's own numbered parameters, so it runs on the transaction's connection.
-const throughKnex = ({ client }) => ({
-  async executeSql(text, values) {
-    const connection = await client.acquireConnection();
-    return connection.query(text, values).finally(() => client.releaseConnection(connection));
-  },
-});
+import { runSql } from './database.js';
 
 export async function startJobs(connectionString, queues, log) {
   const boss = new PgBoss({ connectionString, max: 2 });
@@ -29,7 +23,7 @@ export async function startJobs(connectionString, queues, log) {
 
   return {
     send: ({ db }, queue, data, options) =>
-      boss.send(queue, data, { ...options, db: throughKnex(db) }),
+      boss.send(queue, data, { ...options, db: { executeSql: (...sql) => runSql(db, ...sql) } }),
     async work(context) {
       for (const [name, { handle }] of Object.entries(queues)) {
         // Unless it is woken, a worker sleeps after every job, however many are waiting.

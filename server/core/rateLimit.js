@@ -1,14 +1,22 @@
 // Rate limits kept in PostgreSQL, so that every server process shares them.
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
+import { runSql } from './database.js';
 import { Refusal } from './refusal.js';
 import { fingerprint } from './secrets.js';
+
+export const tooManyRequests = (waitS) =>
+  new Refusal(429, 'tooManyRequests', {
+    values: { count: Math.ceil(waitS / 60) },
+    headers: { 'retry-after': waitS },
+  });
 
 /** Returns `spend(key)`, which refuses a key once it has been used `times` within `seconds`. */
 export function createRateLimit({ db, settings }, { name, times, seconds }) {
   const limiter = new RateLimiterPostgres({
-    storeClient: db,
-    storeType: 'knex',
+    // The library names its statements, and a transaction pooler can't keep those apart.
+    storeClient: { query: ({ text, values }) => runSql(db, text, values) },
+    storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
     keyPrefix: name,
@@ -21,11 +29,7 @@ export function createRateLimit({ db, settings }, { name, times, seconds }) {
       await limiter.consume(fingerprint(settings, key));
     } catch (outcome) {
       if (!(outcome instanceof RateLimiterRes)) throw outcome;
-      const waitS = Math.max(1, Math.ceil(outcome.msBeforeNext / 1000));
-      throw new Refusal(429, 'tooManyRequests', {
-        values: { count: Math.ceil(waitS / 60) },
-        headers: { 'retry-after': waitS },
-      });
+      throw tooManyRequests(Math.max(1, Math.ceil(outcome.msBeforeNext / 1000)));
     }
   };
 }

@@ -4,6 +4,7 @@ import { formatFor } from '@passada/domain/format';
 import { textFor } from '@passada/domain/text';
 import { zoneBasisFor, zonesFor } from '@passada/domain/zones';
 
+import { EVENTS } from './events.js';
 import { afterThoseIn } from './lines.js';
 import { Refusal } from './refusal.js';
 
@@ -25,11 +26,15 @@ export function scopeFor(context, user) {
 /**
  * Every write to an athlete's records goes through here: one transaction that holds their row.
  * So their changes never interleave, across processes too, and none can follow their deletion.
+ * Each raises their `revision`, which tells a cache that it is out of date.
  */
 export function changeAthlete(context, athleteId, work) {
   const transact = () =>
     context.db.transaction(async (db) => {
-      const user = await db('users').where({ id: athleteId }).forUpdate().first();
+      const [user] = await db('users')
+        .where({ id: athleteId })
+        .increment('revision')
+        .returning('*');
       if (!user) throw new Refusal(401, 'signedOut');
       return work(scopeFor({ ...context, db }, user));
     });
@@ -43,5 +48,6 @@ export const change = (scope, work) =>
 
 /** Lets the other features follow a change, inside its transaction. */
 export async function announce(scope, event, detail = {}) {
+  if (!EVENTS.includes(event)) throw new Error(`${event} is not listed in core/events.js`);
   for (const feature of scope.features) await feature.on?.[event]?.(scope, detail);
 }

@@ -2,7 +2,10 @@
 import { Piscina } from 'piscina';
 import { ValidationError } from 'yup';
 
+import { afterThoseIn, lineOf } from './lines.js';
 import { Refusal } from './refusal.js';
+
+const THREADS = 2;
 
 let pool;
 
@@ -11,30 +14,29 @@ const startPool = () =>
   new Piscina({
     filename: new URL('./workerThread.js', import.meta.url).href,
     minThreads: 0,
-    maxThreads: 2,
+    maxThreads: THREADS,
     idleTimeout: 60_000,
     // By default a thread blocks between tasks, and so can't collect their garbage.
     atomics: 'disabled',
     resourceLimits: { maxOldGenerationSizeMb: 384 },
   });
 
-// Piscina replaces a thread that died only when a task arrives, so those in its queue are sent one.
-function replaceThread(error) {
-  if (pool.queueSize) pool.run({}).catch(() => {});
-  throw error;
-}
-
-/**
- * Calls the export `name` of the module at `moduleUrl` with `input`, in a worker thread.
- * ArrayBuffers in `transferList` are moved there instead of copied, and a `signal` stops the
- * thread. Refusals come back as thrown.
- */
-export async function inWorker(moduleUrl, name, input, { transferList, signal } = {}) {
+async function run(task, { transferList, timeoutS }) {
   pool ??= startPool();
-  const task = { moduleUrl: String(moduleUrl), name, input };
-  const running = pool.run(task, { transferList, signal });
-  const { result, refusal, invalid } = await running.catch(replaceThread);
+  const signal = timeoutS ? AbortSignal.timeout(timeoutS * 1000) : null;
+  const { result, refusal, invalid } = await pool.run(task, { transferList, signal });
   if (refusal) throw new Refusal(refusal.status, refusal.code, refusal);
   if (invalid) throw new ValidationError(invalid.errors, undefined, invalid.path);
   return result;
+}
+
+/**
+ * Calls the export `name` of the module at `moduleUrl` with `input`, in a worker thread. An athlete
+ * has one thread at a time, so athletes alternate. Refusals come back as thrown.
+ * ArrayBuffers in `transferList` are moved instead of copied. `timeoutS` counts from when the task
+ * starts, and then stops its thread with an AbortError.
+ */
+export function inWorkerFor(athleteId, moduleUrl, name, input, options = {}) {
+  const start = () => run({ moduleUrl: String(moduleUrl), name, input }, options);
+  return afterThoseIn(`worker ${athleteId}`, () => lineOf('threads', THREADS).add(start));
 }

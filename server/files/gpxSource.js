@@ -1,12 +1,9 @@
 // Finds what a stored workout's GPX file is written from.
-import { copiesOf, lengthS } from '../workouts/queries.js';
+import { copiesOf, hasRoute } from '../workouts/queries.js';
 
 /** The file's `name` and what `writeGpx` takes, or null for a workout with no route. */
 export async function gpxSourceOf(scope, workout) {
-  const hasRoute = scope.db.raw(`json_typeof(detail -> 'route') = 'object' as has_route`);
-  const copies = await copiesOf(scope, workout, [hasRoute, 'samples', 'startAt', 'endAt']);
-  const routed = copies.find((copy) => copy.hasRoute);
-  if (!routed) return null;
+  if (!(await hasRoute(scope, workout))) return null;
   const name = `${workout.date}-${workout.sport}-${workout.id.slice(0, 8)}.gpx`;
-  return { name, workout, samples: routed.samples, endS: lengthS(routed) };
+  return { name, workout, ranked: await copiesOf(scope, workout, ['samples']) };
 }

@@ -1,64 +1,100 @@
-// Imports an uploaded file, or each file of an uploaded ZIP.
+// Imports an uploaded file, or each workout file of an uploaded ZIP.
+import { MEGABYTE } from '@passada/domain/files/limits';
+
 import { afterThoseIn } from '../core/lines.js';
 import { Refusal } from '../core/refusal.js';
-import { inWorker } from '../core/workers.js';
+import { inWorkerFor } from '../core/workers.js';
 import { storeCopies } from '../workouts/copies.js';
-import { readWorkout, workoutsWithIds } from '../workouts/queries.js';
+import { likelyBytesOf, MAX_FILE_BYTES, tooLarge } from './limits.js';
 
 const TASKS = new URL('./tasks.js', import.meta.url);
+const FILES_PER_BATCH = 20;
+const LARGE_BYTES = 4 * MEGABYTE;
+// Searching the largest ZIP may take as long as reading this many files.
+const TIMEOUTS_PER_SEARCH = 10;
 
-// Files are read one at a time, since a large one can fill a thread's memory. Athletes alternate,
-// so nobody waits behind another's whole archive, and recordings always have a thread left.
-const inTurn = (athleteId, work) =>
-  afterThoseIn(`files ${athleteId}`, () => afterThoseIn('files', work));
-
-async function readWithin(seconds, input) {
+async function runTask({ turn, name, input, seconds }) {
   try {
-    const signal = AbortSignal.timeout(seconds * 1000);
-    return await inWorker(TASKS, 'readUpload', input, { signal });
+    return await inWorkerFor(turn, TASKS, name, input, { timeoutS: seconds });
   } catch (error) {
     if (error.name === 'AbortError') throw new Refusal(413, 'fileTooSlow', { values: { seconds } });
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(413, 'tooManySamples') : error;
   }
 }
 
-const read = ({ athlete, now, settings }, file) =>
-  inTurn(athlete.id, () => readWithin(settings.fileTimeoutS, { ...file, now }));
-
-async function store(scope, name, copies) {
-  const stored = await storeCopies(scope, copies);
-  return {
-    name,
-    workoutIds: [...new Set(stored.map(({ workoutId }) => workoutId))],
-    isNew: stored.some(({ outcome }) => outcome === 'added'),
-    error: null,
-  };
+/** Two large files would hold both threads and could fill the memory, so athletes alternate. */
+function runOn(file, { id }, task) {
+  if (likelyBytesOf(file) <= LARGE_BYTES) return runTask(task);
+  return afterThoseIn(`large files ${id}`, () => afterThoseIn('large files', () => runTask(task)));
 }
 
-/** One bad file doesn't keep the rest of its archive out. */
-const importEntry = (scope, path, entry) =>
-  read(scope, { path, entry }).then(
-    ({ copies }) => store(scope, entry.name, copies),
-    (refusal) => {
-      if (!(refusal instanceof Refusal)) throw refusal;
-      const { code, values } = refusal;
-      const error = { code, message: scope.t(`errors.${code}`, values) };
-      return { name: entry.name, workoutIds: [], isNew: false, error, refusal };
-    },
+function filesIn({ athlete, settings }, upload) {
+  if (!upload.isArchive) return [upload];
+  const seconds = TIMEOUTS_PER_SEARCH * settings.fileTimeoutS;
+  return runOn(upload, athlete, {
+    turn: athlete.id,
+    name: 'workoutFilesIn',
+    input: upload,
+    seconds,
+  });
+}
+
+async function copiesIn({ athlete, settings, now }, file, index) {
+  if (file.problem) throw new Refusal(400, file.problem);
+  if ((file.unpackedSize ?? file.size) > MAX_FILE_BYTES) throw tooLarge();
+  // A ZIP's files take both threads, each for only a moment.
+  const turn = index % 2 === 0 ? athlete.id : `${athlete.id} second`;
+  const seconds = settings.fileTimeoutS;
+  return runOn(file, athlete, { turn, name: 'prepareFile', input: { file, now }, seconds });
+}
+
+/** It never rejects, so the upload isn't closed under a thread that still reads it. */
+const readBatch = (scope, files) =>
+  Promise.all(
+    files.map((file, index) =>
+      copiesIn(scope, file, index).then(
+        (copies) => ({ name: file.name, copies, refusal: null }),
+        (refusal) => ({ name: file.name, copies: [], refusal }),
+      ),
+    ),
   );
 
-async function importArchive(scope, path, entries) {
-  const files = [];
-  for (const entry of entries) files.push(await importEntry(scope, path, entry));
-  if (files.every(({ refusal }) => refusal)) throw files[0].refusal;
-  const ids = files.flatMap(({ workoutIds }) => workoutIds);
-  return { files, workouts: await workoutsWithIds(scope, ids) };
+/** One bad file doesn't keep the others out. */
+async function storeBatch(scope, files) {
+  const failed = files.find(({ refusal }) => refusal !== null && !(refusal instanceof Refusal));
+  if (failed) throw failed.refusal;
+  const stored = await storeCopies(
+    scope,
+    files.flatMap(({ copies }) => copies),
+  );
+  return files.map(({ name, copies, refusal }) => ({
+    name,
+    stored: stored.splice(0, copies.length),
+    refusal,
+  }));
 }
 
-export async function importUpload(scope, { name, path }) {
-  const { copies, entries } = await read(scope, { path });
-  if (entries) return importArchive(scope, path, entries);
-  const file = await store(scope, name, copies);
-  const workouts = await Promise.all(file.workoutIds.map((id) => readWorkout(scope, id)));
-  return { files: [file], workouts };
+/**
+ * Gives `{ name, stored, refusal }` for each workout file, with `stored` as `storeCopies` answers.
+ * `onProgress(results, fileCount)` follows each batch.
+ */
+export async function importUpload(scope, upload, onProgress = () => {}) {
+  const files = await filesIn(scope, upload);
+  const readFrom = (first) => readBatch(scope, files.slice(first, first + FILES_PER_BATCH));
+  const results = [];
+
+  // The threads read the next batch while the database stores this one.
+  let reading = readFrom(0);
+  try {
+    while (results.length < files.length) {
+      const batch = await reading;
+      reading = readFrom(results.length + batch.length);
+      results.push(...(await storeBatch(scope, batch)));
+      onProgress(results, files.length);
+    }
+  } finally {
+    await reading;
+  }
+  if (results.every(({ refusal }) => refusal !== null)) throw results[0].refusal;
+  return results;
 }

@@ -1,5 +1,12 @@
-// Imports FIT, TCX and GPX files, and exports a workout as GPX.
-import { routes } from './routes.js';
+// Imports FIT, TCX and GPX files, and gives workouts and planned sessions as files.
+import { exportRoutes } from './exportRoutes.js';
+import { importRoutes } from './importRoutes.js';
+import { forgetOldImports } from './progress.js';
 import { readSettings } from './settings.js';
 
-export default { routes, readSettings };
+async function routes(app) {
+  await importRoutes(app);
+  exportRoutes(app);
+}
+
+export default { routes, readSettings, sweep: forgetOldImports };

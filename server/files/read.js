@@ -3,6 +3,7 @@ import { gunzipSync, constants } from 'node:zlib';
 
 import { copiesOfActivity } from '@passada/domain/files/activity';
 import { MAX_FIT_MB, MEGABYTE } from '@passada/domain/files/limits';
+import { clamp } from '@passada/domain/numbers';
 
 import { Refusal } from '../core/refusal.js';
 import { readFit } from './formats/fit.js';
@@ -17,13 +18,20 @@ const XML_READERS = new Map([
   ['TrainingCenterDatabase', tcxReader],
 ]);
 
+// No recording shrinks this much, and a ZIP may hold thousands of files that were made to.
+const MOST_GZIP_GROWTH = 100;
+
+// Other makers name it too, as in "Tools for Strava".
+const STRAVA = /^\s*(https?:\/\/)?(www\.)?strava(gpx|tcx)?\b/i;
+
 const isGzip = (bytes) => bytes[0] === 0x1f && bytes[1] === 0x8b;
 
 function gunzip(bytes) {
   try {
     // This flush gives what there is of a file that was cut short.
     const finishFlush = constants.Z_SYNC_FLUSH;
-    return gunzipSync(bytes, { maxOutputLength: MAX_FILE_BYTES, finishFlush });
+    const maxOutputLength = clamp(MOST_GZIP_GROWTH * bytes.length, MEGABYTE, MAX_FILE_BYTES);
+    return gunzipSync(bytes, { maxOutputLength, finishFlush });
   } catch (error) {
     throw error.code === 'ERR_BUFFER_TOO_LARGE' ? tooLarge() : new Refusal(400, 'fileDamaged');
   }
@@ -49,11 +57,12 @@ export async function readWorkoutFile(bytes) {
   const { creators, hasRoute, activities } = await readAnyFormat(
     isGzip(bytes) ? gunzip(bytes) : bytes,
   );
-  if (creators.some((creator) => /strava/i.test(creator))) throw new Refusal(400, 'fileFromStrava');
+  if (creators.some((creator) => STRAVA.test(creator))) throw new Refusal(400, 'fileFromStrava');
 
-  const copies = limitWorkouts(limitWorkouts(activities).flatMap(copiesOfActivity));
-  if (!copies.length) throw new Refusal(400, hasRoute ? 'fileIsRoute' : 'fileNoWorkout');
   const origin = originOf(creators.find(Boolean));
+  const copiesOf = (activity) => copiesOfActivity(activity, origin);
+  const copies = limitWorkouts(limitWorkouts(activities).flatMap(copiesOf));
+  if (!copies.length) throw new Refusal(400, hasRoute ? 'fileIsRoute' : 'fileNoWorkout');
   return copies.map((copy) => ({
     ...copy,
     source: 'file',

@@ -1,34 +1,46 @@
-// Receives a multipart upload into a private temporary file, for as long as it is needed.
-import { randomUUID } from 'node:crypto';
-import { unlink, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
+// Receives a multipart upload onto the disk, for as long as it is needed.
 import { Refusal } from '../core/refusal.js';
-import { tooLarge } from './limits.js';
+import { withSpooled } from '../core/spool.js';
+import { FORM_OVERHEAD_BYTES, MAX_FILE_BYTES, tooLarge } from './limits.js';
 
-async function receive(request, path) {
-  if (request.headers['content-length'] > request.routeOptions.bodyLimit) throw tooLarge();
-  const part = request.isMultipart() && (await request.file());
-  if (part?.fieldname !== 'file') throw new Refusal(400, 'fileMissing');
-  await writeFile(path, part.file, { flag: 'wx', mode: 0o600 });
-  if (part.file.truncated) throw tooLarge();
-  return part.filename;
+const ZIP_START = 'PK';
+
+const statedBytes = ({ headers }) => Number(headers['content-length'] ?? 0);
+
+function blameTheForm(error) {
+  throw error instanceof Refusal ? error : new Refusal(400, 'unreadable');
 }
 
-/** Calls `work({ name, path })` with the request's field `file`. */
+async function filePartOf(request) {
+  if (statedBytes(request) > request.routeOptions.bodyLimit) throw tooLarge();
+  const part = request.isMultipart() && (await request.file().catch(blameTheForm));
+  if (part?.fieldname !== 'file') throw new Refusal(400, 'fileMissing');
+  return part;
+}
+
+/** Calls `work({ name, isArchive, fd, start, size })` with the request's field `file`. */
 export async function withUpload(request, work) {
-  const path = join(tmpdir(), `passada-upload-${randomUUID()}`);
-  try {
-    const name = await receive(request, path).catch((error) => {
-      const isBrokenForm = !(error instanceof Refusal) && !error.syscall;
-      throw isBrokenForm ? new Refusal(400, 'unreadable') : error;
-    });
-    return await work({ name, path });
-  } finally {
-    // The reply needn't wait for this, nor fail with it.
-    unlink(path).catch((err) => {
-      if (err.code !== 'ENOENT') request.log.error({ err }, 'an upload was not deleted');
-    });
+  const part = await filePartOf(request);
+  let opening = '';
+
+  // Only a ZIP may be larger than one file, and its first bytes tell.
+  async function* chunks() {
+    try {
+      for await (const chunk of part.file) {
+        opening += chunk.toString('latin1', 0, ZIP_START.length - opening.length);
+        const bytes = Math.max(part.file.bytesRead, statedBytes(request) - FORM_OVERHEAD_BYTES);
+        if (bytes > MAX_FILE_BYTES && !ZIP_START.startsWith(opening)) throw tooLarge();
+        yield chunk;
+      }
+      if (part.file.truncated) throw tooLarge();
+    } catch (error) {
+      // A caller who is still sending would not get to read the answer.
+      request.raw.unpipe().resume();
+      blameTheForm(error);
+    }
   }
+
+  return withSpooled(chunks(), ({ fd, size }) =>
+    work({ name: part.filename, isArchive: opening === ZIP_START, fd, start: 0, size }),
+  );
 }

@@ -10,7 +10,17 @@ import { readingsBetween } from './days.js';
 const MAX_ENTRIES = 60;
 
 // A year's points are weekly averages, which have no use for each night's stages.
-const YEAR_COLUMNS = ['kind', 'date', 'value', 'value2', 'method', 'source', 'origin'];
+const YEAR_COLUMNS = [
+  'kind',
+  'date',
+  'value',
+  'value2',
+  'method',
+  'source',
+  'origin',
+  'count',
+  'spread',
+];
 
 async function entriesOf({ db, athlete }, kind, from, until) {
   const readings = await db('readings')
@@ -20,6 +30,7 @@ async function entriesOf({ db, athlete }, kind, from, until) {
     .limit(MAX_ENTRIES);
   return readings.map((reading) => ({
     ...reading,
+    clientId: reading.source === 'manual' ? reading.externalId : null,
     time: wallClockAtOffset(reading.at, reading.offsetMin).time,
   }));
 }

@@ -1,36 +1,7 @@
-// Keeps and reads the one value a day of each kind, so that no read grows with the raw samples.
-import { addDays, datesFrom } from '@passada/domain/calendar';
+// Reads the one value a day of each kind, so that no read grows with the raw samples.
 import { normalStart } from '@passada/domain/health/cards';
-import { daysOf, seriesOf, withBmi } from '@passada/domain/health/days';
-import { OVERNIGHT_KINDS, READING_KINDS } from '@passada/domain/health/kinds';
-
-// A segment of sleep can change the night beside it, and that night the measures of its evening.
-const REACH_DAYS = 2;
-
-const around = (dates) =>
-  new Set([...dates].flatMap((date) => datesFrom(addDays(date, -REACH_DAYS), 2 * REACH_DAYS + 1)));
-
-const relatedKinds = (kind) => (OVERNIGHT_KINDS.includes(kind) ? OVERNIGHT_KINDS : [kind]);
-
-/** Derives anew the days that the `touched` readings can bear on. */
-export async function refreshDays({ db, athlete }, touched) {
-  const userId = athlete.id;
-  const kinds = [...new Set(touched.flatMap(({ kind }) => relatedKinds(kind)))];
-  const on = (table, dates) =>
-    db(table)
-      .where({ userId })
-      .whereIn('kind', kinds)
-      .whereIn('date', [...dates]);
-
-  const dates = around(new Set(touched.map(({ date }) => date)));
-  const readings = await on('readings', around(dates)).orderBy(['at', 'source', 'externalId']);
-  const days = daysOf(readings)
-    .filter(({ date }) => dates.has(date))
-    .map((day) => ({ ...day, userId }));
-
-  await on('readingDays', dates).delete();
-  await db.batchInsert('readingDays', days);
-}
+import { seriesOf, withBmi } from '@passada/domain/health/days';
+import { READING_KINDS } from '@passada/domain/health/kinds';
 
 // Times and nights are the costly columns to parse, and only a card's own day shows them.
 const RECENT_DAYS = `

@@ -27,7 +27,12 @@ function measuresOf(part) {
 export function copiesOf({ athlete, now }, source, input) {
   const workout = usableRecord(checkShape(input));
   const { externalId, origin, legs } = workout;
-  const utcOffsetMin = offsetMinOf(workout, workout.startAt, athlete);
+  const shared = {
+    source,
+    origin,
+    isIndoor: workout.isIndoor === true,
+    utcOffsetMin: offsetMinOf(workout, workout.startAt, athlete),
+  };
   const parts = legs?.length
     ? legs.map((leg, position) => ({
         ...measuresOf(leg),
@@ -38,6 +43,6 @@ export function copiesOf({ athlete, now }, source, input) {
 
   return {
     externalId,
-    copies: parts.map((part) => prepareCopy({ ...part, source, origin, utcOffsetMin }, now)),
+    copies: parts.map((part) => prepareCopy({ ...part, ...shared }, now)),
   };
 }

@@ -1,4 +1,5 @@
 // Health readings: the phone's sync, the cards, their charts and typed readings.
+import { catchUp } from './derive.js';
 import { routes } from './routes.js';
 
-export default { routes };
+export default { routes, catchUp };

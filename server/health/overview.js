@@ -1,12 +1,14 @@
 // The Health tab's cards, and the warning to seek care.
 import { addDays, DAY_MS } from '@passada/domain/calendar';
-import { averagePressure, bandOf, needsCare } from '@passada/domain/health/bloodPressure';
+import {
+  averagePressure,
+  bandOf,
+  PRESSURE_DAYS,
+  warningAbout,
+} from '@passada/domain/health/bloodPressure';
 import { cardsOf } from '@passada/domain/health/cards';
-import { formatReading } from '@passada/domain/health/format';
 
 import { recentDays } from './days.js';
-
-const WEEK_DAYS = 7;
 
 export const healthCards = async (scope) => cardsOf(await recentDays(scope), scope.today);
 
@@ -14,18 +16,10 @@ export const healthCards = async (scope) => cardsOf(await recentDays(scope), sco
 const pressuresOfTheWeek = ({ db, athlete, now, today }) =>
   db('readings')
     .where({ userId: athlete.id, kind: 'bpSys' })
-    .where('date', '>=', addDays(today, -WEEK_DAYS - 2))
-    .where('at', '>', new Date(now - WEEK_DAYS * DAY_MS))
+    .where('date', '>=', addDays(today, -PRESSURE_DAYS - 2))
+    .where('at', '>', new Date(now - PRESSURE_DAYS * DAY_MS))
     .orderBy('at', 'desc')
     .select('kind', 'date', 'value', 'value2');
-
-function warningAbout(reading, { t, format }) {
-  if (!reading) return null;
-  return t('health.warning', {
-    date: format.dayMonth(reading.date),
-    reading: formatReading(reading, format),
-  });
-}
 
 /** `cards` has a card for each kind with any reading; a card's `id` is the record behind it. */
 export async function healthOverview(scope) {
@@ -35,5 +29,5 @@ export async function healthOverview(scope) {
     cards.bpSys.band = bandOf(cards.bpSys.value, cards.bpSys.value2);
     cards.bpSys.weeklyAverage = averagePressure(pressures);
   }
-  return { cards, warning: warningAbout(pressures.find(needsCare), scope) };
+  return { cards, warning: warningAbout(pressures, scope) };
 }

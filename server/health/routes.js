@@ -7,6 +7,7 @@ import { change } from '../core/scope.js';
 import { postLarge } from '../http/largeBodies.js';
 import { idParams, noContent, object, oneOf, plainDate } from '../http/shapes.js';
 import { healthChart } from './chart.js';
+import { heldRoute } from './held.js';
 import { healthOverview } from './overview.js';
 import {
   chartReply,
@@ -18,7 +19,7 @@ import {
   workoutInput,
 } from './shapes.js';
 import { syncHealthStore } from './sync.js';
-import { addTypedReading, deleteTypedReading } from './typed.js';
+import { deleteTypedReading, saveTypedReading } from './typed.js';
 
 export function routes(app) {
   postLarge(
@@ -31,6 +32,8 @@ export function routes(app) {
     },
     ({ scope, body }) => syncHealthStore(scope, body),
   );
+
+  heldRoute(app);
 
   app.get(
     '/v1/health',
@@ -63,12 +66,12 @@ export function routes(app) {
     '/v1/health/readings',
     {
       schema: {
-        summary: 'Add a blood pressure or a weight by hand',
+        summary: 'Add a blood pressure or a weight by hand. The same client id corrects it',
         body: typedReadingSchema,
         response: { 200: readingReply },
       },
     },
-    ({ scope, body }) => change(scope, (locked) => addTypedReading(locked, body)),
+    ({ scope, body }) => change(scope, (locked) => saveTypedReading(locked, body)),
   );
 
   app.delete(

@@ -5,6 +5,7 @@ import { WORKOUT_SPORTS } from '@passada/domain/sports';
 
 import {
   arrayOf,
+  boolean,
   instant,
   integer,
   nullable,
@@ -66,7 +67,12 @@ const leg = object(
 );
 
 export const workoutInput = object(
-  { ...storeRecordFields, ...leg.properties, legs: nullable(arrayOf(leg, { maxItems: MAX_LEGS })) },
+  {
+    ...storeRecordFields,
+    ...leg.properties,
+    isIndoor: nullable(boolean),
+    legs: nullable(arrayOf(leg, { maxItems: MAX_LEGS })),
+  },
   ['externalId', ...leg.required],
 );
 
@@ -89,9 +95,14 @@ const night = nullable(
     wakeTime: nullable(string),
     lengthMin: integer,
     napMin: integer,
+    isNap: boolean,
     stages: arrayOf(object({ stage: string, minutes: integer })),
     timeline: arrayOf(object({ stage: string, from: number, to: number })),
   }),
+);
+
+const spread = nullable(
+  object({ average: object(values), lowest: object(values), highest: object(values) }),
 );
 
 const card = object({
@@ -118,7 +129,7 @@ export const chartReply = object({
   from: plainDate,
   until: plainDate,
   ...normal,
-  points: arrayOf(object({ ...dated, night })),
+  points: arrayOf(object({ ...dated, night, count: integer, spread })),
   summary: nullable(
     object({
       count: integer,
@@ -128,7 +139,7 @@ export const chartReply = object({
     }),
   ),
   sources: arrayOf(object(writer)),
-  entries: arrayOf(object({ ...recorded, time: string })),
+  entries: arrayOf(object({ ...recorded, time: string, clientId: nullable(string) })),
 });
 
 export const syncReply = object({

@@ -1,6 +1,5 @@
 // Takes in one batch from the phone's health store, all in one transaction.
 import { change, changeAthlete } from '../core/scope.js';
-import { readBody } from '../http/largeBodies.js';
 import { removeCopies, storeCopies } from '../workouts/copies.js';
 import { changeReadings } from './readings.js';
 import { copyIdsOf } from './incomingWorkouts.js';
@@ -25,9 +24,9 @@ async function storeWorkouts(scope, workouts) {
 const removeWorkouts = (scope, externalIds) =>
   externalIds.length ? removeCopies(scope, SOURCE, externalIds.flatMap(copyIdsOf)) : 0;
 
-export async function syncHealthStore(outerScope, bytes) {
-  const input = { bytes, source: SOURCE, athlete: outerScope.athlete, now: outerScope.now };
-  const { workouts, readings, deletions } = await readBody(BATCH_READER, 'readBatch', input);
+export async function syncHealthStore(outerScope, body) {
+  const input = { source: SOURCE, athlete: outerScope.athlete, now: outerScope.now };
+  const { workouts, readings, deletions } = await body.read(BATCH_READER, 'readBatch', input);
 
   return change(outerScope, async (scope) => {
     const goneWorkouts = await removeWorkouts(scope, deletions);

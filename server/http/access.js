@@ -1,13 +1,12 @@
 // Who may call a route. By default it takes a signed-in athlete with a profile;
 // `config.access` widens that to 'signedIn' or 'public'.
-import { userOfToken } from '../auth/sessions.js';
 import { Refusal } from '../core/refusal.js';
 import { scopeFor } from '../core/scope.js';
 
 export const bearerTokenOf = (request) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-export function guardRoutes(app, context) {
+export function guardRoutes(app, context, userOfToken) {
   app.decorateRequest('scope', null);
 
   // Runs before the body is read, so a stranger can't make us parse a large one.

@@ -4,9 +4,12 @@ import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
 
 import { guardRoutes } from './access.js';
+import { TIMEOUTS, watchConnections } from './connections.js';
 import { answerBrokenHttp, answerError, answerErrors } from './errors.js';
+import { limitRoutes } from './limits.js';
 import { describeApi } from './openapi.js';
 import { boolean, object } from './shapes.js';
+import { takeTurns } from './turns.js';
 import { checkInput } from './validation.js';
 
 // The route's pattern is logged, never its address, which can hold ids and codes.
@@ -17,23 +20,18 @@ function logReply(request, reply, done) {
   done();
 }
 
-// Node hangs up only on the connections that are idle at the moment when it starts to close.
-function hangUpWhileDraining(app) {
-  let timer;
-  app.addHook('preClose', async () => {
-    timer = setInterval(() => app.server.closeIdleConnections(), 100);
-  });
-  app.addHook('onClose', async () => clearInterval(timer));
-}
+// Replies hold health data, which must not stay in a phone's or a proxy's HTTP cache.
+const forbidCaching = (_, response) => response.setHeader('cache-control', 'no-store');
 
-export async function createApp(context) {
+/** `userOfToken(context, token)` finds whose session a bearer token is. */
+export async function createApp(context, userOfToken) {
   const app = Fastify({
     loggerInstance: context.log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.settings.trustProxy,
     clientErrorHandler: answerBrokenHttp,
     frameworkErrors: answerError,
-    requestTimeout: 300_000,
+    ...TIMEOUTS,
     // While draining, a request that still arrives is served, not answered in Fastify's own words.
     return503OnClosing: false,
   });
@@ -42,10 +40,13 @@ export async function createApp(context) {
   // Any origin may call: access rests on the bearer token, which a browser never adds by itself.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   app.addHook('onResponse', logReply);
-  hangUpWhileDraining(app);
+  app.server.prependListener('request', forbidCaching);
+  watchConnections(app);
+  takeTurns(app);
   checkInput(app, context);
   answerErrors(app);
-  guardRoutes(app, context);
+  guardRoutes(app, context, userOfToken);
+  limitRoutes(app, context);
   await describeApi(app, context);
 
   app.get(

@@ -34,15 +34,15 @@ function refusalFor(error, request) {
 }
 
 export function answerError(error, request, reply) {
-  const wording = wordingFor(request);
+  const words = wordingFor(request);
   if (ValidationError.isError(error)) {
-    const message = describeProblem({ path: error.path, message: error.errors[0] }, wording);
+    const message = describeProblem({ path: error.path, message: error.errors[0] }, words);
     return reply.code(400).send({ error: { code: 'invalid', message, field: error.path } });
   }
   const { status, code, values, extra, headers = {} } = refusalFor(error, request);
   // Hanging up on a caller who is still sending can cost them the answer, so the rest is discarded.
   if (status === 413) reply.removeHeader('connection');
-  const message = wording.t(`errors.${code}`, values);
+  const message = words.t(`errors.${code}`, values);
   return reply
     .code(status)
     .headers(headers)
@@ -56,6 +56,7 @@ export function answerBrokenHttp(_, socket) {
   const head = [
     'HTTP/1.1 400 Bad Request',
     'Connection: close',
+    'Cache-Control: no-store',
     'Content-Type: application/json',
     `Content-Length: ${Buffer.byteLength(body)}`,
   ];

@@ -1,8 +1,14 @@
 // JSON bodies that can be too large to parse on the main thread without stalling other requests.
-import { Refusal } from '../core/refusal.js';
-import { inWorker } from '../core/workers.js';
-import { UPLOAD_LIMIT_BYTES, waitForRoom } from './uploadRoom.js';
+import { readFileSync } from 'node:fs';
+import { Readable } from 'node:stream';
 
+import { Refusal } from '../core/refusal.js';
+import { withSpooled } from '../core/spool.js';
+import { inWorkerFor } from '../core/workers.js';
+
+const LIMIT_MB = 50;
+const LIMIT_BYTES = LIMIT_MB * 2 ** 20;
+const IN_MEMORY_BYTES = 2 ** 20;
 // A body this small is read in a millisecond or two, and needn't queue behind large ones.
 const INLINE_BYTES = 2 ** 15;
 
@@ -28,20 +34,51 @@ export function parseBytes(bytes) {
   }
 }
 
-/** Calls a module's export with `input`, in a worker thread when `input.bytes` is large. */
-export const readBody = async (moduleUrl, name, input) =>
-  input.bytes.length <= INLINE_BYTES
-    ? (await import(String(moduleUrl)))[name](input)
-    : inWorker(moduleUrl, name, input, { transferList: [input.bytes.buffer] });
+/** Runs in whichever thread reads the body. */
+export async function callWithBody({ moduleUrl, name, input, held }) {
+  const tasks = await import(moduleUrl);
+  return tasks[name]({ ...input, bytes: held.bytes ?? readFileSync(held.fd) });
+}
 
-/** A route whose body stays bytes. Its schema describes the body, and the handler checks it. */
+const tooLarge = () => new Refusal(413, 'tooLarge', { values: { megabytes: LIMIT_MB } });
+
+async function* chunksOf({ raw }) {
+  let size = 0;
+  try {
+    for await (const chunk of raw.iterator({ destroyOnReturn: false })) {
+      size += chunk.length;
+      if (size > LIMIT_BYTES) break;
+      yield chunk;
+    }
+  } catch {
+    throw new Refusal(400, 'unreadable');
+  }
+  raw.resume();
+  if (size > LIMIT_BYTES) throw tooLarge();
+}
+
+async function read(request, moduleUrl, name, input) {
+  const task = (held) => ({ moduleUrl: String(moduleUrl), name, input, held });
+  const inWorker = (held) =>
+    inWorkerFor(request.scope.athlete.id, import.meta.url, 'callWithBody', task(held));
+
+  const size = Number(request.headers['content-length'] ?? LIMIT_BYTES);
+  if (size > LIMIT_BYTES) throw tooLarge();
+  if (size > IN_MEMORY_BYTES) return withSpooled(chunksOf(request), inWorker);
+  const bytes = Buffer.concat(await Readable.from(chunksOf(request)).toArray());
+  return size > INLINE_BYTES ? inWorker({ bytes }) : callWithBody(task({ bytes }));
+}
+
+/**
+ * A route whose schema only describes its body. The handler calls `body.read(moduleUrl, name,
+ * input)`, which gives what that export makes of `{ ...input, bytes }`.
+ */
 export const postLarge = (app, path, schema, handler) =>
   app.register(async (own) => {
     own.removeAllContentTypeParsers();
-    own.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_, bytes) => bytes);
-    const options = { bodyLimit: UPLOAD_LIMIT_BYTES, preParsing: waitForRoom, schema };
-    own.post(path, { ...options, validatorCompiler: () => () => true }, (request, reply) => {
-      request.body ??= Buffer.alloc(0);
+    own.addContentTypeParser('application/json', async () => null);
+    own.post(path, { schema, validatorCompiler: () => () => true }, (request, reply) => {
+      request.body = { read: (...task) => read(request, ...task) };
       return handler(request, reply);
     });
   });

@@ -28,6 +28,7 @@ export async function describeApi(app, { settings }) {
     transform: describeRoute,
   });
 
+  let written;
   app.get(
     '/v1/openapi.json',
     {
@@ -37,6 +38,7 @@ export async function describeApi(app, { settings }) {
         response: { 200: { type: 'object', additionalProperties: true } },
       },
     },
-    async () => app.swagger(),
+    (_, reply) =>
+      reply.type('application/json').send((written ??= Buffer.from(JSON.stringify(app.swagger())))),
   );
 }

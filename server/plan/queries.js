@@ -1,62 +1,57 @@
-// Reads and writes the plan's tables. Every read covers a bounded window.
+// Reads the plan's tables. Every read covers a bounded window.
 import { addDays, weekStartOf } from '@passada/domain/calendar';
-import { situationOf } from '@passada/domain/plan/situation';
-import { THRESHOLDS } from '@passada/domain/plan/thresholds';
+import { situationOf, THRESHOLDS } from '@passada/domain/plan';
 
+import { readFitness } from '../fitness/read.js';
+import { poorNightsBetween } from '../health/poorNights.js';
+import { readReviews } from '../review/queries.js';
 import { workoutsBetween } from '../workouts/queries.js';
 
+const { chronicWeeks, daysRead } = THRESHOLDS.history;
+
 // Next week, this one, the four before, and an older one that those may repeat.
-const WEEKS_READ = THRESHOLDS.history.chronicWeeks + 3;
+const WEEKS_READ = chronicWeeks + 3;
 
-const own = ({ db, athlete }, table) => db(table).where({ userId: athlete.id });
+const NO_STATE = { race: null, pastRaces: [], absences: [], proposedFor: null, proposeAt: null };
 
-const activeWeeks = (scope) =>
-  own(scope, 'planWeeks').where({ status: 'active' }).orderBy('weekStart', 'desc');
+export const own = ({ db, athlete }, table) => db(table).where({ userId: athlete.id });
 
-const oldestFirst = (rows) => rows.map(({ id, content }) => ({ ...content, id })).reverse();
+const activeWeeks = (scope) => own(scope, 'planWeeks').where({ status: 'active' });
+
+const latestWeeks = (scope) =>
+  activeWeeks(scope).orderBy('weekStart', 'desc').select('id', 'content');
 
 export const ownProposals = (scope) => own(scope, 'proposals');
 
 export const pendingProposals = (scope) =>
   ownProposals(scope)
     .where({ status: 'pending' })
-    .where('expiresOn', '>', scope.today)
-    .orderBy('weekStart');
+    .whereRaw('(expires_on is null or expires_on > ?)', [scope.today])
+    .orderBy(['weekStart', 'createdAt', 'topic']);
 
-/** Undefined until the athlete first asks the planner for anything. */
-export const readState = (scope) => own(scope, 'plans').first();
+/** `proposeAt` is null until the athlete first asks the planner for anything. */
+export const readState = async (scope) => (await own(scope, 'plans').first()) ?? NO_STATE;
 
-/** Every change to what This Week shows ends here, even with no `columns`. */
-export const saveState = ({ db, athlete }, columns) =>
-  db('plans')
-    .insert({ userId: athlete.id, ...columns })
-    .onConflict('userId')
-    .merge({ ...columns, revision: db.raw('plans.revision + 1') });
+async function planWith(scope, latestFirst) {
+  const { race, pastRaces, absences } = await readState(scope);
+  const weeks = latestFirst.map(({ id, content }) => ({ ...content, id })).reverse();
+  return { weeks, race, pastRaces, absences };
+}
 
-/** The approved weeks that decide the days from one date to another, oldest first. */
-export async function weeksCovering(scope, fromDate, toDate) {
-  const firstMonday = weekStartOf(fromDate);
-  const later = await activeWeeks(scope).whereBetween('weekStart', [
-    addDays(firstMonday, 1),
+/** The plan, with the approved weeks that decide the days from one date to another. */
+export async function planCovering(scope, fromDate, toDate) {
+  const monday = weekStartOf(fromDate);
+  const first = activeWeeks(scope).where('weekStart', '<=', monday).max('weekStart');
+  const weeks = latestWeeks(scope).whereRaw('week_start between coalesce(?, ?) and ?', [
+    first,
+    monday,
     toDate,
   ]);
-  const first = await activeWeeks(scope).where('weekStart', '<=', firstMonday).limit(1);
-  return oldestFirst([...later, ...first]);
+  return planWith(scope, await weeks);
 }
 
-export async function activateWeek(scope, week) {
-  const { weekStart } = week;
-  await own(scope, 'planWeeks')
-    .where({ weekStart, status: 'active' })
-    .update({ status: 'superseded' });
-  await scope.db('planWeeks').insert({
-    userId: scope.athlete.id,
-    weekStart,
-    status: 'active',
-    content: week,
-    createdAt: scope.now,
-  });
-}
+export const firstWeekStart = async (scope) =>
+  (await activeWeeks(scope).min('weekStart').first()).min;
 
 async function firstWorkoutOn(scope) {
   const first = await own(scope, 'workouts')
@@ -66,17 +61,40 @@ async function firstWorkoutOn(scope) {
   return first?.date ?? null;
 }
 
+export const withReviews = (workouts, reviews) =>
+  workouts.map((workout) => ({ ...workout, review: reviews.get(workout.id) ?? null }));
+
+/** Enough to say what is in force and what was done. */
 export async function readRecords(scope) {
   const { today, athlete } = scope;
-  const from = addDays(today, -THRESHOLDS.history.daysRead);
   return {
     today,
     profile: athlete.profile,
-    race: (await readState(scope))?.race ?? null,
+    plan: await planWith(scope, await latestWeeks(scope).limit(WEEKS_READ)),
     firstWorkoutOn: await firstWorkoutOn(scope),
-    workouts: await workoutsBetween(scope, from, addDays(weekStartOf(today), 13)),
-    weeks: oldestFirst(await activeWeeks(scope).limit(WEEKS_READ)),
+    workouts: await workoutsBetween(
+      scope,
+      addDays(today, -daysRead),
+      addDays(weekStartOf(today), 13),
+    ),
+    fitness: { run: null, cycle: null },
+    poorNights: [],
   };
 }
 
-export const readSituation = async (scope) => situationOf(await readRecords(scope));
+/** All that planning goes by. */
+export async function readSituation(scope) {
+  const { today } = scope;
+  const records = await readRecords(scope);
+  const reviews = await readReviews(
+    scope,
+    addDays(weekStartOf(today), -7 * chronicWeeks),
+    addDays(today, 1),
+  );
+  return situationOf({
+    ...records,
+    workouts: withReviews(records.workouts, reviews),
+    fitness: await readFitness(scope),
+    poorNights: await poorNightsBetween(scope, addDays(today, 1 - THRESHOLDS.feedback.days), today),
+  });
+}

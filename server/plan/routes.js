@@ -1,8 +1,8 @@
 // Routes for the plan, its proposals and the race goal.
-import { proposalRequestSchema, raceFieldsSchema, raceSchema } from '@passada/domain/plan/requests';
+import { proposalRequestSchema, raceFieldsSchema, raceSchema } from '@passada/domain/plan';
 
 import { idParams, object, plainDate } from '../http/shapes.js';
-import { createPlanHandler } from './planHandler.js';
+import { keptReplies } from './keptReplies.js';
 import {
   approveProposal,
   generateFirstWeek,
@@ -11,8 +11,9 @@ import {
   requestProposal,
 } from './proposals.js';
 import { readRace, saveRace } from './race.js';
-import { planShape, proposalShape, raceShape, refusedDecisionShape, weekShape } from './shapes.js';
-import { readPlan, readWeek } from './view.js';
+import { ladderShape, raceShape } from './seasonShapes.js';
+import { planShape, proposalShape, refusedDecisionShape, weekShape } from './shapes.js';
+import { readLadder, readPlan, readWeek } from './view.js';
 
 function planRoutes(app) {
   const response = { 200: planShape };
@@ -25,7 +26,7 @@ function planRoutes(app) {
         response,
       },
     },
-    createPlanHandler(),
+    keptReplies(readPlan),
   );
 
   app.post(
@@ -47,6 +48,17 @@ function planRoutes(app) {
       },
     },
     async ({ scope, params }) => ({ week: await readWeek(scope, params.date) }),
+  );
+
+  app.get(
+    '/v1/plan/ladder',
+    {
+      schema: {
+        summary: 'A new runner’s stages',
+        response: { 200: object({ ladder: ladderShape }) },
+      },
+    },
+    async ({ scope }) => ({ ladder: await readLadder(scope) }),
   );
 }
 
@@ -99,7 +111,7 @@ function raceRoutes(app) {
   app.get(
     '/v1/race',
     { schema: { summary: 'The race goal and the outlook to it', response } },
-    ({ scope }) => readRace(scope),
+    keptReplies(readRace),
   );
 
   app.put(

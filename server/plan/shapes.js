@@ -1,4 +1,4 @@
-// The shapes of the plan's replies.
+// How weeks and proposals are described in replies.
 import {
   arrayOf,
   boolean,
@@ -18,6 +18,17 @@ const status = oneOf(['before', 'planned', 'done', 'partlyDone', 'missed', 'rest
 const type = oneOf(['easy', 'tempo', 'interval', 'long', 'rest', 'strength']);
 const worded = object({ code: string, text: string });
 
+const target = nullable(object({ kind: oneOf(['speed', 'power']), low: number, high: number }));
+export const weekKind = oneOf([
+  'first',
+  'ordinary',
+  'stepBack',
+  'recovery',
+  'comeback',
+  'taper',
+  'race',
+]);
+
 const done = object({
   id: uuid,
   sport: string,
@@ -36,6 +47,7 @@ const steps = arrayOf(
     name: string,
     durationS: integer,
     zone: integer,
+    target,
     lowBpm: integer,
     highBpm: integer,
     exercise: string,
@@ -50,6 +62,7 @@ const card = {
   type,
   title: string,
   durationMin: integer,
+  distanceM: nullable(number),
   load: number,
   steps,
   status,
@@ -66,6 +79,7 @@ const days = arrayOf(
     reason: string,
     isOpen: boolean,
     isChanged: boolean,
+    changes: arrayOf(string),
     sessions: arrayOf(
       object({
         sport: string,
@@ -73,6 +87,10 @@ const days = arrayOf(
         ...card,
         zone: integer,
         focus: string,
+        purpose: string,
+        fuel: nullable(string),
+        target,
+        verdict: nullable(string),
         done: nullable(done),
       }),
     ),
@@ -92,21 +110,40 @@ const figures = object({
 
 const offers = arrayOf(
   object({
-    kind: oneOf(['startAgain', 'update', 'raiseLimit']),
+    kind: oneOf([
+      'checkIn',
+      'startAgain',
+      'byFormula',
+      'update',
+      'dropDay',
+      'nextGoal',
+      'dayLimits',
+      'raiseLimit',
+    ]),
     title: string,
     text: string,
-    request: object({ kind: string, date: plainDate }),
+    request: object({ kind: string, date: plainDate, weekday: integer }),
     weeklyLimitMin: integer,
   }),
 );
 
-const race = nullable(object({ date: plainDate, distanceM: number, name: nullable(string) }));
+export const race = nullable(
+  object({
+    date: plainDate,
+    distanceM: number,
+    name: nullable(string),
+    goalS: nullable(integer),
+    legsM: nullable(arrayOf(number)),
+    sport: string,
+    isFirst: boolean,
+  }),
+);
 
 export const weekShape = nullable(
   object({
     id: uuid,
     weekStart: plainDate,
-    kind: oneOf(['first', 'ordinary', 'recovery', 'taper', 'race']),
+    kind: weekKind,
     isRepeated: boolean,
     isOutOfDate: boolean,
     label: nullable(string),
@@ -115,6 +152,8 @@ export const weekShape = nullable(
     doneLoad: number,
     plannedMin: integer,
     doneMin: integer,
+    plannedDistanceM: nullable(number),
+    doneDistanceM: number,
     figures: nullable(figures),
     days,
   }),
@@ -132,12 +171,15 @@ export const proposalShape = object({
   advice: worded,
   offers,
   createdAt: instant,
-  expiresOn: plainDate,
+  expiresOn: nullable(plainDate),
+  warning: nullable(string),
   figures,
   recentWeeks: arrayOf(object({ weekStart: plainDate, load: number })),
   changes: arrayOf(plainDate),
   days,
   oldDays: days,
+  laterDays: days,
+  laterOldDays: days,
 });
 
 export const planShape = object({
@@ -148,27 +190,30 @@ export const planShape = object({
   offers,
   paces: arrayOf(object({ sport: string, zone: integer, speedMps: number })),
   weeklyLimitMin: nullable(integer),
+  suggestedDayLimitsMin: nullable(arrayOf(nullable(integer))),
+  firstWeekStart: nullable(plainDate),
+  proposalAt: nullable(instant),
+  goal: object({
+    kind: nullable(string),
+    title: string,
+    block: nullable(string),
+    blockName: nullable(string),
+    weekNumber: integer,
+    weekCount: integer,
+    daysLeft: nullable(integer),
+    predictedS: nullable(integer),
+  }),
   race,
+  lastRace: race,
+  absence: nullable(
+    object({
+      kind: oneOf(['ill', 'away', 'pain']),
+      date: plainDate,
+      toDate: nullable(plainDate),
+      place: string,
+    }),
+  ),
+  goesByFeel: boolean,
 });
 
 export const refusedDecisionShape = object({ error: errorShape, proposal: proposalShape });
-
-export const raceShape = object({
-  race,
-  outlook: nullable(
-    object({
-      verdict: oneOf(['ready', 'tight', 'tooShort']),
-      text: string,
-      neededLongMin: integer,
-      peakLongMin: integer,
-      weeks: arrayOf(
-        object({
-          weekStart: plainDate,
-          phase: oneOf(['build', 'recovery', 'taper', 'race']),
-          minutes: integer,
-          longestMin: integer,
-        }),
-      ),
-    }),
-  ),
-});

@@ -1,79 +1,151 @@
 // The plan as the athlete, the coach and other features read it. Nothing here writes.
 import { addDays, daysBetween, weekStartOf } from '@passada/domain/calendar';
-import { isOutOfDate, offersFor } from '@passada/domain/plan/advice';
-import { sessionsOf } from '@passada/domain/plan/days';
-import { usualPaces } from '@passada/domain/plan/paces';
-import { weeklyLimitOf } from '@passada/domain/plan/schedule';
-import { matchWeek, weekAt } from '@passada/domain/plan/weeks';
-import { totalsOf, wordOffer, wordProposal, wordWeek } from '@passada/domain/plan/wording';
+import {
+  absenceAhead,
+  approvedWeek,
+  goalOf,
+  goesByFeel,
+  isOutOfDate,
+  ladderOf,
+  lastRaceOf,
+  matchWeek,
+  mondayAfter,
+  offersFor,
+  sessionsOf,
+  situationOf,
+  suggestedDayLimits,
+  totalsOf,
+  usualSpeeds,
+  weekInForce,
+  wordGoal,
+  wordOffer,
+  wordProposal,
+  wordWeek,
+} from '@passada/domain/plan';
 
+import { readReviews } from '../review/queries.js';
 import { workoutsBetween } from '../workouts/queries.js';
-import { pendingProposals, readSituation, weeksCovering } from './queries.js';
+import {
+  firstWeekStart,
+  pendingProposals,
+  planCovering,
+  readRecords,
+  readSituation,
+  readState,
+  withReviews,
+} from './queries.js';
+import { proposalAtOf } from './schedule.js';
 
-export const voiceOf = ({ t, format, athlete }) => ({ t, format, zones: athlete.zones });
+const readStanding = async (scope) => situationOf(await readRecords(scope));
 
-export function describeProposal(scope, row, replacedBy = null) {
+export const wordsOf = ({ t, format, athlete }, situation) => ({
+  t,
+  format,
+  zones: athlete.zones,
+  usualTime: athlete.profile.usualTime ?? null,
+  goesByFeel: goesByFeel(situation),
+});
+
+export const readWords = async (scope) => wordsOf(scope, await readStanding(scope));
+
+export const hasLapsed = ({ today }, { expiresOn }) => expiresOn !== null && expiresOn <= today;
+
+export function describeProposal(scope, row, words, replacedBy = null) {
   const { id, weekStart, status, expiresOn, createdAt, content } = row;
   return {
-    ...{ id, weekStart, expiresOn, createdAt, replacedBy },
-    ...wordProposal(content, voiceOf(scope)),
+    ...wordProposal(content, words),
+    id,
+    weekStart,
+    expiresOn,
+    createdAt,
+    replacedBy,
     weekId: content.old?.id ?? null,
-    status: status === 'pending' && expiresOn <= scope.today ? 'expired' : status,
+    status: status === 'pending' && hasLapsed(scope, row) ? 'expired' : status,
   };
 }
 
-function describeWeek(scope, week, { workouts, history }) {
-  if (!week) return null;
-  const matched = matchWeek(week, workouts, scope.today);
-  return wordWeek({ ...matched, isOutOfDate: isOutOfDate(week, history) }, voiceOf(scope));
+/** This week, and next week once it is approved. Either may be null. */
+function weeksInForce({ plan, workouts, history, today }, words) {
+  return [today, mondayAfter(today)].map((date) => {
+    const week = date === today || approvedWeek(plan, date) ? weekInForce(plan, date) : null;
+    return (
+      week &&
+      wordWeek(
+        { ...matchWeek(week, workouts, today), isOutOfDate: isOutOfDate(week, history) },
+        words,
+      )
+    );
+  });
 }
 
 export async function readPlan(scope) {
-  const { today, athlete } = scope;
   const situation = await readSituation(scope);
-  const { weeks, current, race } = situation;
-  const next = weekAt(weeks, addDays(today, 7));
+  const words = wordsOf(scope, situation);
+  const [week, nextWeek] = weeksInForce(situation, words);
   return {
-    today,
-    week: describeWeek(scope, weekAt(weeks, today), situation),
-    nextWeek: describeWeek(scope, weeks.includes(next) ? next : null, situation),
-    proposals: (await pendingProposals(scope)).map((row) => describeProposal(scope, row)),
-    offers: offersFor(situation).map((offer) => wordOffer(offer, voiceOf(scope))),
-    paces: usualPaces(situation, athlete.zones),
-    weeklyLimitMin: current && weeklyLimitOf(athlete.profile, current.origin.startingMin),
-    race: race?.date >= today ? race : null,
+    today: scope.today,
+    week,
+    nextWeek,
+    firstWeekStart: await firstWeekStart(scope),
+    proposals: (await pendingProposals(scope)).map((row) => describeProposal(scope, row, words)),
+    proposalAt: proposalAtOf(scope, situation, await readState(scope)),
+    offers: offersFor(situation).map((offer) => wordOffer(offer, words)),
+    goal: wordGoal(goalOf(situation), words),
+    race: situation.race,
+    lastRace: lastRaceOf(situation),
+    absence: absenceAhead(situation),
+    goesByFeel: words.goesByFeel,
+    paces: usualSpeeds(situation),
+    weeklyLimitMin: scope.athlete.profile.weeklyLimitMin ?? null,
+    suggestedDayLimitsMin: suggestedDayLimits(situation),
   };
 }
 
 /** The next `count` days that are in force, from today. An out-of-date week has none. */
 export async function upcomingDays(scope, count) {
   const { today } = scope;
-  const situation = await readSituation(scope);
-  return [today, addDays(today, 7)]
-    .map((date) => weekAt(situation.weeks, date))
-    .filter((week, index) => index === 0 || situation.weeks.includes(week))
-    .map((week) => describeWeek(scope, week, situation))
+  const situation = await readStanding(scope);
+  return weeksInForce(situation, wordsOf(scope, situation))
     .flatMap((week) => (week && !week.isOutOfDate ? week.days : []))
     .filter(({ date }) => date >= today && daysBetween(today, date) < count);
 }
 
 /** Each week with a plan that touches the dates, matched with its workouts. */
-export async function matchedWeeksBetween(scope, fromDate, toDate) {
-  const approved = await weeksCovering(scope, fromDate, toDate);
-  if (!approved.length) return [];
-  const first = weekStartOf(fromDate > approved[0].weekStart ? fromDate : approved[0].weekStart);
+export async function matchedWeeksBetween(scope, fromDate, toDate, reviews = new Map()) {
+  const plan = await planCovering(scope, fromDate, toDate);
+  if (!plan.weeks.length) return [];
+  const first = weekStartOf(
+    fromDate > plan.weeks[0].weekStart ? fromDate : plan.weeks[0].weekStart,
+  );
   const last = weekStartOf(toDate);
-  const workouts = await workoutsBetween(scope, first, addDays(last, 6));
+  const workouts = withReviews(await workoutsBetween(scope, first, addDays(last, 6)), reviews);
   return Array.from({ length: daysBetween(first, last) / 7 + 1 }, (_, index) =>
-    matchWeek(weekAt(approved, addDays(first, 7 * index)), workouts, scope.today),
+    matchWeek(weekInForce(plan, addDays(first, 7 * index)), workouts, scope.today),
   );
 }
 
 export async function readWeek(scope, date) {
-  if (weekStartOf(date) === weekStartOf(scope.today)) return (await readPlan(scope)).week;
-  const [week] = await matchedWeeksBetween(scope, date, date);
-  const isSettled = week && !(week.isRepeated && week.weekStart > scope.today);
-  return isSettled ? wordWeek({ ...week, isOutOfDate: false }, voiceOf(scope)) : null;
+  const monday = weekStartOf(date);
+  const situation = await readStanding(scope);
+  const [week] = await matchedWeeksBetween(
+    scope,
+    date,
+    date,
+    await readReviews(scope, monday, addDays(monday, 6)),
+  );
+  if (!week || (week.isRepeated && monday > scope.today)) return null;
+  const isCurrent = monday === weekStartOf(scope.today);
+  return wordWeek(
+    { ...week, isOutOfDate: isCurrent && isOutOfDate(week, situation.history) },
+    wordsOf(scope, situation),
+  );
+}
+
+export async function readLadder(scope) {
+  const { today } = scope;
+  const [current] = await matchedWeeksBetween(scope, today, today);
+  if (!current || ladderOf([current], today) === null) return null;
+  return ladderOf(await matchedWeeksBetween(scope, current.progress.start.on, today), today);
 }
 
 export async function completionByWeek(scope, fromDate, toDate) {
@@ -91,7 +163,9 @@ export async function completionByWeek(scope, fromDate, toDate) {
   });
 }
 
+/** The loads of today, the last day that they count, and the day of the very first workout. */
 export async function readLoad(scope) {
-  const { acuteLoad, chronicLoad, ratio } = (await readSituation(scope)).history;
-  return { acuteLoad, chronicLoad, ratio };
+  const { history, firstWorkoutOn } = await readStanding(scope);
+  const { acuteLoad, chronicLoad, ratio, end } = history;
+  return { acuteLoad, chronicLoad, ratio, end, firstWorkoutOn };
 }

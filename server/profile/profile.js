@@ -1,6 +1,8 @@
 // Saves and shows the profile and the preferences.
 import { isDeepStrictEqual } from 'node:util';
 
+import { UNANSWERED } from '@passada/domain/profile';
+
 import { announce, scopeFor } from '../core/scope.js';
 
 export function describeAthlete({ athlete }) {
@@ -18,8 +20,9 @@ export function savePreferences(scope, preferences) {
   return updateUser(scope, { language, units, theme });
 }
 
-export async function saveProfile(scope, profile) {
+export async function saveProfile(scope, fields) {
   const before = scope.athlete.profile;
+  const profile = { ...UNANSWERED, ...before, ...fields };
   if (isDeepStrictEqual(before, profile)) return scope;
   const consentedAt = scope.athlete.consentedAt ?? scope.now;
   const saved = await updateUser(scope, { profile, consentedAt });

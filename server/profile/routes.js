@@ -16,6 +16,7 @@ const response = {
   200: object({
     id: uuid,
     email: nullable(string),
+    claimedEmail: nullable(string),
     language: string,
     units: string,
     theme: string,
@@ -46,7 +47,8 @@ export function routes(app) {
     {
       config,
       schema: {
-        summary: 'Set the whole profile, and any preferences sent with it',
+        summary:
+          'Set the profile and any preferences. A goal or its answers, if left out, are kept',
         body: profileSchema.concat(preferencesSchema),
         response,
       },

@@ -9,8 +9,7 @@ import {
   timeInZones,
 } from '@passada/domain/progress/weeks';
 
-import { readSituation } from '../plan/queries.js';
-import { completionByWeek } from '../plan/view.js';
+import { completionByWeek, readLoad } from '../plan/view.js';
 import { workoutsBetween } from '../workouts/queries.js';
 import { readBests } from './bests.js';
 
@@ -18,9 +17,9 @@ export async function readProgress(scope, weekCount) {
   const { today, athlete } = scope;
   const start = periodStart(today, weekCount);
   const leadInStart = addDays(start, -7 * LEAD_IN_WEEKS);
-  const [workouts, situation, completion, bests] = await Promise.all([
+  const [workouts, load, completion, bests] = await Promise.all([
     workoutsBetween(scope, leadInStart, addDays(weekStartOf(today), 6)),
-    readSituation(scope),
+    readLoad(scope),
     completionByWeek(scope, start, today),
     readBests(scope),
   ]);
@@ -30,7 +29,7 @@ export async function readProgress(scope, weekCount) {
   const weeks = withLeadIn.slice(LEAD_IN_WEEKS);
   return {
     weeks: weeks.map(summariseWeek),
-    load: loadOverWeeks(withLeadIn, situation),
+    load: loadOverWeeks(withLeadIn, load),
     zoneSeconds: timeInZones(weeks.flatMap((week) => week.workouts)),
     completion,
     easyPaces: easyPaces(weeks, athlete.zones),

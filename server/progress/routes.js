@@ -59,7 +59,11 @@ const progressShape = object({
       sport,
       kind: oneOf(BEST_KINDS),
       distanceM: nullable(integer),
-      value: { ...integer, description: 'Seconds for fastest and longest, otherwise metres' },
+      durationS: nullable(integer),
+      value: {
+        ...integer,
+        description: 'Watts for strongest, seconds for fastest and longest, otherwise metres',
+      },
       date: plainDate,
       workoutId: uuid,
     }),

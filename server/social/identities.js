@@ -1,8 +1,8 @@
 // Opens a session for a verified identity, in the account that it belongs to.
 import { openSession } from '../auth/sessions.js';
-import { userIdFor } from '../auth/users.js';
+import { claimEmail, newUserId, userIdFor } from '../auth/users.js';
 
-export const signInAs = (context, { provider, subject, email, sealedToken, language }) =>
+export const signInAs = (context, { provider, subject, email, isProven, sealedToken, language }) =>
   context.db.transaction(async (db) => {
     const within = { ...context, db };
     // Two first sign-ins at the same moment would otherwise make two accounts.
@@ -12,7 +12,9 @@ export const signInAs = (context, { provider, subject, email, sealedToken, langu
       .where({ provider, subject })
       .forKeyShare('users')
       .first('userId', 'sealedToken');
-    const userId = known?.userId ?? (await userIdFor(within, { email, language }));
+    const userId =
+      known?.userId ?? (await (isProven ? userIdFor : newUserId)(within, { email, language }));
+    await claimEmail(within, userId, email);
 
     await db('identities')
       .insert({

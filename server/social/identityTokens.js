@@ -10,14 +10,13 @@ export const APPLE_ISSUER = 'https://appleid.apple.com';
 const isVerified = (claims) => String(claims.email_verified) === 'true';
 
 const PROVIDERS = {
-  apple: { issuer: APPLE_ISSUER, takesNonce: true, vouchesFor: isVerified },
+  apple: { issuer: APPLE_ISSUER, takesNonce: true, vouchesFor: () => true },
   google: {
     issuer: ['https://accounts.google.com', 'accounts.google.com'],
     // Google's phone library can't set a nonce, and on iOS it adds one of its own.
     takesNonce: false,
     // Google checked any other address only once, and it may have changed hands since.
-    vouchesFor: (claims) =>
-      isVerified(claims) && (/@gmail\.com$/i.test(claims.email) || Boolean(claims.hd)),
+    vouchesFor: (claims) => /@gmail\.com$/i.test(claims.email) || Boolean(claims.hd),
   },
 };
 
@@ -35,7 +34,10 @@ function keysAt(url, log) {
     });
 }
 
-/** Returns `verify(provider, idToken)`, whose `email` is null unless the provider vouches for it. */
+/**
+ * Returns `verify(provider, idToken)`, which gives `{ provider, subject, email, isProven }`. `email`
+ * is null unless the provider has checked it, and `isProven` says that it still vouches for it.
+ */
 export function createTokenVerifier(context) {
   const { settings, clock, log } = context;
   const keySets = {};
@@ -59,7 +61,7 @@ export function createTokenVerifier(context) {
       throw new Refusal(400, 'identityRefused');
     }
 
-    const email = claims.email && vouchesFor(claims) ? claims.email.toLowerCase() : null;
-    return { provider, subject: claims.sub, email };
+    const email = claims.email && isVerified(claims) ? claims.email.toLowerCase() : null;
+    return { provider, subject: claims.sub, email, isProven: email !== null && vouchesFor(claims) };
   };
 }

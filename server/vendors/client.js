@@ -1,6 +1,7 @@
 // Calls a vendor's API for one of its users, and keeps their token fresh.
 import { MINUTE_MS } from '@passada/domain/calendar';
 
+import { withLock } from '../core/database.js';
 import { refreshTokens } from './oauth.js';
 import { request, troubleOf } from './request.js';
 import { Trouble } from './trouble.js';
@@ -10,11 +11,7 @@ import { Trouble } from './trouble.js';
  * The lock holds no row, so the athlete's own requests never wait for it.
  */
 export const takingTurns = ({ db }, { vendor, vendorUserId }, work) =>
-  db.transaction(async (lock) => {
-    const name = `${vendor} ${vendorUserId}`;
-    await lock.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [name]);
-    return work();
-  });
+  withLock(db, `${vendor} ${vendorUserId}`, work);
 
 // The allowance is ours and not an athlete's, so a limit that one link meets pauses them all.
 async function respectPause({ db, clock }, vendor) {
@@ -22,7 +19,7 @@ async function respectPause({ db, clock }, vendor) {
     .where({ vendor: vendor.id })
     .max({ until: 'pausedUntil' })
     .first();
-  const waitS = (until - clock.now()) / 1000;
+  const waitS = until === null ? 0 : (until - clock.now()) / 1000;
   if (waitS > 0) throw new Trouble('rateLimited', { waitS });
 }
 
@@ -55,7 +52,7 @@ export function createClient(context, vendor, firstTokens, onRefresh) {
   async function call(path, options = {}) {
     await respectPause(context, vendor);
     if (!tokens.refreshToken) return attempt(path, options);
-    if (tokens.expiresAt - context.clock.now() < MINUTE_MS) await refresh();
+    if ((tokens.expiresAt ?? Infinity) - context.clock.now() < MINUTE_MS) await refresh();
     return attempt(path, options).catch(async (trouble) => {
       if (trouble.code !== 'expired') throw trouble;
       await refresh();
@@ -64,7 +61,7 @@ export function createClient(context, vendor, firstTokens, onRefresh) {
   }
 
   async function content(path, options) {
-    const { status, bytes } = await call(path, { ...options, tolerate: [404] });
+    const { status, bytes } = await call(path, { tolerate: [404], ...options });
     return status === 200 ? bytes : null;
   }
 
@@ -72,6 +69,7 @@ export function createClient(context, vendor, firstTokens, onRefresh) {
   return {
     call,
     json: async (path, query) => JSON.parse(await content(path, { query })),
-    file: (path) => content(path, { headers: { accept: '*/*' } }),
+    file: (path, whenAbsent = [404]) =>
+      content(path, { headers: { accept: '*/*' }, tolerate: whenAbsent }),
   };
 }

@@ -1,16 +1,36 @@
 // What the Devices screen shows: each account's state, and the devices that the athlete waits for.
+import { daysBetween } from '@passada/domain/calendar';
 import { VENDOR_IDS } from '@passada/domain/devices/catalogue';
 
 import { change } from '../core/scope.js';
 import { ownLinks } from './links.js';
 import { isImporting } from './schedule.js';
 
-const NEVER_LINKED = { status: null, lastSyncAt: null, importProgressAt: null, tasks: [] };
+const NEVER_LINKED = {
+  status: null,
+  lastSyncAt: null,
+  importProgressAt: null,
+  tasks: [],
+  hasData: false,
+};
+
+export const UNREAD_KINDS = ['workouts', 'files', 'readings'];
+const UNREAD_SHOWN_DAYS = 14;
 
 const ownInterests = ({ db, athlete }) => db('deviceInterests').where({ userId: athlete.id });
 
-function describeAccount({ settings, now, t }, vendor, link = NEVER_LINKED) {
-  const { status, lastSyncAt, problem, tasks, watchSessions } = link;
+function describeUnread({ today, t, format }, { vendor, unreadOn }) {
+  const isRecent = (kind) =>
+    kind in unreadOn && daysBetween(unreadOn[kind], today) <= UNREAD_SHOWN_DAYS;
+  return UNREAD_KINDS.filter(isRecent).map((kind) => {
+    const values = { vendor: t(`sources.${vendor}`), date: format.dayMonth(unreadOn[kind]) };
+    return { kind, text: t(`vendorUnread.${kind}`, values) };
+  });
+}
+
+function describeAccount(scope, vendor, link = NEVER_LINKED) {
+  const { settings, now, t } = scope;
+  const { status, lastSyncAt, hasData, problem, tasks, watchSessions } = link;
   const hasWatch = status === 'connected' && settings.vendors[vendor]?.watch;
   const isAvailable = vendor in settings.vendors;
   return {
@@ -18,6 +38,8 @@ function describeAccount({ settings, now, t }, vendor, link = NEVER_LINKED) {
     isAvailable,
     status,
     lastSyncAt,
+    hasData,
+    unread: status === 'connected' ? describeUnread(scope, link) : [],
     isImporting: isImporting(link, now),
     isSyncing: isAvailable && status === 'connected' && tasks.length > 0 && !problem,
     problem: problem ? t(`vendorProblems.${problem}`, { vendor: t(`sources.${vendor}`) }) : null,

@@ -131,5 +131,7 @@ export const disconnect = (outer, vendorId, { removeData }) =>
         watchSessions: null,
       });
     }
-    if (removeData) await removeAllFrom(scope, vendorId);
+    if (!removeData) return;
+    await removeAllFrom(scope, vendorId);
+    await ownLinks(scope).where({ vendor: vendorId }).update({ hasData: false });
   });

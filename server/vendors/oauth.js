@@ -41,7 +41,7 @@ async function askForGrant({ clock }, vendor, fields) {
   const tokens = {
     accessToken: grant.access_token,
     refreshToken: grant.refresh_token ?? fields.refresh_token,
-    expiresAt: clock.now().getTime() + grant.expires_in * 1000 || undefined,
+    expiresAt: grant.expires_in ? clock.now().getTime() + grant.expires_in * 1000 : null,
   };
   return { grant, tokens };
 }

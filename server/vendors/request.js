@@ -22,12 +22,12 @@ async function bytesOf({ body }) {
   return Buffer.concat(chunks);
 }
 
-/** Gives `{ ok, status, headers, bytes }`, whatever the status. */
+/** Gives `{ url, ok, status, headers, bytes }`, whatever the status. */
 export async function request({ keys }, url, options) {
   try {
     const response = await fetch(url, { ...options, signal: AbortSignal.timeout(keys.timeoutMs) });
     const { ok, status, headers } = response;
-    return { ok, status, headers, bytes: await bytesOf(response) };
+    return { url: String(url), ok, status, headers, bytes: await bytesOf(response) };
   } catch (error) {
     throw error instanceof Trouble ? error : new Trouble('unreachable');
   }

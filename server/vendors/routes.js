@@ -1,7 +1,6 @@
 // The routes of the Devices screen, and the two that vendors call.
 import { UNSUPPORTED_COMPUTERS, VENDOR_IDS } from '@passada/domain/devices/catalogue';
 
-import { createRateLimit } from '../core/rateLimit.js';
 import {
   arrayOf,
   boolean,
@@ -13,7 +12,7 @@ import {
   oneOf,
   string,
 } from '../http/shapes.js';
-import { addInterest, readDevices, removeInterest } from './devices.js';
+import { addInterest, readDevices, removeInterest, UNREAD_KINDS } from './devices.js';
 import { beginLink, disconnect, finishLink, returnAddress } from './linking.js';
 import { syncNow } from './schedule.js';
 import { receiveWebhook } from './webhooks.js';
@@ -29,14 +28,14 @@ const accountShape = object({
   lastSyncAt: nullable(instant),
   isImporting: boolean,
   isSyncing: boolean,
+  hasData: boolean,
   problem: nullable(string),
+  unread: arrayOf(object({ kind: oneOf(UNREAD_KINDS), text: string })),
   sessionsOnWatch: nullable(integer),
 });
 const devicesShape = object({ accounts: arrayOf(accountShape), interests: arrayOf(string) });
 
-function athleteRoutes(app, context) {
-  const spendSync = createRateLimit(context, { name: 'vendorSync', times: 3, seconds: 900 });
-
+function athleteRoutes(app) {
   /** A route that does `act(request)`, and answers with how the devices then stand. */
   const devicesRoute = (method, url, schema, act) =>
     app[method](
@@ -76,10 +75,7 @@ function athleteRoutes(app, context) {
     'post',
     '/v1/links/:vendor/sync',
     { summary: 'Catches up with a linked account now', params },
-    async ({ scope, params: { vendor } }) => {
-      await spendSync(`${scope.athlete.id} ${vendor}`);
-      await syncNow(scope, vendor);
-    },
+    ({ scope, params: { vendor } }) => syncNow(scope, vendor),
   );
 
   devicesRoute(
@@ -144,6 +140,6 @@ function vendorRoutes(app, context) {
 }
 
 export async function routes(app, context) {
-  athleteRoutes(app, context);
+  athleteRoutes(app);
   await app.register(async (own) => vendorRoutes(own, context));
 }

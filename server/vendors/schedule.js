@@ -2,8 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { addDays, HOUR_MS, instantIn, MINUTE_MS } from '@passada/domain/calendar';
-import { clamp } from '@passada/domain/numbers';
+import { addDays, HOUR_MS, instantIn } from '@passada/domain/calendar';
 
 import { found } from '../core/refusal.js';
 import { change } from '../core/scope.js';
@@ -12,22 +11,20 @@ import { ownLinks, updateLink } from './links.js';
 const HISTORY_DAYS = 90;
 // A watch can go days without meeting its phone, and vendors list workouts by when they started.
 const OVERLAP_DAYS = 7;
-const MOST_TRIES = 6;
 const STALLED_MS = 45_000;
-const USUAL_PAUSE_S = 90;
-const LONGEST_PAUSE_S = 86_400;
 
 export const PUSH_TO_WATCH = { kind: 'watch' };
 
 export const queueOf = (vendorId) => `sync-${vendorId}`;
 
-export const isImporting = (link, now) => now - link.importProgressAt < STALLED_MS;
+export const isImporting = ({ importProgressAt }, now) =>
+  importProgressAt !== null && now - importProgressAt < STALLED_MS;
 
 export const wake = (context, { id, userId, vendor }) =>
   context.jobs.send(context, queueOf(vendor), { id, userId }, { singletonKey: id });
 
 /** Work that is already waiting gets a new id, so it is done again if it is under way just now. */
-function withWork(tasks, works) {
+export function withWork(tasks, works) {
   const isAskedAgain = (task) => works.some((work) => isDeepStrictEqual(work, task.work));
   return [
     ...tasks.filter((task) => !isAskedAgain(task)),
@@ -75,40 +72,6 @@ export const syncNow = (outer, vendor) =>
     await beginCatchUp(scope, await updateLink(scope, link, { problem: null }));
     await wake(scope, link);
   });
-
-const without = (tasks, { id }) => tasks.filter((task) => task.id !== id);
-
-/** The link's fields once `task` is done, and has led to the work in `following`. */
-export function afterSuccess({ now }, link, task, following) {
-  const tasks = withWork(without(link.tasks, task), following);
-  return {
-    tasks,
-    problem: tasks.some(({ tries }) => tries) ? link.problem : null,
-    lastSyncAt: task.work.kind === 'watch' ? link.lastSyncAt : now,
-    importProgressAt: link.importProgressAt && tasks.length ? now : null,
-  };
-}
-
-/** The link's fields once `task` has met trouble. */
-export function afterTrouble({ now }, link, task, { code, waitS }) {
-  const stopped = { problem: code, importProgressAt: null };
-  if (code === 'expired') return { ...stopped, status: 'expired', problem: null, dueAt: null };
-  if (code === 'rateLimited') {
-    const pauseS = clamp(waitS || USUAL_PAUSE_S, 0, LONGEST_PAUSE_S);
-    const dueAt = new Date(now.getTime() + pauseS * 1000);
-    return { ...stopped, dueAt, pausedUntil: dueAt };
-  }
-
-  const tries = task.tries + 1;
-  const dueAt = new Date(now.getTime() + Math.min(2 ** task.tries, 60) * MINUTE_MS);
-  if (tries < MOST_TRIES || code === 'unreachable') {
-    const tasks = link.tasks.map((one) => (one.id === task.id ? { ...one, tries } : one));
-    return { ...stopped, dueAt, tasks };
-  }
-  // Giving up on a feed leaves a gap, which the next catch-up closes by starting over.
-  const caughtUpOn = task.work.kind === 'feed' ? null : link.caughtUpOn;
-  return { ...stopped, dueAt, tasks: without(link.tasks, task), caughtUpOn };
-}
 
 export async function sweep(context, now) {
   const due = await context

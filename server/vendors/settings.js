@@ -2,7 +2,7 @@
 import { LINK_RETURN_URL } from '@passada/domain/devices/catalogue';
 import * as yup from 'yup';
 
-import { VENDORS } from './adapters/vendors.js';
+import { ADAPTERS } from './adapters/vendors.js';
 
 const neededWith = (clientId) =>
   yup.string().when(clientId, {
@@ -45,7 +45,7 @@ function keysOf({ prefix, addresses }, env) {
 /** `vendors` holds each available vendor's adapter, with its `keys`. */
 export function readSettings(environment) {
   const env = environmentSchema.validateSync(environment, { abortEarly: false });
-  const available = VENDORS.map((vendor) => ({ ...vendor, keys: keysOf(vendor, env) })).filter(
+  const available = ADAPTERS.map((vendor) => ({ ...vendor, keys: keysOf(vendor, env) })).filter(
     ({ keys }) => keys.clientId,
   );
   return {

@@ -5,8 +5,9 @@ import { decrypt, encrypt } from '../core/secrets.js';
 import { createClient, takingTurns } from './client.js';
 import { fetchFile, storeDelivery } from './deliveries.js';
 import { changeLink, saveToLink, updateLink } from './links.js';
+import { afterSuccess, afterTrouble } from './outcomes.js';
 import { queueRevocation } from './revocation.js';
-import { afterSuccess, afterTrouble, beginCatchUp, nextTaskOf, queueOf } from './schedule.js';
+import { beginCatchUp, nextTaskOf, queueOf } from './schedule.js';
 import { asTrouble } from './trouble.js';
 import { pushToWatch } from './watch.js';
 
@@ -48,8 +49,8 @@ async function performNextTask(context, link) {
   try {
     const delivery = await PERFORMERS[task.work.kind](await connect(context, link), task.work);
     await changeLink(context, link, async (scope, current) => {
-      const following = await storeDelivery(scope, link.vendor, delivery);
-      await updateLink(scope, current, afterSuccess(scope, current, task, following));
+      const outcome = await storeDelivery(scope, link.vendor, delivery);
+      await updateLink(scope, current, afterSuccess(scope, current, task, outcome));
     });
   } catch (err) {
     context.log.warn({ err, vendor: link.vendor, task: task.work.kind }, 'vendor task failed');

@@ -7,7 +7,7 @@ const WHOLE_SHARE = 0.9;
 const filledIn = (summary, copy) => ({
   ...copy,
   externalId: summary.externalId,
-  sport: summary.sport === 'other' ? copy.sport : summary.sport,
+  sport: summary.sport === 'other' && !copy.isSportGuessed ? copy.sport : summary.sport,
   totals: { ...copy.totals, ...summary.totals },
 });
 

@@ -1,11 +1,11 @@
 // Stores and removes the copies that sources send. Every workout comes in through here.
 import { randomUUID } from 'node:crypto';
 
-import { OWN_SOURCES } from '@passada/domain/workouts/copy';
+import { OWN_SOURCES, PHONE_SOURCES } from '@passada/domain/workouts/copy';
 
 import { change } from '../core/scope.js';
 import { refreshEntries } from './entries.js';
-import { CONTENT } from './rows.js';
+import { CONTENT, KEPT_ON_REWRITE } from './rows.js';
 
 const UNUSED_ORIGIN = /^com\.strava(\.|$)/i;
 const SPAN = ['startAt', 'endAt', 'workoutId'];
@@ -23,7 +23,7 @@ async function storedLike(scope, copies) {
   const rows = await ownCopies(scope)
     .whereIn('source', [...new Set(copies.map((copy) => copy.source))])
     .whereRaw('external_id = any(?)', [copies.map((copy) => copy.externalId)])
-    .select('id', 'arrival', 'source', 'externalId', 'deleted', 'digest', 'utcOffsetMin', ...SPAN);
+    .select('source', 'externalId', 'deleted', 'digest', 'startAt', 'endAt', ...KEPT_ON_REWRITE);
   return new Map(rows.map((row) => [keyOf(row), row]));
 }
 
@@ -31,7 +31,7 @@ function outcomeOf(copy, stored) {
   if (isUnusedOrigin(copy.origin)) return 'skipped';
   if (!stored) return 'added';
   if (stored.deleted) return copy.source === 'file' ? 'added' : 'deleted';
-  const isRetry = copy.source === 'phone' || copy.source === 'manual';
+  const isRetry = PHONE_SOURCES.includes(copy.source);
   return isRetry || stored.digest === copy.digest ? 'unchanged' : 'updated';
 }
 
@@ -44,15 +44,17 @@ async function writeCopies(scope, copies, stored) {
     const row = stored.get(keyOf(copy));
     if (!row || row.deleted)
       return { ...copy, id: randomUUID(), arrival: AFTER_ALL_STORED + index };
-    const { id, arrival, workoutId, utcOffsetMin } = row;
-    return { ...copy, id, arrival, workoutId, utcOffsetMin };
+    return { ...copy, ...Object.fromEntries(KEPT_ON_REWRITE.map((name) => [name, row[name]])) };
   });
-  return refreshEntries(scope, [...incoming, ...former.filter((row) => !row.deleted)], incoming);
+  return refreshEntries(scope, [...incoming, ...former.filter((row) => !row.deleted)], {
+    incoming,
+  });
 }
 
 /**
- * Stores what `prepareCopy` made, and gives `{ outcome, workoutId }` for each, in order.
+ * Stores what `prepareCopy` made, and gives `{ outcome, workoutId, isNew }` for each, in order.
  * The outcome is 'added', 'updated', 'unchanged', 'deleted' (by the athlete) or 'skipped'.
+ * `isNew` says that the copy began an entry, as a second device's copy does not.
  */
 export const storeCopies = (outer, prepared) =>
   change(outer, async (scope) => {
@@ -64,10 +66,12 @@ export const storeCopies = (outer, prepared) =>
 
     const linked = await writeCopies(scope, changed, before);
     const after = new Map([...before, ...linked.map((copy) => [keyOf(copy), copy])]);
-    return prepared.map((copy) => ({
-      outcome: outcome(copy),
-      workoutId: after.get(keyOf(copy))?.workoutId ?? null,
-    }));
+    const unreported = new Set(changed.map(keyOf));
+    return prepared.map((copy) => {
+      const { id, workoutId = null } = after.get(keyOf(copy)) ?? {};
+      const isNew = outcome(copy) === 'added' && id === workoutId && unreported.delete(keyOf(copy));
+      return { outcome: outcome(copy), workoutId, isNew };
+    });
   });
 
 /** Follows a deletion at the source; with no `externalIds`, of all it sent. Gives the count. */
@@ -80,13 +84,24 @@ export const removeCopies = (outer, source, externalIds) =>
     return removed.length;
   });
 
-/** Erases the copies of an entry that the athlete made, leaving markers. Gives the count. */
-export async function eraseOwnCopies(scope, workoutId) {
+/** Erases those of the athlete's own copies that `match`, leaving markers. Gives the count. */
+export async function eraseOwnCopies(scope, match) {
   const own = () =>
-    ownCopies(scope).where({ workoutId, isReplaced: false }).whereIn('source', OWN_SOURCES);
+    ownCopies(scope)
+      .where({ ...match, deleted: false })
+      .whereIn('source', OWN_SOURCES);
   const spans = await own().select(SPAN);
   const erased = [...CONTENT, 'utcOffsetMin', 'workoutId'].map((name) => [name, null]);
   await own().update({ ...Object.fromEntries(erased), deleted: true });
   await refreshEntries(scope, spans);
   return spans.length;
 }
+
+/** Erases what the phone sent under a client id. If that is still on its way, it stays deleted. */
+export const eraseSent = (outer, externalId) =>
+  change(outer, async (scope) => {
+    if (await eraseOwnCopies(scope, { externalId })) return;
+    const marker = { userId: scope.athlete.id, externalId, deleted: true, breaks: null };
+    const markers = PHONE_SOURCES.map((source) => ({ ...marker, source }));
+    await scope.db('workoutCopies').insert(markers).onConflict().ignore();
+  });

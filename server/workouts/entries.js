@@ -1,82 +1,79 @@
 // Keeps the entries true to their copies whenever copies arrive, change or go.
+import { isDeepStrictEqual } from 'node:util';
+
 import { offsetMinIn } from '@passada/domain/calendar';
 import { deriveEntry } from '@passada/domain/workouts/entry';
-import { groupCopies } from '@passada/domain/workouts/grouping';
 
 import { announce } from '../core/scope.js';
-import { column, copiesAround, relinkCopies, saveCopies, saveEntries } from './rows.js';
-
-const KEPT_FIELDS = ['basis', 'chosenSport', 'effort', 'countsFor', 'plannedWeight'];
+import { analysesFor } from './analyses.js';
+import {
+  column,
+  copiesAround,
+  relinkCopies,
+  saveAnalyses,
+  saveCopies,
+  saveEntries,
+} from './rows.js';
+import { entryIdsOf, workoutsAmong } from './succession.js';
 
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
-/** What the athlete and the plan set on entries that are now one; the oldest entry's first. */
-function keptFrom(entries) {
-  const firstSet = (field) => entries.find((entry) => entry[field] !== null)?.[field] ?? null;
-  return {
-    ...Object.fromEntries(KEPT_FIELDS.map((field) => [field, firstSet(field)])),
-    note: [...new Set(column(entries, 'note'))].filter(Boolean).join('\n') || null,
-    excluded: entries.length > 0 && entries.every((entry) => entry.excluded),
-  };
-}
+const basisFor = ({ zones, profile, timeZone }, startAt) => ({
+  zones,
+  weightKg: profile.weightKg,
+  thresholdPowerW: profile.thresholdPowerW ?? null,
+  utcOffsetMin: offsetMinIn(timeZone, startAt),
+});
 
-function entryRow({ athlete }, id, group, formerEntries) {
-  const kept = keptFrom(formerEntries);
-  const basis = kept.basis ?? {
-    zones: athlete.zones,
-    weightKg: athlete.profile.weightKg,
-    utcOffsetMin: offsetMinIn(athlete.timeZone, group[0].startAt),
-  };
-  const entry = deriveEntry(group, basis, kept);
-  const bestEfforts = JSON.stringify(entry.bestEfforts);
-  return { ...kept, ...entry, id, userId: athlete.id, basis, bestEfforts };
-}
-
-const byArrival = (a, b) => a.arrival - b.arrival;
-
-const formerIds = (rows) => [...new Set(column(rows, 'workoutId'))].filter(Boolean);
-
-/** The `entries`, and the copies `linked` to them, by id. An entry takes its first copy's id. */
-function entriesOf(scope, copies, formerById) {
-  const groups = groupCopies(copies).map((group) => group.sort(byArrival));
-  const entries = new Map();
-  const linked = new Map();
-  for (const group of groups.sort(([a], [b]) => byArrival(a, b))) {
-    const shown = group.filter((copy) => !copy.isReplaced);
-    // A replaced copy hands its entry only to a leg that has none yet.
-    const former = formerIds(formerIds(shown).length ? shown : group);
-    const id = [...former, ...column(shown, 'id')].find((candidate) => !entries.has(candidate));
-    const formerEntries = former.map((each) => formerById.get(each));
-    entries.set(id, entryRow(scope, id, group, formerEntries));
-    for (const copy of group) linked.set(copy.id, { ...copy, workoutId: id });
-  }
-  return { entries, linked };
+/** The days on which an entry came, went, or changed in more than its note. */
+function changedDates(before, after) {
+  const training = (entry) => entry && { ...entry, note: null };
+  const changed = [...new Set([...before.keys(), ...after.keys()])]
+    .map((id) => [before.get(id), after.get(id)])
+    .filter(([was, is]) => !was || !is || !isDeepStrictEqual(training(was), training(is)));
+  return [...new Set(column(changed.flat().filter(Boolean), 'date'))].sort();
 }
 
 /**
  * Derives again every entry near `spans`: the `{ startAt, endAt, workoutId }` of the copies that
  * changed, as they were and as they are. `incoming` copies are saved here, once their entry is
- * known. Gives each copy of those entries, with its `workoutId`.
+ * known, and so is an `edited` entry. Gives each copy of those entries, with its `workoutId`.
  */
-export async function refreshEntries(scope, spans, incoming = []) {
+export async function refreshEntries(scope, spans, { incoming = [], edited = null } = {}) {
   if (!spans.length) return [];
-  const { db } = scope;
+  const { db, athlete } = scope;
   const stored = await copiesAround(scope, spans);
   const copies = [...byId([...stored, ...incoming]).values()];
-  const touched = formerIds([...spans, ...copies]);
-  const before = touched.length ? await db('workouts').whereRaw('id = any(?)', [touched]) : [];
-  const { entries, linked } = entriesOf(scope, copies, byId(before));
+  const before = await db('workouts').whereRaw('id = any(?)', [entryIdsOf([...spans, ...copies])]);
 
-  const after = [...entries.values()];
-  const arrived = incoming.map(({ id }) => linked.get(id));
-  const areAllNew = !before.length;
-  await saveEntries(scope, after, { areAllNew });
-  await saveCopies(scope, arrived, { areAllNew });
+  const workouts = workoutsAmong(copies, byId(edited ? [...before, edited] : before));
+  const analyses = await analysesFor(scope, workouts, incoming);
+  const entries = workouts.map(({ id, ranked, edits, basis }) => ({
+    ...deriveEntry({
+      ranked,
+      edits,
+      figures: analyses.figures.get(id),
+      basis: basis ?? basisFor(athlete, ranked[0].startAt),
+    }),
+    id,
+    userId: athlete.id,
+  }));
+  const linked = byId(
+    workouts.flatMap(({ id, group }) => group.map((copy) => ({ ...copy, workoutId: id }))),
+  );
+
+  await saveEntries(scope, entries);
+  await saveAnalyses(scope, analyses.unsaved);
+  await saveCopies(
+    scope,
+    incoming.map(({ id }) => linked.get(id)),
+  );
   await relinkCopies(scope, stored, linked);
-  const gone = column(before, 'id').filter((id) => !entries.has(id));
+  const after = byId(entries);
+  const gone = column(before, 'id').filter((id) => !after.has(id));
   if (gone.length) await db('workouts').whereRaw('id = any(?)', [gone]).delete();
 
-  const dates = [...new Set(column([...before, ...after], 'date'))].sort();
-  await announce(scope, 'workoutsChanged', { dates });
+  const dates = changedDates(byId(before), after);
+  await announce(scope, 'workoutsChanged', { dates, ids: [...after.keys()], entries });
   return [...linked.values()];
 }

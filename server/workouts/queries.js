@@ -1,6 +1,8 @@
 // Reads an athlete's workouts.
-import { deriveDetail, rankCopies } from '@passada/domain/workouts/entry';
-import { loadOf } from '@passada/domain/workouts/load';
+import { PHONE_SOURCES } from '@passada/domain/workouts/copy';
+import { METRIC_FIELDS } from '@passada/domain/workouts/metrics';
+import { rankCopies } from '@passada/domain/workouts/ranking';
+import { assembleReport } from '@passada/domain/workouts/report';
 
 import { found } from '../core/refusal.js';
 
@@ -10,10 +12,10 @@ const SUMMARY = [
   'source',
   'date',
   'startAt',
-  'durationS',
-  'distanceM',
-  'avgHr',
-  'maxHr',
+  ...METRIC_FIELDS,
+  'isIndoor',
+  'isVirtual',
+  'isRace',
   'zoneSeconds',
   'load',
   'isLoadEstimated',
@@ -22,12 +24,26 @@ const SUMMARY = [
   'excluded',
 ];
 
-const WITH_COPIES = `*, (
-  select json_agg(copy) from (
-    select source, external_id as "externalId", is_replaced as "isReplaced",
-      untrimmed_s as "untrimmedS", figures, detail
-    from workout_copies where workout_id = workouts.id
-  ) as copy) as copies`;
+const COPY = [
+  'id',
+  'workoutId',
+  'source',
+  'externalId',
+  'origin',
+  'sport',
+  'startAt',
+  'endAt',
+  'isReplaced',
+  'breaks',
+  'figures',
+];
+
+// One statement, so that a report never mixes what was there before and after a change.
+const WITH_ANALYSIS_AND_COPIES = `*,
+  (select detail from workout_analyses where workout_id = workouts.id),
+  (select laps from workout_analyses where workout_id = workouts.id),
+  (select json_agg(json_build_object(${COPY.map((name) => `'${name}', ??`)}))
+    from workout_copies where workout_id = workouts.id) as copies`;
 
 const ownWorkouts = ({ db, athlete }) => db('workouts').where({ userId: athlete.id });
 
@@ -35,6 +51,8 @@ const ownWorkouts = ({ db, athlete }) => db('workouts').where({ userId: athlete.
 export const workoutsBetween = (scope, fromDate, toDate) =>
   ownWorkouts(scope)
     .whereBetween('date', [fromDate, toDate])
+    // One whose every minute counts in another is no workout of its own.
+    .where('durationS', '>', 0)
     .orderBy(['date', 'startAt'])
     .select(SUMMARY);
 
@@ -66,42 +84,46 @@ export async function findEntry(scope, id, columns = '*') {
     scope.db('workoutCopies').where({ userId: scope.athlete.id }).select('workoutId');
   const formerly = copies()
     .where({ id })
-    .unionAll(copies().whereIn('source', ['phone', 'manual']).where({ externalId: id }));
+    .unionAll(copies().whereIn('source', PHONE_SOURCES).where({ externalId: id }));
   return found(await ownWorkouts(scope).whereIn('id', formerly).first(columns));
 }
 
-/** An entry's copies, best first, with the `columns` asked for. */
-export const copiesOf = async ({ db }, entry, columns) =>
+/** An entry's copies, best first, with any `more` columns. */
+export const copiesOf = async ({ db }, entry, more = []) =>
   rankCopies(
     await db('workoutCopies')
       .where({ workoutId: entry.id })
-      .select('id', 'source', 'externalId', 'isReplaced', 'figures', ...columns),
+      .select(...COPY, ...more),
+    entry.trimmedAt,
   );
 
-/** The whole report: the entry with its route, splits and curves. */
+const withDates = (copy) => ({
+  ...copy,
+  startAt: new Date(copy.startAt),
+  endAt: new Date(copy.endAt),
+});
+
+/** The whole report: the entry with its route, splits, laps, curves and copies. */
 export async function readWorkout(scope, id) {
-  const { copies, ...entry } = await findEntry(scope, id, scope.db.raw(WITH_COPIES));
-  const recorded = rankCopies(copies).find((copy) => copy.source === 'phone');
-  return {
-    ...entry,
-    ...deriveDetail(copies),
-    recording: recorded
-      ? { durationS: recorded.figures.durationS, untrimmedS: recorded.untrimmedS }
-      : null,
-  };
+  const columns = scope.db.raw(WITH_ANALYSIS_AND_COPIES, COPY);
+  const { detail, laps, copies, ...entry } = await findEntry(scope, id, columns);
+  const thresholdNowW = scope.athlete.profile.thresholdPowerW;
+  return assembleReport({ entry, copies: copies.map(withDates), detail, laps, thresholdNowW });
 }
 
-export const lengthS = ({ startAt, endAt }) => (endAt - startAt) / 1000;
-
-/** Prices unmeasured minutes as the matched sessions do: `weights` maps an id to load a minute. */
-export async function applyPlannedWeights(scope, weights) {
-  if (!weights.size) return;
-  for (const entry of await workoutsWithIds(scope, [...weights.keys()])) {
-    const plannedWeight = weights.get(entry.id) ?? null;
-    if (plannedWeight === entry.plannedWeight) continue;
-    const load = loadOf({ ...entry, plannedWeight }, entry.basis.zones);
-    await ownWorkouts(scope)
-      .where({ id: entry.id })
-      .update({ plannedWeight, ...load });
-  }
+/** Maps each id to `{ timeline, laps }`, as `timelineOf` and `lapsOf` describe them. */
+export async function readTimelines({ db, athlete }, ids) {
+  const rows = await db('workoutAnalyses')
+    .where({ userId: athlete.id })
+    .whereRaw('workout_id = any(?)', [ids])
+    .select('workoutId', 'timeline', 'laps');
+  return new Map(rows.map(({ workoutId, ...samples }) => [workoutId, samples]));
 }
+
+export const hasRoute = async ({ db }, entry) =>
+  Boolean(
+    await db('workoutAnalyses')
+      .where({ workoutId: entry.id })
+      .whereRaw(`json_typeof(detail -> 'route') = 'object'`)
+      .first('workoutId'),
+  );

@@ -6,6 +6,7 @@ import {
   recordingSchema,
   trimSchema,
 } from '@passada/domain/workouts/input';
+import { bySensor } from '@passada/domain/workouts/metrics';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 
 import { postLarge } from '../http/largeBodies.js';
@@ -13,17 +14,23 @@ import {
   arrayOf,
   idParams,
   integer,
+  noContent,
   nullable,
   number,
   object,
   oneOf,
   string,
+  uuid,
 } from '../http/shapes.js';
-import { addWorkout, deleteWorkout, editWorkout, trimWorkout } from './actions.js';
+import { withReview } from '../review/report.js';
+import { addWorkout, deleteWorkout, editWorkout } from './actions.js';
+import { eraseSent } from './copies.js';
 import { listWorkouts, readWorkout } from './queries.js';
 import { reportShape, workoutShape } from './shapes.js';
 
 const response = { 200: reportShape };
+
+const reviewed = (handler) => async (request) => withReview(request.scope, await handler(request));
 
 const pageQuery = object({
   limit: { ...integer, minimum: 1, maximum: 100, default: 30 },
@@ -36,15 +43,14 @@ function describeUpload() {
   const known = nullable(number);
   Object.assign(recording.properties, {
     points: arrayOf(object({ t: number, lat: number, lon: number, alt: known, accuracy: known })),
-    heartRate: arrayOf(object({ t: number, bpm: number })),
+    ...bySensor(({ field }) => arrayOf(object({ t: number, [field]: number }))),
+    laps: arrayOf(object({ from: number, to: number, step: nullable(integer) })),
     pauses: arrayOf(object({ from: number, to: number })),
   });
   return { anyOf: [recording, convertSchema(manualSchema)] };
 }
 
 export function routes(app) {
-  const params = idParams;
-
   postLarge(
     app,
     '/v1/workouts',
@@ -53,7 +59,7 @@ export function routes(app) {
       body: describeUpload(),
       response,
     },
-    ({ scope, body }) => addWorkout(scope, body),
+    reviewed(({ scope, body }) => addWorkout(scope, body)),
   );
 
   app.get(
@@ -70,8 +76,8 @@ export function routes(app) {
 
   app.get(
     '/v1/workouts/:id',
-    { schema: { summary: 'A workout’s whole report', params, response } },
-    (request) => readWorkout(request.scope, request.params.id),
+    { schema: { summary: 'A workout’s whole report', params: idParams, response } },
+    reviewed(({ scope, params }) => readWorkout(scope, params.id)),
   );
 
   app.patch(
@@ -79,25 +85,51 @@ export function routes(app) {
     {
       schema: {
         summary: 'Rate, annotate, correct or exclude a workout',
-        params,
+        params: idParams,
         body: editsSchema,
         response,
       },
     },
-    (request) => editWorkout(request.scope, request.params.id, request.body),
+    reviewed(({ scope, params, body }) => editWorkout(scope, params.id, body)),
   );
 
   app.post(
     '/v1/workouts/:id/trim',
     {
-      schema: { summary: 'Keep only the start of a recording', params, body: trimSchema, response },
+      schema: {
+        summary: 'Keep only the start of a workout',
+        params: idParams,
+        body: trimSchema,
+        response,
+      },
     },
-    (request) => trimWorkout(request.scope, request.params.id, request.body.durationS),
+    reviewed(({ scope, params, body }) => editWorkout(scope, params.id, { keptS: body.durationS })),
   );
 
   app.delete(
     '/v1/workouts/:id',
-    { schema: { summary: 'Delete a recorded, typed or imported workout', params, response } },
-    (request) => deleteWorkout(request.scope, request.params.id),
+    {
+      schema: {
+        summary: 'Delete a recorded, typed or imported workout',
+        params: idParams,
+        response,
+      },
+    },
+    reviewed(({ scope, params }) => deleteWorkout(scope, params.id)),
+  );
+
+  app.delete(
+    '/v1/workouts/sent/:clientId',
+    {
+      schema: {
+        summary: 'Delete what the phone sent under a client id, even if it has not arrived yet',
+        params: object({ clientId: uuid }, ['clientId']),
+        response: { 204: noContent },
+      },
+    },
+    async (request, reply) => {
+      await eraseSent(request.scope, request.params.clientId.toLowerCase());
+      return reply.code(204).send();
+    },
   );
 }

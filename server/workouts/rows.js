@@ -13,11 +13,15 @@ export const CONTENT = [
   'startAt',
   'endAt',
   'isLeg',
-  'untrimmedS',
+  'breaks',
   'figures',
-  'detail',
   'samples',
 ];
+
+/** What a stored copy keeps when its content is written again. */
+export const KEPT_ON_REWRITE = ['id', 'arrival', 'utcOffsetMin', ...LINK];
+
+const COPY_COLUMNS = ['id', 'source', 'externalId', 'utcOffsetMin', ...LINK, ...CONTENT];
 
 // `offset 0` keeps the subquery apart, so each span is one short walk along the index.
 const COPIES_TOUCHING = `
@@ -25,7 +29,7 @@ const COPIES_TOUCHING = `
   from unnest(:starts::timestamptz[], :ends::timestamptz[]) as span (start_at, end_at),
   lateral (
     select id, arrival, workout_id, source, external_id, origin, sport, start_at, end_at,
-      utc_offset_min, is_leg, is_replaced, figures
+      utc_offset_min, is_leg, is_replaced, digest, breaks, figures
     from workout_copies
     where user_id = :userId
       and start_at between span.start_at - :longest::interval and span.end_at + :margin::interval
@@ -40,13 +44,19 @@ const LINK_COPIES = `
 
 export const column = (rows, name) => rows.map((row) => row[name]);
 
-/** Rows that `clash` on its `key` have its `columns`, or all, replaced. New rows are quicker. */
-async function saveRows(db, table, rows, clash) {
+/** A row that is there already, by its `key`, has the `columns` replaced, or else all. */
+async function saveRows({ db, athlete }, table, rows, { key, columns }) {
   for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
-    const insert = db(table).insert(rows.slice(from, from + ROWS_PER_INSERT));
-    await (clash ? insert.onConflict(clash.key).merge(clash.columns) : insert);
+    const batch = rows.slice(from, from + ROWS_PER_INSERT);
+    await db(table)
+      .insert(batch.map((row) => ({ ...row, userId: athlete.id })))
+      .onConflict(key)
+      .merge(columns);
   }
 }
+
+// pg would write a list as an array of PostgreSQL's own.
+const asJson = (list) => list && JSON.stringify(list);
 
 /** The copies that touch these spans of time, those that touch them, and so on. */
 export async function copiesAround({ db, athlete }, spans) {
@@ -69,19 +79,27 @@ export async function copiesAround({ db, athlete }, spans) {
   return [...copies.values()];
 }
 
-export const saveEntries = ({ db }, entries, { areAllNew }) =>
-  saveRows(db, 'workouts', entries, areAllNew ? null : { key: 'id' });
+export function saveEntries(scope, entries) {
+  const rows = entries.map((entry) => ({
+    ...entry,
+    bestEfforts: asJson(entry.bestEfforts),
+    powerCurve: asJson(entry.powerCurve),
+  }));
+  return saveRows(scope, 'workouts', rows, { key: 'id' });
+}
+
+export const saveAnalyses = (scope, analyses) =>
+  saveRows(scope, 'workoutAnalyses', analyses, { key: 'workoutId' });
 
 /** Adds copies, or replaces their content. The database numbers the arrivals. */
-export function saveCopies({ db, athlete }, copies, { areAllNew }) {
-  const rows = copies.map(({ arrival, ...copy }) => ({
-    ...copy,
-    userId: athlete.id,
+export function saveCopies(scope, copies) {
+  const rows = copies.map((copy) => ({
+    ...Object.fromEntries(COPY_COLUMNS.map((name) => [name, copy[name]])),
+    breaks: asJson(copy.breaks),
     // A Buffer arrives from a worker thread as a plain Uint8Array.
     samples: Buffer.from(copy.samples),
   }));
-  const clash = { key: ['userId', 'source', 'externalId'], columns: [...CONTENT, ...LINK] };
-  return saveRows(db, 'workoutCopies', rows, areAllNew ? null : clash);
+  return saveRows(scope, 'workoutCopies', rows, { key: 'id', columns: [...CONTENT, ...LINK] });
 }
 
 /** Updates those of the `stored` copies whose entry is another in `linked`. */

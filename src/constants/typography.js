@@ -28,4 +28,5 @@ export const TYPE = {
   figure: type(FONT.figure, 30, 40),
   figureLarge: type(FONT.figure, 40, 52),
   figureHuge: type(FONT.figure, 68, 86),
+  figureGiant: type(FONT.figure, 92, 112),
 };

@@ -2,6 +2,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../context/services';
+import { isRefusal } from '../lib/cache';
 
 /** Reads `path`. Takes `params` and React Query's options. */
 export function useServerData(queryKey, path, { params, ...options } = {}) {
@@ -29,7 +30,7 @@ export function useServerChange(send, options) {
   return useMutation({
     mutationFn: (input) => send(api, input),
     // A refusal often means that the screen was out of date, so it refreshes too.
-    onSettled: (_, error) => (!error || error.status < 500) && cache.refresh(),
+    onSettled: (_, error) => (error === null || isRefusal(error)) && cache.refresh(),
     ...options,
   });
 }

@@ -4,6 +4,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { createApi } from '../services/api';
 import { onForeground, watchPresence } from '../services/presence';
 import { speechFiles } from '../services/speechFiles';
+import { createAccountSync } from './accountSync';
 import { keepUpInBackground } from './background';
 import { createCache } from './cache';
 import { createExports } from './files/createExports';
@@ -11,8 +12,8 @@ import { createImports } from './files/createImports';
 import { createHealthSync } from './healthSync/createHealthSync';
 import { runRecorder } from './recorder/runRecorder';
 import { createReminders } from './reminders/createReminders';
+import { createSensors } from './sensors/createSensors';
 import { createSession } from './session';
-import { createStrap } from './strap/createStrap';
 import { createUploads } from './uploads/createUploads';
 
 export function createServices(adapters) {
@@ -30,8 +31,9 @@ export function createServices(adapters) {
     onTokenRefused: (token) => services.session.tokenRefused(token),
   });
   services.session = createSession(services);
+  services.syncAccount = createAccountSync(services);
   services.uploads = createUploads(services);
-  services.strap = createStrap(services);
+  services.sensors = createSensors(services);
   services.recorder = runRecorder(services);
   services.fileImports = createImports(services);
   services.fileExports = createExports(services);
@@ -39,9 +41,10 @@ export function createServices(adapters) {
   services.reminders = createReminders(services);
   keepUpInBackground(services);
 
-  services.sessionRestored = services.session.restore();
+  const wake = () => services.session.restore().then(services.session.forgetDeleted);
+  wake();
   // Launched in the background before the phone's first unlock, the keychain gave nothing.
-  onForeground(services.session.restore);
+  onForeground(wake);
 
   return services;
 }

@@ -1,7 +1,8 @@
 // Keeps a task from overlapping itself. Calls made during a run share the one run that follows it.
+import pLimit from 'p-limit';
 
 export function oneAtATime(task) {
-  let last = Promise.resolve();
+  const inTurn = pLimit(1);
   let waiting = null;
 
   function start() {
@@ -9,5 +10,5 @@ export function oneAtATime(task) {
     return task();
   }
 
-  return () => (waiting ??= last = last.then(start, start));
+  return () => (waiting ??= inTurn(start));
 }

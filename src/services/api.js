@@ -14,7 +14,8 @@ export class ApiError extends Error {
   }
 }
 
-const failure = (code) => new ApiError({ code, message: currentText().t(`errors.${code}`) });
+/** An error that the phone words itself, from `errors.<code>`. */
+export const failure = (code) => new ApiError({ code, message: currentText().t(`errors.${code}`) });
 
 function asApiError({ response, code }) {
   const refusal = response?.data?.error;
@@ -23,26 +24,37 @@ function asApiError({ response, code }) {
   return failure(['ECONNABORTED', 'ETIMEDOUT'].includes(code) ? 'slow' : 'unreachable');
 }
 
+const headersFor = (token) => ({
+  'Accept-Language': currentText().language,
+  ...(token && { Authorization: `Bearer ${token}` }),
+});
+
 export function createApi({ apiUrl, onTokenRefused }) {
+  function fail(cause, token) {
+    const error = asApiError(cause);
+    if (error.code === 'signedOut') onTokenRefused(token);
+    throw error;
+  }
+
   /** Takes axios' options, and `token` to send another than the session's. */
   async function request({ token = useSession.getState().token, headers, ...options }) {
     const response = await axios({
       baseURL: apiUrl,
       timeout: TIMEOUT_MS,
-      headers: {
-        'Accept-Language': currentText().language,
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...headers,
-      },
+      headers: { ...headersFor(token), ...headers },
       ...options,
-    }).catch((cause) => {
-      const error = asApiError(cause);
-      if (error.code === 'signedOut') onTokenRefused(token);
-      throw error;
-    });
+    }).catch((cause) => fail(cause, token));
     // A Wi-Fi sign-in page answers any request with 200, which must not pass for our server's yes.
     if (response.headers['content-type']?.includes('text/html')) throw failure('unreachable');
     return response.data;
+  }
+
+  /** For a body that the phone itself sends: `carry({ url, headers })` gives `{ status, body }`. */
+  async function upload(path, carry, { token }) {
+    const response = await carry({ url: apiUrl + path, headers: headersFor(token) })
+      .then(({ status, body }) => ({ status, data: JSON.parse(body) }))
+      .catch((cause) => fail(cause, token));
+    return response.status < 300 ? response.data : fail({ response }, token);
   }
 
   const withBody =
@@ -52,6 +64,7 @@ export function createApi({ apiUrl, onTokenRefused }) {
 
   return {
     get: (url, params, options) => request({ url, params, ...options }),
+    upload,
     post: withBody('post'),
     put: withBody('put'),
     patch: withBody('patch'),

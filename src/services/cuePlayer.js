@@ -1,46 +1,44 @@
-// Plays a workout cue's tone over lowered music, through expo-audio.
+// Plays a workout cue's tone over lowered music, through expo-audio. It sets no timer, since a
+// locked Android runs none.
 import { createAudioPlayer } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { TONE_FILES } from '../constants/tones';
 import { audioSession } from './audioSession';
 
-const LONGEST_TONE_MS = 2000;
-
 const players = {};
 const playerOf = (name) =>
   (players[name] ??= createAudioPlayer(TONE_FILES[name], { keepAudioSessionActive: true }));
 
-async function sound(tone) {
-  const player = playerOf(tone);
+/** Plays a clip from its beginning, and gives `{ ended, stop }`. */
+async function start(name) {
+  const player = playerOf(name);
   if (player.currentTime > 0) await player.seekTo(0);
-  await new Promise((resolve) => {
-    // A tone that a phone call cuts short never reports its end.
-    const timer = setTimeout(end, LONGEST_TONE_MS);
-    const watch = player.addListener('playbackStatusUpdate', (now) => now.didJustFinish && end());
-    function end() {
-      clearTimeout(timer);
-      watch.remove();
-      resolve();
-    }
-    player.play();
+  let watch;
+  const ended = new Promise((resolve) => {
+    watch = player.addListener('playbackStatusUpdate', (now) => now.didJustFinish && resolve());
   });
-  player.pause();
+  player.play();
+  return {
+    ended,
+    stop() {
+      watch.remove();
+      player.pause();
+    },
+  };
 }
 
 export const cuePlayer = {
-  /** Sounds the tone, then keeps the music low until `speak()` resolves. */
-  play: (tone, speak) =>
-    audioSession.whileAudible(async () => {
+  /** Sounds the tone, then keeps the music low until `speak()` resolves or `signal` aborts. */
+  play(tone, speak, signal) {
+    const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
+    return audioSession.whileAudible(async () => {
       // Android lowers music for a player but not for speech, so silence plays under the words.
-      const bed = Platform.OS === 'android' ? playerOf('silence') : null;
-      if (bed) bed.loop = true;
-      bed?.play();
-      try {
-        await sound(tone);
-        await speak();
-      } finally {
-        bed?.pause();
-      }
-    }),
+      // It runs out by itself, and the music comes back even if the app never gets another turn.
+      const bed = Platform.OS === 'android' ? await start('silence') : null;
+      const chime = await start(tone);
+      const ends = [chime.ended.then(speak), aborted, ...(bed ? [bed.ended] : [])];
+      await Promise.race(ends).finally(() => [chime, bed].forEach((clip) => clip?.stop()));
+    });
+  },
 };

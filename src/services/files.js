@@ -1,6 +1,6 @@
 // Picks files, keeps them until they are uploaded, and hands downloads to the share sheet.
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 // iOS moves the app's folder on an update, so a kept file is found by its id and not by its path.
@@ -19,7 +19,16 @@ export const files = {
   },
   /** The picker leaves its copy in the cache, which the system may empty. */
   keep: (id, picked) => new File(picked.uri).move(keptFile(id)),
-  formPart: async (id, name) => ({ uri: keptFile(id).uri, name, type: 'application/octet-stream' }),
+  /** Streams it from disk. React Native's own requests would hold all of it in memory on iOS. */
+  upload: (id, { url, headers, signal, onProgress }) =>
+    keptFile(id).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: 'application/octet-stream',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    }),
   discard: async (id) => remove(keptFile(id)),
 
   async download({ url, headers, name }) {

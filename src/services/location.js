@@ -6,6 +6,14 @@ import { Platform } from 'react-native';
 
 const TASK = 'recording';
 
+// From Android 16 each delivery to a locked phone spends the app's daily quota of jobs, and fixes
+// are lost once that is gone. So there they come three at a time.
+const androidOptions = () => ({
+  timeInterval: 1000,
+  distanceInterval: 0,
+  deferredUpdatesInterval: Platform.Version >= 36 ? 2500 : 0,
+});
+
 const fixOf = ({ timestamp, coords }) => ({
   at: timestamp,
   lat: coords.latitude,
@@ -34,7 +42,7 @@ export const location = {
   start: ({ title, body }) =>
     Location.startLocationUpdatesAsync(TASK, {
       accuracy: Location.Accuracy.BestForNavigation,
-      ...(Platform.OS === 'android' && { timeInterval: 1000, distanceInterval: 0 }),
+      ...(Platform.OS === 'android' && androidOptions()),
       activityType: Location.ActivityType.Fitness,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,

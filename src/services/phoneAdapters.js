@@ -1,5 +1,6 @@
 // The phone's real hardware and stores, each behind the small interface that the app uses.
 import { backgroundTask } from './backgroundTask';
+import { bluetooth } from './bluetooth';
 import { consentPage } from './consentPage';
 import { cuePlayer } from './cuePlayer';
 import { disk } from './disk';
@@ -10,7 +11,6 @@ import { location } from './location';
 import { notifier } from './notifier';
 import { secureStore } from './secureStore';
 import { speaker } from './speaker';
-import { strapRadio } from './strapRadio';
 
 export const phoneAdapters = {
   secureStore,
@@ -21,7 +21,7 @@ export const phoneAdapters = {
   files,
   identity,
   location,
-  strapRadio,
+  bluetooth,
   cuePlayer,
   disk,
   consentPage,

@@ -8,37 +8,44 @@ import { audioSession } from './audioSession';
 const PATIENCE_MS = { toStart: 10_000, perCharacter: 150 };
 
 // Android can't read the region in "pt-BR", so it is given the language and a voice of the region.
+// After a swipe away its engine is gone for good: this rejects, and speech would never report.
 async function voiceFor(language) {
   const tag = LANGUAGE_TAGS[language];
   if (Platform.OS !== 'android') return { language: tag };
-  const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
+  const voices = await Speech.getAvailableVoicesAsync();
   const voice = voices.find((one) => one.language === tag && !one.identifier.endsWith('network'));
   return { language, voice: voice?.identifier };
 }
 
-let stops = 0;
-
-const utter = (text, language, stopsAtCall) =>
-  new Promise((resolve) => {
-    // A speech engine that has failed reports nothing at all.
-    const timer = setTimeout(resolve, PATIENCE_MS.toStart + text.length * PATIENCE_MS.perCharacter);
-    const end = () => resolve(clearTimeout(timer));
-    voiceFor(language).then((voice) => {
-      if (stops !== stopsAtCall) return end();
-      const options = { ...voice, onDone: end, onStopped: end, onError: end };
-      Speech.speak(text.slice(0, Speech.maxSpeechInputLength), options);
-    });
-  });
+const unfinished = new Set();
 
 export const speaker = {
   /** Resolves when the text has been said, was stopped, or could not be said. Calls queue. */
   say(text, language) {
-    const stopsAtCall = stops;
-    return audioSession.whileAudible(() => utter(text, language, stopsAtCall));
+    let end;
+    const ended = new Promise((resolve) => (end = resolve));
+    unfinished.add(end);
+    // For a screen that waits on an engine which hangs. A locked phone has to call `stop`.
+    const timer = setTimeout(end, PATIENCE_MS.toStart + text.length * PATIENCE_MS.perCharacter);
+
+    function utter(voice) {
+      if (!unfinished.has(end)) return;
+      const options = { ...voice, onDone: end, onStopped: end, onError: end };
+      Speech.speak(text.slice(0, Speech.maxSpeechInputLength), options);
+    }
+
+    return audioSession.whileAudible(async () => {
+      voiceFor(language).then(utter).catch(end);
+      await ended;
+      clearTimeout(timer);
+      unfinished.delete(end);
+    });
   },
 
+  /** Ends every call at once, whether or not the engine answers. */
   stop() {
-    stops += 1;
+    unfinished.forEach((end) => end());
+    unfinished.clear();
     return Speech.stop();
   },
 };

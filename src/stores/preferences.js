@@ -6,4 +6,8 @@ export const usePreferences = createPersistedStore('preferences', {
   language: null,
   units: phoneUnits(),
   theme: 'dark',
+  // The account's language, units and theme as last seen here.
+  agreed: null,
+  // The workout whose peak heart rate the athlete declined as their maximum.
+  declinedPeak: null,
 });

@@ -11,5 +11,7 @@ export const useRecorderSettings = createPersistedStore('recorderSettings', {
   keepAwake: true,
   stepCues: true,
   splitCues: true,
+  paceCues: true,
   heartCues: true,
+  fuelCues: true,
 });

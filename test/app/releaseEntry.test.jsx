@@ -61,7 +61,7 @@ test(
     await signIn();
 
     await tap('Generate my first week');
-    await see(/^Load this week/);
+    await see('Why this week');
     expect(phone.keychain.size).toBe(1);
 
     await tap('Record');
@@ -70,6 +70,7 @@ test(
     await see('Finding GPS');
     await waitFor(() => expect(phone.gps.options).not.toBeNull(), PATIENCE);
     await runFor(120);
+    await tap('Pause');
     await tap('Finish');
     await see('How hard did it feel?');
     await see(/^0\.3\d km$/);

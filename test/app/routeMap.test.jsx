@@ -1,5 +1,6 @@
 // The map uses tiles where they load, and always draws the route.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
 import { Image, Platform } from 'react-native';
 import { UrlTile } from 'react-native-maps';
 import { Path } from 'react-native-svg';
@@ -7,6 +8,21 @@ import { Path } from 'react-native-svg';
 import { pointIn, tilesOf, viewOf } from '../../src/components/map/projection';
 import RouteMap from '../../src/components/map/RouteMap';
 import { ServicesContext } from '../../src/context/services';
+
+const mockOverlays = new Set();
+
+// The native map stacks overlays in the order in which they are added, whatever their `zIndex`.
+jest.mock('react-native-maps', () => {
+  const { useEffect } = require('react');
+  const overlay = (name) =>
+    function Overlay() {
+      useEffect(() => mockOverlays.add(name) && (() => mockOverlays.delete(name)), []);
+      return null;
+    };
+  const overlays = { UrlTile: overlay('tiles'), Polyline: overlay('route') };
+  return { __esModule: true, default: 'MapView', Marker: 'Marker', ...overlays };
+});
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
 const SIZE = { width: 360, height: 220 };
 const LINES = [
@@ -17,17 +33,19 @@ const LINES = [
 ];
 const tileUrl = 'https://tiles.example/{theme}/{z}/{x}/{y}{density}';
 
+const mapWith = (config) => (
+  <ServicesContext value={{ config }}>
+    <RouteMap lines={LINES} />
+  </ServicesContext>
+);
+
 async function show(config) {
-  render(
-    <ServicesContext value={{ config }}>
-      <RouteMap lines={LINES} />
-    </ServicesContext>,
-  );
+  render(mapWith(config));
   fireEvent(screen.getByLabelText('Map of the route'), 'layout', { nativeEvent: { layout: SIZE } });
   await act(async () => {});
 }
 
-test('iOS lays the tiles on its map view, and Android under the drawing', async () => {
+test('tiles lie under the route, on iOS’s map view also after they change', async () => {
   jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   await show({ tileUrl });
   if (Platform.OS === 'ios') {
@@ -36,10 +54,28 @@ test('iOS lays the tiles on its map view, and Android under the drawing', async 
       tileSize: 256,
       shouldReplaceMapContent: true,
     });
+    await act(async () => screen.rerender(mapWith({ tileUrl: `${tileUrl}?other` })));
+    expect([...mockOverlays]).toEqual(['tiles', 'route']);
   } else {
     expect(screen.UNSAFE_queryByType(UrlTile)).toBeNull();
     expect(screen.UNSAFE_getAllByType(Image)[0].props.source.uri).toMatch(/dark\/14\/\d+\/\d+@2x$/);
   }
+});
+
+test('Mapbox’s tiles come with its logo and its three links', async () => {
+  jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+  await show({ tileUrl, mapLogoUrl: 'https://tiles.example/logo' });
+  if (Platform.OS === 'android') fireEvent(screen.UNSAFE_getAllByType(Image)[0], 'load');
+
+  expect(screen.getByLabelText('Mapbox').props.source.uri).toBe('https://tiles.example/logo');
+  for (const name of ['© Mapbox', '© OpenStreetMap', 'Improve this map']) {
+    fireEvent.press(screen.getByRole('link', { name }));
+  }
+  expect(Linking.openURL.mock.calls.map(([url]) => new URL(url).pathname)).toEqual([
+    '/about/maps/',
+    '/copyright',
+    '/map-feedback/',
+  ]);
 });
 
 test.each([{}, { tileUrl }])(

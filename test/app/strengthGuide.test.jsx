@@ -30,7 +30,7 @@ test('the guide speaks until it is muted, and finishes once', async () => {
       <NavigationContainer>
         <Stack.Navigator>
           <Stack.Screen name="Strength">
-            {() => <Guide steps={steps} onFinish={onFinish} />}
+            {() => <Guide run={{ steps, countsFor: null, place: null }} onFinish={onFinish} />}
           </Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
@@ -46,6 +46,6 @@ test('the guide speaks until it is muted, and finishes once', async () => {
   await wait(3600);
   await wait(1);
   expect(onFinish.mock.calls).toEqual([
-    [{ startAt: '2027-01-04T12:00:00.000Z', durationS: durationMin * 60 }],
+    [{ startAt: '2027-01-04T12:00:00.000Z', durationS: durationMin * 60, countsFor: null }],
   ]);
 });

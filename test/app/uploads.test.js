@@ -2,7 +2,9 @@
 import { createStore } from 'zustand';
 
 import { inventOuting, seededRandom } from '../../dev/samples/outing';
+import { createCourier } from '../../src/lib/uploads/courier';
 import { createQueue } from '../../src/lib/uploads/queue';
+import { createShelf } from '../../src/lib/uploads/shelf';
 import { workoutUpload } from '../../src/lib/uploads/workoutUploads';
 import { killableStorage } from '../support/killableStorage';
 
@@ -13,10 +15,16 @@ const failure = (status, code) => Object.assign(new Error(`Because of ${code}`),
 function launch({ disk = new Map(), step, send = jest.fn(), signedIn = () => ANA }) {
   const store = createStore(() => ({ items: [] }));
   const clock = { now: () => new Date(0) };
-  const storage = killableStorage(disk, step);
-  const queue = createQueue({ storage, store, clock, signedIn, onSent: async () => {} });
-  queue.register('workout', { send });
-  return { queue, disk, send, items: () => store.getState().items };
+  const shelf = createShelf(killableStorage(disk, step));
+  const queue = createQueue({ shelf, store, clock });
+  const courier = createCourier({
+    queue,
+    signedIn,
+    isServerUp: async () => true,
+    onSent: async () => {},
+  });
+  courier.register('workout', { send });
+  return { courier, disk, send, items: queue.items };
 }
 
 test('killed at 1,000 random points, it delivers every item whole and leaves nothing', async () => {
@@ -35,13 +43,13 @@ test('killed at 1,000 random points, it delivers every item whole and leaves not
       received.set(id, isWhole && received.get(id) !== false);
       step();
     }
-    const { queue } = launch({ disk, step, send });
+    const { courier } = launch({ disk, step, send });
     const id = `w${accepted.length}`;
-    await queue.add(itemOf(id), payloadOf(id)).then(
+    await courier.add(itemOf(id), payloadOf(id)).then(
       () => accepted.push(id),
       () => {},
     );
-    await queue.flush();
+    await courier.round('records');
   }
 
   expect(accepted.length).toBeGreaterThan(500);
@@ -50,20 +58,20 @@ test('killed at 1,000 random points, it delivers every item whole and leaves not
 });
 
 test('adding twice queues once', async () => {
-  const { queue, send } = launch({});
-  await Promise.all([queue.add(itemOf('a')), queue.add(itemOf('a'))]);
-  await Promise.all([queue.flush(), queue.flush()]);
+  const { courier, send } = launch({});
+  await Promise.all([courier.add(itemOf('a')), courier.add(itemOf('a'))]);
+  await Promise.all([courier.round('records'), courier.round('records')]);
   expect(send).toHaveBeenCalledTimes(1);
 });
 
 test('a refused or failing item stays, and holds up no other', async () => {
   const errors = { refused: failure(400, 'invalid'), failing: failure(500, 'unexpected') };
-  const { queue, disk } = launch({ send: ({ id }) => errors[id] && Promise.reject(errors[id]) });
-  for (const id of ['refused', 'failing', 'fine']) await queue.add(itemOf(id));
-  expect(await queue.flush()).toBe(false);
+  const { courier, disk } = launch({ send: ({ id }) => errors[id] && Promise.reject(errors[id]) });
+  for (const id of ['refused', 'failing', 'fine']) await courier.add(itemOf(id));
+  expect([await courier.round('records'), await courier.round('records')]).toEqual([false, false]);
 
   const relaunched = launch({ disk });
-  expect(await relaunched.queue.flush()).toBe(true);
+  expect(await relaunched.courier.round('records')).toBe(true);
   expect(relaunched.send.mock.calls).toMatchObject([[{ id: 'failing' }, {}]]);
   expect(relaunched.items()).toMatchObject([{ id: 'refused', refusal: 'Because of invalid' }]);
 });
@@ -71,21 +79,21 @@ test('a refused or failing item stays, and holds up no other', async () => {
 test('an item outlives its token, and waits for its own athlete', async () => {
   let session = ANA;
   const send = jest.fn().mockRejectedValueOnce(failure(401, 'signedOut'));
-  const { queue, disk } = launch({ send, signedIn: () => session });
-  await queue.add(itemOf('a'));
+  const { courier, disk } = launch({ send, signedIn: () => session });
+  await courier.add(itemOf('a'));
 
   for (session of [ANA, null, { athleteId: 'bia', token: 'bia' }, { ...ANA, token: 'new' }]) {
-    await queue.flush();
+    await courier.round('records');
   }
   expect(send.mock.calls.map(([, { token }]) => token)).toEqual(['ana-token', 'new']);
   expect(disk.size).toBe(0);
 });
 
 test('erasing an athlete leaves only the others’ items', async () => {
-  const { queue, disk } = launch({});
-  await queue.add(itemOf('a'), 'route');
-  await queue.add({ ...itemOf('b'), athleteId: 'bia' });
-  await queue.erase('ana');
+  const { courier, disk } = launch({});
+  await courier.add(itemOf('a'), 'route');
+  await courier.add({ ...itemOf('b'), athleteId: 'bia' });
+  await courier.erase('ana');
   expect([...disk.keys()]).toEqual(['upload/bia/b']);
 });
 
@@ -96,8 +104,8 @@ test('six hours at 1 Hz with heart rate take under 1 MB, in small chunks', async
     clientId: 'a',
     startAt: '2027-01-03T10:00Z',
   });
-  const { queue, disk } = launch({});
-  await queue.add({ ...item, athleteId: 'ana' }, payload);
+  const { courier, disk } = launch({});
+  await courier.add({ ...item, athleteId: 'ana' }, payload);
 
   const sizes = [...disk.values()].map((value) => value.length);
   expect(sizes.reduce((a, b) => a + b)).toBeLessThan(1_000_000);

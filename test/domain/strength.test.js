@@ -1,7 +1,7 @@
 import { sum } from '@passada/domain/numbers';
 import { PROFILE_SPORTS } from '@passada/domain/sports';
 import { EXERCISES } from '@passada/domain/strength/exercises';
-import { strengthSession } from '@passada/domain/strength/session';
+import { mobilitySession, strengthSession } from '@passada/domain/strength/session';
 import {
   currentInterval,
   finish,
@@ -38,7 +38,16 @@ describe('a strength session', () => {
   });
 
   test('draws on the whole catalogue', () => {
-    expect(exercisesIn(everySession)).toEqual(new Set(Object.keys(EXERCISES)));
+    const used = exercisesIn([...everySession, mobilitySession()]);
+    expect(used).toEqual(new Set(Object.keys(EXERCISES)));
+  });
+
+  test('gives way before a race to a short routine with none of its exercises', () => {
+    const { steps, durationMin } = mobilitySession();
+    const loading = exercisesIn(everySession);
+    expect(steps.filter((step) => loading.has(step.exercise))).toEqual([]);
+    expect(sum(steps, (step) => step.durationS)).toBe(durationMin * 60);
+    expect(durationMin).toBe(10);
   });
 
   test('has no jumps for walkers, nor for anyone in their first eight weeks', () => {

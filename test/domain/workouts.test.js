@@ -1,9 +1,8 @@
 // The figures of a single workout.
 import { sum } from '@passada/domain/numbers';
-import { analyseCopy } from '@passada/domain/workouts/analyse';
 import { normalCopy } from '@passada/domain/workouts/copy';
-import { deriveDetail, deriveEntry } from '@passada/domain/workouts/entry';
 import { packWorkout, unpackWorkout } from '@passada/domain/workouts/packing';
+import { reportOf } from '@passada/domain/workouts/report';
 import { zonesFor } from '@passada/domain/zones';
 
 import { inventOuting } from '../../dev/samples/outing.js';
@@ -13,8 +12,7 @@ const basis = { zones: zonesFor({ maxHr: 190, restHr: 50 }), weightKg: 70, utcOf
 
 function report(fields, edits) {
   const sent = { source: 'file', externalId: '1', sport: 'run', startAt: '2027-01-03T10:00Z' };
-  const copies = [analyseCopy(normalCopy({ ...sent, elapsedS: 1800, ...fields }))];
-  return { ...deriveEntry(copies, basis, edits), ...deriveDetail(copies) };
+  return reportOf([normalCopy({ ...sent, elapsedS: 1800, ...fields })], basis, edits);
 }
 
 const times = (from, to, everyS = 1) =>

@@ -1,5 +1,5 @@
 import { agreeToLink } from '../support/linkInBrowser.js';
-import { workoutsOf } from '../support/vendors.js';
+import { settle, workoutsOf } from '../support/vendors.js';
 import { expect, test } from './fixtures.js';
 
 test('an athlete who chose the health store connects it from This Week', async ({ app }) => {
@@ -19,7 +19,11 @@ test('a Suunto account is linked, gets the plan, expires, is reconnected and rem
   const { suunto } = server;
   const athlete = await app.signInAsNew({ storageChoice: 'linked' });
   await app.tap('Link an account');
-  await app.tap('Connect Suunto');
+  await app.tap(/^Which watch/);
+  const sheet = await page.getByRole('dialog').elementHandle();
+  await app.tap('Suunto');
+  await app.role('heading', 'Connect Suunto').waitFor();
+  expect(await sheet.evaluate((dialog) => dialog.isConnected)).toBe(true);
   await agreeToLink(app, page);
   await app.role('group', 'Suunto').waitFor();
   await app.tap('Back');
@@ -32,16 +36,22 @@ test('a Suunto account is linked, gets the plan, expires, is reconnected and rem
   await expect(app.button('Sync now')).toBeEnabled();
   suunto.withdraw(member);
   await app.tap('Sync now');
-  await app.tap('Back');
+  await app.text('Suunto is turning Passada away').waitFor();
+  await app.travelTo('2027-01-05T12:00:00Z');
+  await settle(server, athlete);
+  await app.open();
   await app.text('Your Suunto link has expired').waitFor();
   await app.tap('Reconnect Suunto');
   await agreeToLink(app, page, member.id);
   await app.text(/sessions are ready for your watch/).waitFor();
 
   await app.tap('Disconnect');
-  await app.role('switch', /Also remove its data/).click();
-  await app.tap('Disconnect and remove');
-  await expect(app.button('Connect Suunto')).toBeVisible();
+  await app.role('switch', /Also remove its data/).waitFor();
+  await app.tap('Disconnect');
+  await app.tap('Remove Suunto data');
+  await app.text('Remove all that came from Suunto?').waitFor();
+  await app.tap('Remove Suunto data');
+  await expect(app.button('Remove Suunto data')).toHaveCount(0);
   expect(await workoutsOf(athlete)).toEqual([]);
   await expect.poll(() => member.guides.size).toBe(0);
 });

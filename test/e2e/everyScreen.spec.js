@@ -1,5 +1,6 @@
 // A tour of the screens and their states. Each one's picture is left in test-results/.
 import { enlargeText, flawsOf } from '../support/layout.js';
+import { tourOnboarding } from '../support/onboarding.js';
 import { goOnFor } from '../support/recording.js';
 import { newAddress } from '../support/server.js';
 import { newShowcase } from '../support/showcase.js';
@@ -17,10 +18,13 @@ const FROM_THE_SERVER = [
   '/health/sleep',
   '/progress',
   '/race',
+  '/first-runs',
+  '/goal',
   '/devices',
 ];
 const FROM_THE_PHONE = [
   '/calendar',
+  '/calendar/time',
   '/workouts/new',
   '/import',
   '/health/bpSys/add',
@@ -32,7 +36,10 @@ const FROM_THE_PHONE = [
 
 /** A path, and the role and name of what is tapped there. */
 const BEHIND_A_TAP = [
-  ['/', 'button', /^(Change this week|Mudar esta semana)/],
+  ['/', 'button', /^(Change|Mudar)$/],
+  ['/?change=true', 'button', /^(Less time|Menos tempo)$/],
+  ['/?change=true', 'button', /^(Knee|Joelho)$/],
+  ['/progress', 'button', /^(From your|Pela sua)/],
   ['/race', 'button', /^Edit/],
   ['/health', 'radio', /^(Day|Dia)$/],
   ['/health', 'radio', /^(Health|Saúde)$/],
@@ -76,17 +83,7 @@ for (const look of LOOKS) {
       await open('/');
       await inspect('sign-in');
       await app.signIn(newAddress());
-      await app.field(/Birth date|nascimento/).fill('1990-06-15');
-      await app.field(/Weight|Peso/).fill('70');
-      await app.field(/Height|Altura/).fill('1,75');
-      for (const [step, choice] of [null, /^Duat/, '4', null, /Polar/].entries()) {
-        await app.text(new RegExp(`${step + 1} (of|de) 6`)).waitFor();
-        if (choice) await app.choose(choice);
-        await inspect(`step ${step + 1}`);
-        await app.tap(/^Continu(e|ar)$/);
-      }
-      await app.role('switch').waitFor();
-      await inspect('consent');
+      await tourOnboarding(app, inspect);
     });
 
     test('every screen with data', async ({ app, page, server }) => {
@@ -97,6 +94,8 @@ for (const look of LOOKS) {
         ...FROM_THE_SERVER,
         ...FROM_THE_PHONE,
         ...Object.values(paths),
+        `${paths.workout}/edit`,
+        '/race/2027-03-14',
         '/health/bpSys',
       ]) {
         await open(path);

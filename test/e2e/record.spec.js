@@ -1,5 +1,5 @@
 // A guided session and a discarded one, as an athlete records them.
-import { goOnFor, pairStrap, startRecording } from '../support/recording.js';
+import { finishRecording, goOnFor, pairStrap, startRecording } from '../support/recording.js';
 import { expect, test } from './fixtures.js';
 
 test('a guided session with a strap survives a kill and completes its day', async ({
@@ -12,7 +12,7 @@ test('a guided session with a strap survives a kill and completes its day', asyn
   await pairStrap(app);
   await startRecording(app);
   await expect(app.text('Strap connected')).toBeVisible();
-  await expect(app.text(/^Step 1 of/)).toBeVisible();
+  await expect(app.role('heading', 'Warm-up walk')).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => globalThis.passadaSpoken.join()))
     .toMatch(/^Warm-up walk: \d+ minutes/);
@@ -21,11 +21,11 @@ test('a guided session with a strap survives a kill and completes its day', asyn
   await app.open('/');
   await expect(app.text('Your recording is safe')).toBeVisible();
   await expect(app.role('timer')).toHaveText(/^1[01]:\d\d/);
-  await expect(app.text(/^Zone \d$/)).toBeVisible();
+  await expect(app.text(/^Zone \d/)).toBeVisible();
 
-  await goOnFor(page, 620);
+  await goOnFor(page, 1220);
   await expect(app.text('Session complete')).toBeVisible();
-  await app.tap('Finish');
+  await finishRecording(app);
   await expect(app.text('Time in zones')).toBeVisible();
   await expect
     .poll(async () => (await athlete.get('/v1/plan')).body.week.days[0].status)

@@ -4,9 +4,49 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test as base } from '@playwright/test';
 
 import { createDriver } from '../support/driver.js';
+import { finishRecording } from '../support/recording.js';
 import { startWebApp } from '../support/webApp.js';
 
 const STORED = new URL('../fixtures/stored/', import.meta.url);
+const RECORDED_FIXES = { 'format-1': 721, 'format-2': 1702 };
+
+// What was never stored: sentences, the drawing of a route, and what the planner foresees or suggests.
+const MADE_WHEN_READ = [
+  'reason',
+  'coordinates',
+  'values',
+  'outlook',
+  'offers',
+  'advice',
+  'paces',
+  'weeklyLimitMin',
+];
+
+// Format 1 showed this 55-minute run as its 28-minute recording. It comes back whole, which
+// workoutUpgrade.test.js checks, and the sums and the proposal that rest on it follow.
+const ONCE_HIDDEN = '39621df4-41bb-48ba-bb13-744953d696cd';
+
+function storedPartOf(replies) {
+  const kept = JSON.parse(JSON.stringify(replies), (key, value) =>
+    MADE_WHEN_READ.includes(key) ? undefined : value,
+  );
+  const { [`/v1/workouts/${ONCE_HIDDEN}`]: hidden, ...others } = kept;
+  if (!hidden) return kept;
+  const { items } = others['/v1/workouts?limit=100'];
+  const { weeks, completion } = others['/v1/progress'];
+  const [{ kind, weekStart, status }] = others['/v1/plan'].proposals;
+  return {
+    ...others,
+    '/v1/workouts?limit=100': {
+      items: items.map((item) => (item.id === ONCE_HIDDEN ? { id: item.id } : item)),
+    },
+    '/v1/progress': {
+      completion,
+      weeks: weeks.map((week) => (week.load ? { weekStart: week.weekStart } : week)),
+    },
+    '/v1/plan': { ...others['/v1/plan'], proposals: [{ kind, weekStart, status }] },
+  };
+}
 
 for (const format of readdirSync(STORED).filter((name) => name.startsWith('format-'))) {
   const read = (name) => readFileSync(new URL(`${format}/${name}`, STORED), 'utf8');
@@ -22,16 +62,16 @@ for (const format of readdirSync(STORED).filter((name) => name.startsWith('forma
     },
   });
 
-  test(`the database of ${format} gives every reply that it gave`, async ({ server }) => {
+  test(`the database of ${format} gives back all that it stored`, async ({ server }) => {
     const athlete = await server.signIn(email);
-    for (const [address, reply] of Object.entries(replies)) {
+    for (const [address, reply] of Object.entries(storedPartOf(replies))) {
       expect((await athlete.get(address)).body, address).toMatchObject(reply);
     }
 
-    const recorded = Object.values(replies).find(({ source }) => source === 'phone');
+    const recorded = Object.values(replies).find(({ sources }) => sources?.includes('phone'));
     const { body: gpx } = await athlete.get(`/v1/workouts/${recorded.id}/gpx`);
-    expect(String(gpx).match(/<trkpt/g)).toHaveLength(1702);
-    const [{ id }] = replies['/v1/plan'].proposals;
+    expect(String(gpx).match(/<trkpt/g)).toHaveLength(RECORDED_FIXES[format]);
+    const [{ id }] = (await athlete.get('/v1/plan')).body.proposals;
     expect((await athlete.post(`/v1/proposals/${id}/approve`)).status).toBe(200);
   });
 
@@ -52,7 +92,7 @@ for (const format of readdirSync(STORED).filter((name) => name.startsWith('forma
 
     await page.unrouteAll();
     await app.openTab('Record');
-    await app.tap('Finish');
+    await finishRecording(app);
     await app.tap('Back');
     await app.openTab('Record');
     await expect(app.role('switch', /^Auto-pause/)).toBeChecked();

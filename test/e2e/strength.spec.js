@@ -64,3 +64,30 @@ test('a session done without the timer can be marked the day after', async ({ ap
   await app.tap('I did it without the timer');
   await expect.poll(status).toBe('done');
 });
+
+test('a session begun a day late goes on after the app was closed, and counts for its day', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { status, workouts } = await openStrength(app);
+  await app.travelTo(secondsLater(server, 24 * 3600));
+  await expect(app.text(/it still counts for that day/)).toBeVisible();
+  await app.tap('Start guided session');
+  await app.travelTo(secondsLater(server, 300));
+  await expect(app.text('Exercise 2 of 5')).toBeVisible();
+
+  const address = page.url();
+  await page.goto('about:blank');
+  await server.travelTo(secondsLater(server, 3600));
+  await page.goto(address);
+  await app.tap('Go on from where you stopped');
+  await expect(app.text('Exercise 2 of 5')).toBeVisible();
+
+  await app.tap('Back');
+  await app.tap('Start from the beginning');
+  await expect(app.text('Getting started')).toBeVisible();
+  await app.travelTo(secondsLater(server, 1800));
+  await expect.poll(status).toBe('done');
+  expect(await workouts()).toHaveLength(1);
+});

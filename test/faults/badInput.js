@@ -61,7 +61,18 @@ async function openAccount(server) {
 }
 
 // What is taken in can break a later read, so these follow every write that was accepted.
-const READS = ['/v1/me', '/v1/plan', '/v1/workouts', '/v1/health', '/v1/progress', '/v1/race'];
+const READS = [
+  '/v1/me',
+  '/v1/plan',
+  '/v1/workouts',
+  '/v1/health',
+  '/v1/progress',
+  '/v1/race',
+  '/v1/races',
+  '/v1/plan/ladder',
+  '/v1/fitness',
+  '/v1/fitness/trend',
+];
 
 async function readBack(server, { token }) {
   const read = (address) => sendRaw(server, { method: 'get', address, token });

@@ -31,7 +31,7 @@ export async function bodyOf(request) {
 }
 
 /** A server that keeps its port when it is started again, so that its clients stay good. */
-async function createProcess(env, heap) {
+async function createProcess(env, heap, checkout) {
   const port = await freePort();
   const apiUrl = `http://127.0.0.1:${port}`;
   const server = {
@@ -43,7 +43,7 @@ async function createProcess(env, heap) {
     async start() {
       const stdio = ['ignore', 'ignore', 'inherit'];
       server.child = spawn(process.execPath, [heap, ENTRY], {
-        cwd: ROOT,
+        cwd: checkout,
         env: { ...env, PORT: port },
         stdio,
       });
@@ -84,7 +84,10 @@ async function watchDatabase(url) {
 }
 
 /** Calls `work(deployment)`, and leaves nothing behind. */
-export async function withDeployment({ processes = 1, env, heap = USUAL_HEAP }, work) {
+export async function withDeployment(
+  { processes = 1, env, heap = USUAL_HEAP, checkout = ROOT },
+  work,
+) {
   const [database, mail] = await Promise.all([createTestDatabase(), startMail()]);
   const watched = await watchDatabase(database.url);
   const settings = {
@@ -96,7 +99,7 @@ export async function withDeployment({ processes = 1, env, heap = USUAL_HEAP }, 
     ...env,
   };
   const servers = await Promise.all(
-    Array.from({ length: processes }, () => createProcess(settings, heap)),
+    Array.from({ length: processes }, () => createProcess(settings, heap, checkout)),
   );
 
   async function newAthlete(profile) {

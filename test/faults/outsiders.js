@@ -1,6 +1,8 @@
 // Points every outside service at a server that misbehaves, and sees what the athlete meets.
 import { randomUUID } from 'node:crypto';
 
+import { VENDORS } from '@passada/domain/devices/catalogue';
+
 import { startStack } from '../../dev/stack/index.js';
 import { createClient } from '../../dev/stack/client.js';
 import { newAddress } from '../support/server.js';
@@ -28,7 +30,7 @@ const DEPENDENT = {
       provider: 'google',
       idToken: [{ alg: 'RS256' }, {}, {}].map(encoded).join('.'),
     }),
-  vendor: (athlete, apiUrl) => linkVendor(athlete, apiUrl, 'vendorB'),
+  vendor: (athlete, apiUrl) => linkVendor(athlete, apiUrl, VENDORS.whoop),
 };
 
 const settingsFor = (web, mail) => ({

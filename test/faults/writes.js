@@ -2,7 +2,7 @@
 // mark that the write leaves: all 0 before it, and all 1 after it, however often it was sent.
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, HOUR_MS, wallClockAtOffset } from '@passada/domain/calendar';
+import { DAY_MS, HOUR_MS } from '@passada/domain/calendar';
 
 import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
 import { inventOuting } from '../../dev/samples/outing.js';
@@ -65,19 +65,21 @@ function sync(actor, turn) {
   };
 }
 
-// A new usual time is a proposal that can be had again and again, on any day of the week.
+const WRITTEN_FOR_PROPOSAL = `(select created_at from proposals where id = $2) =
+  (select max(created_at) from proposals where user_id = $1 and created_at <= plan_weeks.created_at)`;
+
+// Another number of days is a proposal that can be had again and again, on any day of the week.
 async function approval(actor, turn) {
-  const usualTime = wallClockAtOffset(0, turn).time;
   await bodyOf(actor.athlete.post('/v1/plan'));
-  await bodyOf(actor.athlete.patch('/v1/me', { usualTime }));
-  const [proposal] = (await planOf(actor.athlete)).proposals;
+  await bodyOf(actor.athlete.patch('/v1/me', { daysPerWeek: turn % 2 ? 2 : 4 }));
+  const [{ id, weekStart }] = (await planOf(actor.athlete)).proposals;
   const rows = [
     ['proposals', `id = $2 and status = 'approved'`],
-    ['plan_weeks', `week_start = $3 and content->>'usualTime' = $4`],
+    ['plan_weeks', `week_start = $3 and ${WRITTEN_FOR_PROPOSAL}`],
   ];
   return {
-    send: () => approve(actor.athlete, proposal),
-    traces: () => countRows(actor, rows, proposal.id, proposal.weekStart, usualTime),
+    send: () => approve(actor.athlete, { id }),
+    traces: () => countRows(actor, rows, id, weekStart),
   };
 }
 

@@ -18,7 +18,7 @@ const HEALTH_CONNECT = words(`
   SKIN_TEMPERATURE STEPS NUTRITION HYDRATION BLOOD_PRESSURE WEIGHT BODY_FAT BODY_TEMPERATURE VO2_MAX
   HEALTH_DATA_HISTORY HEALTH_DATA_IN_BACKGROUND
 `).map((name) => `health.READ_${name}`);
-const IOS = words('LocationWhenInUse BluetoothAlways Microphone HealthShare HealthUpdate')
+const IOS = words('LocationWhenInUse BluetoothAlways Microphone HealthShare HealthUpdate Motion')
   .map((name) => `NS${name}UsageDescription`)
   .sort();
 

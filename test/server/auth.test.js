@@ -1,4 +1,6 @@
-import { MINUTE_MS } from '@passada/domain/calendar';
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS, MINUTE_MS } from '@passada/domain/calendar';
 
 import { newAddress } from '../support/server.js';
 import { serverForTests } from '../support/serverForTests.js';
@@ -105,4 +107,33 @@ test('signing out ends one session, or all of them', async () => {
   expect((await tablet.get('/v1/me')).status).toBe(200);
   await tablet.post('/v1/auth/sign-out', { everywhere: true });
   expect((await spare.get('/v1/me')).status).toBe(401);
+});
+
+test('the phone whose reply was lost can send its code again, and nobody else can', async () => {
+  const { email, code } = await mailedCode();
+  const send = (attemptId) => server.stranger.post('/v1/auth/verify', { email, code, attemptId });
+  const attemptId = randomUUID();
+  server.clock.advance(9.9 * MINUTE_MS);
+  await send(attemptId);
+  server.clock.advance(MINUTE_MS);
+
+  for (const another of [randomUUID(), undefined]) {
+    expect((await send(another)).body.error.code).toBe('expiredCode');
+  }
+  expect((await send(attemptId)).status).toBe(200);
+  server.clock.advance(10 * MINUTE_MS);
+  expect((await send(attemptId)).status).toBe(400);
+});
+
+test('a token lasts while it is used, and expires after half a year unused', async () => {
+  const [regular, absent] = [await server.newAthlete(), await server.newAthlete()];
+  for (let visit = 0; visit < 3; visit += 1) {
+    server.clock.advance(182 * DAY_MS);
+    expect((await regular.get('/v1/me')).status).toBe(200);
+  }
+  expect((await absent.get('/v1/me')).body.error.code).toBe('signedOut');
+
+  await server.sweep();
+  const left = await server.context.db('sessions').whereIn('userId', [regular.id, absent.id]);
+  expect(left.map(({ userId }) => userId)).toEqual([regular.id]);
 });

@@ -11,7 +11,7 @@ import { importFile } from '../support/workoutFiles.js';
 
 const server = serverForTests({ standIns: STAND_INS });
 
-const NOT_ABOUT_ATHLETES = /^pgboss\.|^public\.(knex_|sign_in_nonces$)/;
+const NOT_ABOUT_ATHLETES = /^pgboss\.|^public\.(knex_|sign_in_nonces$|deleted_accounts$)/;
 
 const remove = (athlete, confirm = 'DELETE') => athlete.delete('/v1/me', { confirm });
 
@@ -92,4 +92,26 @@ test('Apple being down delays nothing, and its token is revoked once it is back'
   await jobs().update({ startAfter: new Date(0) });
   await until(() => jobs().where({ state: 'completed' }).first());
   expect(apple.refreshTokens).not.toContain(token);
+});
+
+const isDeleted = async (athleteId) =>
+  (await server.stranger.post('/v1/auth/deleted', { athleteId })).body.isDeleted;
+
+test('a phone can tell a deleted account from a signed-out or unknown one', async () => {
+  const [deleted, signedOut] = [await server.newAthlete(), await server.newAthlete()];
+  await remove(deleted);
+  await signedOut.post('/v1/auth/sign-out', { everywhere: true });
+  const ids = [deleted.id, signedOut.id, randomUUID()];
+  expect(await Promise.all(ids.map(isDeleted))).toEqual([true, false, false]);
+});
+
+test('an account that never finished onboarding goes by itself after a week', async () => {
+  const finished = await server.newAthlete();
+  const refused = (await (await server.signIn('fifteen@example.com')).get('/v1/me')).body;
+  await server.travelTo('2027-01-11T11:00:00Z');
+  expect(await isDeleted(refused.id)).toBe(false);
+
+  await server.travelTo('2027-01-11T13:00:00Z');
+  expect(await tracesOf(refused)).toEqual({});
+  expect((await finished.get('/v1/me')).status).toBe(200);
 });

@@ -1,5 +1,6 @@
 // What holds for every route in the OpenAPI description, and so for any new one.
 import { STAND_INS } from '../../dev/servers/index.js';
+import { ALLOWANCES } from '../../server/http/limits.js';
 import { addressOf, bodySchemaOf, goodCallsTo, recordIdsOf } from '../faults/calls.js';
 import { flawOf, sendRaw } from '../faults/replies.js';
 import { rowsMentioning } from '../support/catalogue.js';
@@ -11,10 +12,12 @@ const server = serverForTests({ standIns: STAND_INS });
 
 const PUBLIC = [
   'GET /healthz',
+  'GET /privacy',
   'GET /v1/auth/providers',
   'GET /v1/openapi.json',
   'GET /v1/vendors/{vendor}/callback',
   'POST /v1/auth/code',
+  'POST /v1/auth/deleted',
   'POST /v1/auth/nonce',
   'POST /v1/auth/social',
   'POST /v1/auth/verify',
@@ -76,6 +79,20 @@ test('it needs a live token, unless it is public by design', async () => {
       expect([route.name, status, body.error?.code]).toEqual([route.name, 401, 'signedOut']);
     }
   }
+});
+
+test('no reply of it may be cached, refusals included', async () => {
+  for (const { path } of routes.filter(({ method }) => method === 'get')) {
+    for (const client of [owner, server.stranger]) {
+      const { headers } = await client.get(path);
+      expect([path, headers.get('cache-control')]).toEqual([path, 'no-store']);
+    }
+  }
+});
+
+test('each allowance belongs to a route', () => {
+  const known = routes.map(({ name }) => name.replace(/\{(\w+)\}/g, ':$1'));
+  expect(Object.keys(ALLOWANCES).filter((route) => !known.includes(route))).toEqual([]);
 });
 
 test('it never shows or changes another athlete’s records', async () => {

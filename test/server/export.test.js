@@ -53,6 +53,16 @@ describe('the export of a full account', () => {
     expect([other.id, other.email].filter((trace) => everything.includes(trace))).toEqual([]);
   });
 
+  test('calls a vendor by its name', () => {
+    expect(
+      Object.values(exported.texts)
+        .join()
+        .match(/.{20}vendor[ABC]/g),
+    ).toBeNull();
+    expect(exported.json('linked_accounts')).toMatchObject([{ vendor: 'polar' }]);
+    expect(exported.texts['csv/readings.csv']).toContain(',"polar",');
+  });
+
   test('has each sample of a recording', () => {
     const { id } = exported.json('workout_copies').find(({ source }) => source === 'phone');
     const { points, heartRate } = exported.json(`samples/${id}`);

@@ -109,6 +109,16 @@ describe('typed readings', () => {
     expect(await healthAfter(athlete)).toEqual({ cards: {}, warning: null });
   });
 
+  test('are corrected by their client id, and keep their moment', async () => {
+    const typed = { clientId: randomUUID(), kind: 'bpSys', systolic: 210, diastolic: 80 };
+    const { id } = (await type({ ...typed, at: at('22:10', 1) })).body;
+    await type({ ...typed, systolic: 120 });
+    expect(await healthAfter(athlete)).toMatchObject({
+      cards: { bpSys: { id, value: 120, date: '2027-01-03', weeklyAverage: { count: 1 } } },
+      warning: null,
+    });
+  });
+
   test('take a decimal comma and an earlier moment', async () => {
     const { body } = await type({
       kind: 'weight',
@@ -161,6 +171,35 @@ describe('charts', () => {
     const { points, summary } = (await athlete.get('/v1/health/charts/steps')).body;
     expect(points.at(-1).value).toBe(300);
     expect(summary).toMatchObject({ average: { value: 9000 }, lowest: { value: 8000 } });
+    const year = (await athlete.get('/v1/health/charts/steps?period=year')).body;
+    expect([year.points.at(-1).value, year.summary.average.value]).toEqual([9000, 9000]);
+  });
+
+  test.each(['week', 'year'])('a %s counts every reading of a day', async (period) => {
+    await healthAfter(
+      athlete,
+      [pressure(118, 76, at('07:00', 1)), pressure(185, 120, at('13:00', 1))],
+      [{ ...pressure(142, 92, at('10:00', 1)), origin: PHONE }, pressure(125, 80, at('21:00', 1))],
+      [pressure(130, 82, at('07:00'))],
+    );
+    const { points, summary } = (await athlete.get(`/v1/health/charts/bpSys?period=${period}`))
+      .body;
+    expect(summary).toEqual({
+      count: 2,
+      average: { value: 140, value2: 90 },
+      lowest: { date: '2027-01-03', value: 118, value2: 76 },
+      highest: { date: '2027-01-03', value: 185, value2: 120 },
+    });
+    expect(points.at(-1).value).toBe(period === 'year' ? 140 : 130);
+  });
+
+  test('BMI counts every weighing, as the weight does', async () => {
+    await healthAfter(athlete, [
+      reading('weight', 73.5, { at: at('06:00') }),
+      reading('weight', 70),
+    ]);
+    const { summary } = (await athlete.get('/v1/health/charts/bmi')).body;
+    expect(summary).toMatchObject({ lowest: { value: 22.86 }, highest: { value: 24 } });
   });
 
   test('a year has one point for each week', async () => {

@@ -4,6 +4,7 @@ import {
   addWorkout,
   approve,
   ask,
+  doAsPlanned,
   localTime,
   outline,
   planOf,
@@ -37,12 +38,74 @@ describe('the first week', () => {
     );
   });
 
-  test('dims earlier days, and after Saturday evening proposes next week too', async () => {
-    goTo('2027-01-09', '19:00');
+  test('made on Thursday rests on nothing from before, and is followed by one as large', async () => {
+    goTo('2027-01-07');
+    const athlete = await server.newAthlete();
+    const { week } = (await athlete.post('/v1/plan')).body;
+    expect(week.days.slice(0, 3)).toMatchObject(
+      Array(3).fill({ status: 'before', sessions: [], reason: 'Before your plan began.' }),
+    );
+    expect(outline(week).slice(3)).toEqual(['easy 30', 'rest 0', 'easy 30', 'rest 0']);
+
+    goTo('2027-01-08');
+    expect((await planOf(athlete)).offers).toEqual([]);
+    await doAsPlanned(server, athlete, week.days.slice(3));
+    const [proposal] = (await planOf(athlete)).proposals;
+    expect(proposal).toMatchObject({ advice: { code: 'approve' }, figures: { plannedMin: 90 } });
+    expect(proposal.reason).not.toMatch(/load|missed/);
+  });
+
+  test('made on Sunday night is followed by a whole first week', async () => {
+    goTo('2027-01-10', '21:00');
     const athlete = await server.newAthlete();
     const { week, proposals } = (await athlete.post('/v1/plan')).body;
-    expect(statuses(week)).toEqual([...Array(5).fill('before'), 'planned', 'rest']);
-    expect(proposals).toMatchObject([{ weekStart: '2027-01-11', figures: { factor: 1.1 } }]);
+    expect(week.days[6].reason).toBe('A day off. A gentle stroll is fine.');
+    expect(proposals).toMatchObject([
+      {
+        weekStart: '2027-01-11',
+        offers: [],
+        figures: { chronicLoad: 0, factor: null, plannedMin: 90 },
+      },
+    ]);
+
+    await approve(athlete, proposals[0]);
+    goTo('2027-01-11');
+    expect(await planOf(athlete)).toMatchObject({ week: { kind: 'first' }, offers: [] });
+  });
+
+  test('is gentler, and goes by feel, after a recent injury', async () => {
+    const { week, ...athlete } = await runnerWithPlan(server, MONDAY, { hasRecentInjury: true });
+    expect(week).toMatchObject({
+      plannedMin: 128,
+      reason: expect.stringContaining('ask your doctor'),
+    });
+    expect(week.days.flatMap(({ steps }) => steps).filter(({ zone }) => zone > 2)).toEqual([]);
+    expect((await planOf(athlete)).goesByFeel).toBe(true);
+  });
+
+  test('asks how much time each day has when it outgrows the athlete’s weekdays', async () => {
+    const athlete = await server.newAthlete({ sport: 'cycle', daysPerWeek: 3 });
+    const habit = [
+      [0, 'cycle', 70],
+      [2, 'cycle', 60],
+      [4, 'cycle', 75],
+      [5, 'cycle', 180],
+      [6, 'cycle', 120],
+    ];
+    await syncHabit(athlete, { habit, until: MONDAY });
+    const { offers, suggestedDayLimitsMin } = (await athlete.post('/v1/plan')).body;
+    expect(offers).toMatchObject([{ kind: 'dayLimits' }]);
+    expect(suggestedDayLimitsMin).toEqual([75, 75, 60, 75, 75, null, null]);
+
+    await athlete.patch('/v1/me', { dayLimitsMin: suggestedDayLimitsMin });
+    const { body } = await approve(athlete, (await planOf(athlete)).proposals[0]);
+    expect(
+      Math.max(...body.week.days.slice(0, 5).map((day) => day.durationMin)),
+    ).toBeLessThanOrEqual(75);
+    expect(body).toMatchObject({
+      offers: [],
+      week: { figures: { limits: [{ code: 'dayTime' }] } },
+    });
   });
 
   test('is offered a replacement when history arrives, and stays until that is approved', async () => {
@@ -57,22 +120,38 @@ describe('the first week', () => {
       { kind: 'history', changes: ['2027-01-06', '2027-01-09'] },
     ]);
     const { body } = await approve(athlete, plan.proposals[0]);
-    expect(body.week.days[5]).toMatchObject({ type: 'long', durationMin: 72 });
+    expect(body.week.days[5]).toMatchObject({ type: 'long', durationMin: 70 });
   });
 
-  test('says the same in a session’s text as in its steps, in the athlete’s language', async () => {
+  test('names a session by its steps, in the athlete’s language and present zones', async () => {
     const athlete = await runnerWithPlan(server, MONDAY);
     const [session] = athlete.week.days[2].sessions;
-    expect(athlete.week.days[2].reason).toContain('2 steady blocks of 4 min at 148–161 bpm');
+    expect(session.title).toBe('Threshold 2 × 4');
     expect(session.steps.filter(({ zone }) => zone === session.zone)).toMatchObject(
-      Array(2).fill({ name: 'Steady', durationS: 240, lowBpm: 148, highBpm: 161 }),
+      Array(2).fill({ name: 'Threshold', durationS: 240, lowBpm: 162, highBpm: 175, target: null }),
     );
 
     await planOf(athlete);
     await athlete.patch('/v1/me/preferences', { language: 'pt' });
-    expect((await planOf(athlete)).week.days[2].title).toBe('Corrida de ritmo');
+    expect((await planOf(athlete)).week.days[2].title).toBe('Limiar 2 × 4');
     await athlete.patch('/v1/me', { maxHr: 200 });
-    expect((await planOf(athlete)).week.days[2].reason).toContain('155–169 bpm');
+    expect((await planOf(athlete)).week.days[2].steps[1].lowBpm).toBe(170);
+  });
+
+  test('has paces and distances from a recent race, which then change only on approval', async () => {
+    const recentRace = { distanceM: 10_000, durationS: 3000, date: '2026-12-20' };
+    const athlete = await runnerWithPlan(server, MONDAY, { recentRace });
+    const [{ target, distanceM }] = athlete.week.days[2].sessions;
+    const { thresholdMps } = (await athlete.get('/v1/fitness')).body.run;
+    expect(target).toMatchObject({ kind: 'speed' });
+    expect([target.low < thresholdMps, thresholdMps < target.high, distanceM > 5000]).toEqual([
+      true,
+      true,
+      true,
+    ]);
+
+    await athlete.patch('/v1/me', { recentRace: { ...recentRace, durationS: 2700 } });
+    expect((await planOf(athlete)).week.days[2].sessions[0].target).toEqual(target);
   });
 });
 
@@ -109,16 +188,33 @@ describe('a workout', () => {
   });
 
   test('can count for another session, and then takes its estimated load from that plan', async () => {
-    const athlete = await server.newAthlete();
-    const [planned] = (await athlete.post('/v1/plan')).body.week.days[0].sessions;
-    goTo('2027-01-05');
-    const run = await addWorkout(athlete, '2027-01-05', 20);
-    expect(run.load).toBe(40);
+    const athlete = await runnerWithPlan(server, MONDAY);
+    const {
+      date,
+      sessions: [planned],
+    } = athlete.week.days[2];
+    goTo('2027-01-08');
+    const run = await addWorkout(athlete, '2027-01-08', planned.durationMin);
+    expect(run.load).toBe(planned.load - 16);
 
-    await athlete.patch(`/v1/workouts/${run.id}`, { countsFor: { date: MONDAY, index: 0 } });
-    const [session] = (await planOf(athlete)).week.days[0].sessions;
+    await athlete.patch(`/v1/workouts/${run.id}`, { countsFor: { date, index: 0 } });
+    const [session] = (await planOf(athlete)).week.days[2].sessions;
     expect(session).toMatchObject({ status: 'done', done: { id: run.id, load: planned.load } });
-    expect(planned.load).toBeLessThan(40);
+  });
+
+  test('that was a run-walk keeps its load however hard it felt, and however much was walked', async () => {
+    const athlete = await server.newAthlete();
+    await athlete.post('/v1/plan');
+    const { id } = await addWorkout(athlete, MONDAY, 30);
+    expect((await athlete.patch(`/v1/workouts/${id}`, { effort: 9 })).body.load).toBe(60);
+    expect((await athlete.patch(`/v1/workouts/${id}`, { avgHr: 125 })).body.load).toBe(60);
+  });
+
+  test('that never came is not spoken of by the day after', async () => {
+    const athlete = await runnerWithPlan(server, MONDAY);
+    expect(athlete.week.days[6].reason).toBe('Recovery from Saturday’s long run.');
+    goTo('2027-01-10');
+    expect((await planOf(athlete)).week.days[6].reason).toBe('A day off. A gentle stroll is fine.');
   });
 
   test('late on Sunday belongs to that week', async () => {
@@ -152,48 +248,37 @@ describe('with no new week approved', () => {
     expect(body).toMatchObject({ week: { isRepeated: false }, offers: [] });
   });
 
-  test('a long break marks the week out of date, and starting again counts history anew', async () => {
+  test('a long break marks the week out of date, and a comeback leaves the windows alone', async () => {
     const athlete = await runnerWithPlan(server, MONDAY);
-    goTo('2027-01-18');
+    goTo('2027-01-11');
     const { week, offers } = await planOf(athlete);
     expect(week.isOutOfDate).toBe(true);
 
     const offer = offers.find(({ kind }) => kind === 'startAgain');
     const { body } = await approve(athlete, await ask(athlete, offer.request));
-    expect(body.week).toMatchObject({ kind: 'first', plannedMin: 80, isOutOfDate: false });
-    expect((await ask(athlete)).figures).toMatchObject({ chronicLoad: 160, plannedMin: 88 });
+    expect(body.offers).toEqual([]);
+    expect(body.week).toMatchObject({
+      kind: 'comeback',
+      plannedMin: 112,
+      isOutOfDate: false,
+      figures: { chronicLoad: 240, factor: null },
+    });
   });
 });
 
-describe('a race goal', () => {
-  test('has an outlook that ends in a taper, and can be cleared', async () => {
-    const athlete = await runnerWithPlan(server, MONDAY);
-    const { body } = await athlete.put('/v1/race', { date: '2027-02-14', distanceM: 10_000 });
-    expect(body.outlook.verdict).toBe('ready');
-    expect(body.outlook.weeks.map(({ phase }) => phase)).toEqual([
-      'build',
-      'build',
-      'build',
-      'recovery',
-      'taper',
-      'race',
-    ]);
-    expect((await planOf(athlete)).proposals).toEqual([]);
-    expect((await athlete.delete('/v1/race')).body).toEqual({ race: null, outlook: null });
-  });
+test('a new runner’s ladder moves on after two runs, and tells how far they have come', async () => {
+  const athlete = await server.newAthlete({ goal: 'startRunning', daysPerWeek: 3 });
+  const { week, goal } = (await athlete.post('/v1/plan')).body;
+  expect(goal).toMatchObject({ kind: 'startRunning', weekNumber: 1, weekCount: 10 });
+  expect(week.days[1].reason).not.toMatch(/bpm|zone/i);
 
-  test('is called unsafe when the time is too short, and refused when it is past', async () => {
-    const athlete = await server.newAthlete();
-    const marathon = (date) => athlete.put('/v1/race', { date, distanceM: 42_195 });
-    expect((await marathon('2027-03-07')).body.outlook.text).toContain('isn’t enough time');
-    expect((await marathon('2027-01-03')).body.error).toMatchObject({ field: 'date' });
-  });
-
-  test('in this week is proposed, not imposed', async () => {
-    const athlete = await runnerWithPlan(server, MONDAY);
-    await athlete.put('/v1/race', { date: '2027-01-10', distanceM: 5000 });
-    const { week, proposals } = await planOf(athlete);
-    expect(outline(week)).toEqual(outline(athlete.week));
-    expect(proposals[0].days.slice(5).map(({ title }) => title)).toEqual(['Rest', 'Race day']);
+  await doAsPlanned(server, athlete, week.days);
+  await approve(athlete, (await planOf(athlete)).proposals[0]);
+  goTo('2027-01-11');
+  expect((await athlete.get('/v1/plan/ladder')).body.ladder).toMatchObject({
+    stage: 2,
+    runs: 3,
+    weeksInARow: 1,
+    milestone: { unbrokenMin: 1, date: '2027-01-05' },
   });
 });

@@ -75,3 +75,44 @@ test('refusals follow the chosen language and units', async () => {
   const { body } = await athlete.patch('/v1/me', { weightKg: 5 });
   expect(body.error.message).toBe('Peso deve ficar entre 55,1 lb e 771,6 lb.');
 });
+
+describe('the goal and its answers', () => {
+  const answers = {
+    goal: 'race',
+    recentRace: { distanceM: 10_000, durationS: 2700, date: '2026-11-15' },
+    recentWeeklyM: 42_000,
+    hardSessionsPerWeek: 1,
+    thresholdPowerW: 250,
+    dayLimitsMin: [45, 45, null, 60, 45, null, null],
+    hasRecentInjury: false,
+    hasCondition: true,
+  };
+
+  test('outlast a request that leaves them out, and null clears one', async () => {
+    const athlete = await server.newAthlete(answers);
+    await athlete.patch('/v1/me', { timeZone: 'Europe/Lisbon' });
+    expect((await athlete.put('/v1/me', PROFILE)).body.profile).toMatchObject(answers);
+
+    const { body } = await athlete.put('/v1/me', { ...PROFILE, recentRace: null });
+    expect(body.profile).toMatchObject({ ...answers, recentRace: null });
+  });
+
+  test('are null until given', async () => {
+    const { profile } = (await onboard()).body;
+    for (const field of Object.keys(answers)) expect(profile[field]).toBeNull();
+  });
+
+  const race = (changes) => ({ recentRace: { ...answers.recentRace, ...changes } });
+  test.each([
+    [{ goal: 'win' }, /^Goal must be one of/],
+    [race({ distanceM: 42_195, durationS: 210 }), /^That time doesn’t fit that distance/],
+    [race({ date: '2031-01-01' }), /already run/],
+    [race({ durationS: undefined }), /^The recent race’s time is needed/],
+    [{ recentRace: 'a marathon' }, /^Recent race is not in the expected form/],
+    [{ thresholdPowerW: 2500 }, /^Threshold power must be between 40 W and 600 W/],
+    [{ dayLimitsMin: [30, 30] }, /seven values/],
+    [{ dayLimitsMin: [30, 30, -5, 30, 30, 30, 30] }, /^A day’s time limit must be between/],
+  ])('%j is refused', async (changes, message) => {
+    expect((await onboard(changes)).body.error.message).toMatch(message);
+  });
+});

@@ -122,6 +122,8 @@ describe('a personal best', () => {
   test.each([
     ['deleted', (path) => athlete.delete(path)],
     ['excluded', (path) => athlete.patch(path, { excluded: true })],
+    ['corrected to a shorter distance', (path) => athlete.patch(path, { distanceM: 4000 })],
+    ['corrected to a slower time', (path) => athlete.patch(path, { durationS: 1600 })],
     ['corrected to a ride', (path) => athlete.patch(path, { sport: 'cycle' })],
   ])('passes to the runner-up when its workout is %s', async (_, undo) => {
     await type('2020-01-01', { durationS: 2400 });
@@ -131,6 +133,13 @@ describe('a personal best', () => {
 
     await undo(`/v1/workouts/${best.id}`);
     expect(await fastest5k()).toMatchObject({ value: 1500, workoutId: runnerUp.id });
+  });
+
+  test('passes to its equal when its workout is moved to a later day', async () => {
+    const moved = await type('2020-01-01');
+    const equal = await type('2021-03-03');
+    await athlete.patch(`/v1/workouts/${moved.id}`, { startAt: '2022-01-01T10:00:00Z' });
+    expect((await fastest5k()).workoutId).toBe(equal.id);
   });
 
   test('belongs to its own athlete', async () => {

@@ -1,3 +1,4 @@
+import { catchUp } from '../../server/health/derive.js';
 import { at, healthAfter, PHONE, reading, TODAY, WATCH } from '../support/readings.js';
 import { serverForTests } from '../support/serverForTests.js';
 
@@ -10,7 +11,7 @@ const nap = () => sleep(at('14:00'), at('14:40'), 40);
 const cardsAfter = async (...batches) =>
   (await healthAfter(await server.newAthlete(), ...batches)).cards;
 
-test('segments under two hours apart are one night, in either order of arrival', async () => {
+test('segments with a short break are one night, in either order of arrival', async () => {
   const early = [sleep(at('22:40', 1), at('02:10'), 210)];
   const late = [sleep(at('02:50'), at('06:30'), 220)];
   const night = { value: 430, date: TODAY, night: { bedtime: '22:40', wakeTime: '06:30' } };
@@ -26,16 +27,26 @@ test('a segment that ends before midnight belongs to the date of waking', async 
   expect(card.trend.slice(-2)).toEqual([null, 490]);
 });
 
-test('segments two hours apart are not joined', async () => {
-  const cards = await cardsAfter([lastNight(), sleep(at('08:30'), at('09:00'), 30)]);
-  expect(cards.sleep.value).toBe(420);
+test('segments are joined across a break of under three hours, and no longer one', async () => {
+  const split = await cardsAfter(
+    [sleep(at('21:30', 1), at('01:30'), 240)],
+    [sleep(at('03:45'), at('07:15'), 210)],
+  );
+  expect(split.sleep).toMatchObject({ value: 450, night: { bedtime: '21:30', napMin: 0 } });
+  const apart = await cardsAfter([lastNight(), sleep(at('09:30'), at('10:00'), 30)]);
+  expect(apart.sleep).toMatchObject({ value: 420, night: { napMin: 30 } });
 });
 
-test('a nap leaves the night unchanged, and is no night by itself', async () => {
+test('a nap leaves the night unchanged, and stands for it only while there is none', async () => {
   server.clock.set(at('16:00'));
-  const cards = await cardsAfter([lastNight()], [nap()]);
-  expect(cards.sleep).toMatchObject({ value: 420, night: { napMin: 40 } });
-  expect(await cardsAfter([nap()])).toEqual({});
+  const cards = await cardsAfter([nap()], [lastNight()]);
+  expect(cards.sleep).toMatchObject({ value: 420, night: { napMin: 40, isNap: false } });
+
+  const hrv = [reading('hrv', 60, { at: at('04:00') }), reading('hrv', 30, { at: at('14:20') })];
+  expect(await cardsAfter([nap(), ...hrv])).toMatchObject({
+    sleep: { value: 40, date: TODAY, night: { isNap: true } },
+    hrv: { value: 45 },
+  });
 });
 
 test.each([
@@ -105,4 +116,26 @@ test('a late segment that changes which sleep was the night moves its measures t
   const cards = await cardsAfter(earlier, [sleep(at('00:10'), at('04:10'), 240)]);
   expect(cards.sleep.trend.slice(-3)).toEqual([null, 180, 510]);
   expect(cards.hrv.trend.slice(-3)).toEqual([null, 40, null]);
+});
+
+test('when a night is deleted, its measures go back to their own dates', async () => {
+  const [athlete, night] = [await server.newAthlete(), lastNight()];
+  const hrv = [reading('hrv', 40, { at: at('23:30', 1) }), reading('hrv', 60, { at: at('04:00') })];
+  await healthAfter(athlete, [night, ...hrv]);
+  await athlete.post('/v1/sync', { deletions: [night.externalId] });
+  expect((await healthAfter(athlete)).cards.hrv.trend.slice(-2)).toEqual([40, 60]);
+});
+
+test('days that older rules derived are derived again at start', async () => {
+  const athlete = await server.newAthlete();
+  const { db } = server.context;
+  await healthAfter(athlete, [
+    sleep(at('21:30', 1), at('01:30'), 240),
+    sleep(at('03:45'), at('07:15'), 210),
+  ]);
+  await db('readingDays').where({ userId: athlete.id }).update({ value: 240 });
+  await db('users').where({ id: athlete.id }).update({ hasOutdatedDays: true });
+
+  await catchUp(server.context);
+  expect((await healthAfter(athlete)).cards.sleep.value).toBe(450);
 });

@@ -90,3 +90,38 @@ test('only providers with settings are offered, and half a setup is named', asyn
   const withoutKey = { APPLE_CLIENT_ID: 'app', APPLE_TEAM_ID: 'team', APPLE_KEY_ID: 'key' };
   expect(() => readSettings(withoutKey)).toThrow('APPLE_PRIVATE_KEY is missing');
 });
+
+describe('Google with an address that it doesn’t vouch for', () => {
+  const hotmail = () => newAddress().replace('example.com', 'hotmail.example');
+  const idOf = async (client) => (await client.get('/v1/me')).body.id;
+  const withGoogle = async (email) =>
+    createClient(server.apiUrl, (await exchange(await credential('google', { email }))).body.token);
+
+  test('and then a code for it, make one account', async () => {
+    const email = hotmail();
+    const first = await accountOf('google', { email });
+    expect(first).toMatchObject({ email: null, claimedEmail: email });
+
+    const { body } = await (await server.signIn(email)).get('/v1/me');
+    expect(body).toMatchObject({ id: first.id, email, claimedEmail: null });
+    expect(await accountOf('google', { email })).toEqual(body);
+  });
+
+  test('joins the address’s account only by a code that it enters itself', async () => {
+    const email = hotmail();
+    const ownId = await idOf(await server.signIn(email));
+    const google = await withGoogle(email);
+    await server.signIn(email);
+    expect(await idOf(await withGoogle(email))).not.toBe(ownId);
+
+    await google.post('/v1/auth/code', { email });
+    await google.post('/v1/auth/verify', { email, code: server.mail.lastCodeFor(email) });
+    expect(await idOf(await withGoogle(email))).toBe(ownId);
+  });
+
+  test('claims nothing if Google never checked the address', async () => {
+    const email = hotmail();
+    const stranger = await accountOf('google', { email, email_verified: false });
+    expect(await idOf(await server.signIn(email))).not.toBe(stranger.id);
+  });
+});

@@ -1,5 +1,6 @@
 import { sampleReadings } from '../../dev/samples/readings.js';
 import { features } from '../../server/features.js';
+import { poorNightsBetween } from '../../server/health/poorNights.js';
 import { at, healthAfter, reading, TODAY, WATCH } from '../support/readings.js';
 import { serverForTests } from '../support/serverForTests.js';
 
@@ -49,6 +50,21 @@ test('edits and deletions in the store carry over', async () => {
   expect((await sync({ deletions: ['run', weight.externalId, 'unknown'] })).deletions).toBe(2);
   expect(await workouts()).toEqual([]);
   expect((await healthAfter(athlete)).cards).toEqual({});
+});
+
+test('the phone can ask which of an app’s records are held', async () => {
+  const weight = reading('weight', 80);
+  await sync({ workouts: [run()], readings: [weight, reading('weight', 81, { origin: 'scale' })] });
+  const heldOf = async (kind) => {
+    const query = new URLSearchParams({
+      kind,
+      origin: WATCH,
+      from: at('00:00', 2),
+      to: at('09:00'),
+    });
+    return (await athlete.get(`/v1/sync/held?${query}`)).body.externalIds;
+  };
+  expect([await heldOf('workout'), await heldOf('weight')]).toEqual([['run'], [weight.externalId]]);
 });
 
 test('a multisport workout becomes its legs, and goes with them', async () => {
@@ -129,4 +145,6 @@ test('a poor night is announced once, with its readings', async () => {
   const { cards } = await healthAfter(athlete, readings, readings, [reading('steps', 20_000)]);
   const signOf = (kind) => ({ kind, value: cards[kind].value, normal: cards[kind].normal });
   expect(poorNights).toEqual([['hrv', 'restHr', 'sleep'].map(signOf)]);
+  const scope = { ...server.context, athlete };
+  expect(await poorNightsBetween(scope, '2026-12-29', TODAY)).toEqual([TODAY]);
 });

@@ -1,8 +1,8 @@
 // Copies from several sources become one entry, whatever the order in which they arrive.
 import { changeAthlete } from '@passada/server/core/scope';
 import { removeCopies, storeCopies } from '@passada/server/workouts/copies';
+import { applyPlannedWeights } from '@passada/server/workouts/plannedWeights';
 import { prepareCopy } from '@passada/server/workouts/prepare';
-import { applyPlannedWeights } from '@passada/server/workouts/queries';
 import fc from 'fast-check';
 
 import { inventOuting } from '../../dev/samples/outing.js';
@@ -62,7 +62,7 @@ test('every order of arrival, also at the same moment, gives the same one entry'
   };
 
   const arrivals = fc
-    .array(sent, { minLength: 2, maxLength: 4 })
+    .uniqueArray(sent, { minLength: 2, maxLength: 4, selector: ({ source }) => source })
     .map((all) =>
       all.map((one, index) => copy(one.source, one.afterS, { ...one, externalId: `${index}` })),
     )
@@ -190,12 +190,14 @@ test('a synced copy outlives deletion, and importing a file again brings it back
 
 test.each(['com.strava', 'com.strava.stravaride'])('what %s wrote is skipped', async (origin) => {
   expect(await athlete.store(copy('healthStore', 0, { origin }))).toEqual([
-    { outcome: 'skipped', workoutId: null },
+    { outcome: 'skipped', workoutId: null, isNew: false },
   ]);
 });
 
 test('a matched session prices a workout that has no heart rate', async () => {
   const [{ workoutId }] = await athlete.store(copy('manual'));
-  await athlete.inChange((scope) => applyPlannedWeights(scope, new Map([[workoutId, 2.5]])));
+  await athlete.inChange((scope) =>
+    applyPlannedWeights(scope, new Map([[workoutId, { weight: 2.5 }]])),
+  );
   expect(await athlete.entries()).toMatchObject([{ load: 75, isLoadEstimated: true }]);
 });

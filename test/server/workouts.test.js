@@ -163,5 +163,6 @@ test('deleting erases the route and samples, and no retry brings it back', async
   expect((await list()).items).toEqual([]);
   expect((await athlete.get(`/v1/workouts/${id}`)).status).toBe(404);
   const markers = await server.context.db('workoutCopies').where({ userId: athlete.id });
-  expect(markers).toMatchObject([{ samples: null, detail: null, figures: null, startAt: null }]);
+  expect(markers).toMatchObject([{ samples: null, figures: null, startAt: null }]);
+  expect(await server.context.db('workoutAnalyses').where({ userId: athlete.id })).toEqual([]);
 });

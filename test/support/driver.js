@@ -34,6 +34,16 @@ export function createDriver(page, server) {
       await code.waitFor({ state: 'detached' });
     },
 
+    async signInWith(provider, email) {
+      await app.open();
+      const opening = page.waitForEvent('popup');
+      await app.tap(`Continue with ${provider}`);
+      const sheet = await opening;
+      await sheet.getByLabel('Sign in to Passada as').fill(email);
+      await sheet.getByRole('button').click();
+      await app.field(/^E-mail/).waitFor({ state: 'detached' });
+    },
+
     /** Signs in a new athlete who has finished onboarding, and returns their API client. */
     async signInAsNew(profile) {
       const athlete = await server.newAthlete(profile);

@@ -1,8 +1,13 @@
 // Uses every feature once, so that each table holds something of the athlete.
 import { randomUUID } from 'node:crypto';
 
+import { VENDORS } from '@passada/domain/devices/catalogue';
+
 import { fitFile, outingAt } from '../../dev/samples/fitFile.js';
 import { inventOuting } from '../../dev/samples/outing.js';
+import { queueOf } from '../../server/vendors/schedule.js';
+import { TODAY } from './readings.js';
+import { until } from './until.js';
 import { link, settle } from './vendors.js';
 import { importFile } from './workoutFiles.js';
 
@@ -31,11 +36,14 @@ async function train(_, athlete) {
     succeeding(athlete.post('/v1/workouts', { clientId: randomUUID(), ...workout }));
   const outing = inventOuting({ from: PERSONAL.place, noiseM: 4 });
   const pauses = [{ from: 600, to: 700 }];
-  const recorded = await post({ ...outing, pauses, startAt: '2027-01-03T10:00:00Z' });
+  const recorded = await post({ ...outing, pauses, startAt: '2027-01-03T20:00:00Z' });
   await succeeding(athlete.patch(`/v1/workouts/${recorded.id}`, { note: PERSONAL.note }));
 
   const ride = outingAt('2027-01-02T10:00:00Z', { sport: 'cycle' });
-  await succeeding(importFile(athlete, fitFile([{ ...ride, distanceM: 12_345 }])));
+  const [file, importId] = [fitFile([{ ...ride, distanceM: 12_345 }]), randomUUID()];
+  await succeeding(importFile(athlete, file, 'ride.fit', `?clientId=${importId}`));
+  await until(async () => (await athlete.get(`/v1/imports/${importId}`)).body.isDone);
+  athlete.importId = importId;
   await post({ sport: 'walk', startAt: '2027-01-01T10:00:00Z', durationS: 1800 });
   const mistake = await post({ sport: 'run', startAt: '2026-12-31T10:00:00Z', durationS: 600 });
   await succeeding(athlete.delete(`/v1/workouts/${mistake.id}`));
@@ -43,6 +51,10 @@ async function train(_, athlete) {
 
 async function plan(_, athlete) {
   await succeeding(athlete.post('/v1/plan'));
+  await succeeding(athlete.put('/v1/race', { date: TODAY, distanceM: 5000 }));
+  const race = { sport: 'run', startAt: `${TODAY}T10:00:00Z`, durationS: 1500, distanceM: 5000 };
+  await succeeding(athlete.post('/v1/workouts', { ...race, clientId: randomUUID() }));
+  await succeeding(athlete.put(`/v1/races/${TODAY}`, { officialS: 1495 }));
   await succeeding(athlete.put('/v1/race', { date: '2027-05-02', distanceM: 10_000 }));
   await succeeding(athlete.post('/v1/proposals', {}));
 }
@@ -61,8 +73,11 @@ async function setUpDevices(server, athlete) {
   await link(athlete, server.polar);
   await settle(server, athlete);
   // The queue's own job has nothing left to do, and would only change rows while tests compare them.
-  await server.context.db('pgboss.job').where({ name: 'sync-vendorA' }).delete();
-  await succeeding(athlete.post('/v1/links/vendorB/consent'));
+  await server.context
+    .db('pgboss.job')
+    .where({ name: queueOf(VENDORS.polar) })
+    .delete();
+  await succeeding(athlete.post(`/v1/links/${VENDORS.whoop}/consent`));
   await succeeding(athlete.post('/v1/devices/interests', { model: 'Garmin Edge' }));
 }
 

@@ -1,6 +1,7 @@
 // The real server on a throw-away database, for tests and benches.
 import { randomUUID } from 'node:crypto';
 
+import { createMovableClock } from '../../dev/clock.js';
 import { createClient } from '../../dev/stack/client.js';
 import { startStack } from '../../dev/stack/index.js';
 import { ensureDatabase, runSql } from '../../dev/stack/postgres.js';
@@ -30,8 +31,9 @@ export const newAddress = () => `athlete-${randomUUID().slice(0, 8)}@example.com
 export async function startTestServer({ dump, ...options } = {}) {
   const database = await createTestDatabase();
   if (dump) await runSql(database.url, dump);
-  const stack = await startStack({ databaseUrl: database.url, ...options });
-  stack.clock.set(MONDAY_MORNING);
+  const clock = createMovableClock();
+  clock.set(MONDAY_MORNING);
+  const stack = await startStack({ databaseUrl: database.url, clock, ...options });
 
   return {
     ...stack,

@@ -1,11 +1,11 @@
 // A test server in a process of its own, for tests that run under a phone's Jest preset.
-import { SAMPLES } from '../../dev/samples/index.js';
 import { STAND_INS } from '../../dev/servers/index.js';
-import { startTestServer } from './server.js';
+import { newAddress, startTestServer } from './server.js';
+import { fillWatchRunner } from './watchRunner.js';
 
 const server = await startTestServer({ standIns: STAND_INS });
-const { email, fill } = SAMPLES.find((sample) => sample.email.startsWith('runner'));
-await fill(await server.signIn(email), server.clock.now());
+const email = newAddress();
+await fillWatchRunner(await server.signIn(email), server.clock.now());
 
 process.on('message', () => process.send({ code: server.mail.lastCodeFor(email) }));
 process.on('disconnect', server.close);

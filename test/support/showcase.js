@@ -1,20 +1,18 @@
 // An athlete with something on every screen, for the tour of the screens and the README's pictures.
 import { randomUUID } from 'node:crypto';
 
-import { SAMPLES } from '../../dev/samples/index.js';
 import { inventOuting } from '../../dev/samples/outing.js';
 import { sampleReadings, syncReadings } from '../../dev/samples/readings.js';
 import { newAddress, PROFILE } from './server.js';
 import { localTime } from './training.js';
+import { fillWatchRunner } from './watchRunner.js';
 
-const RUNNER = SAMPLES.find(({ email }) => email.startsWith('runner'));
-
-/** The sample runner on the day of a hard session, after a recorded run and with next week to review. */
+/** A runner on the day of a hard session, after a recorded run and with next week to review. */
 export async function newShowcase(server, preferences) {
   const athlete = await server.signIn(newAddress());
   const post = async (...request) => (await athlete.post(...request)).body;
   server.clock.set(localTime('2027-01-04', '06:00'));
-  await RUNNER.fill(athlete, server.clock.now());
+  await fillWatchRunner(athlete, server.clock.now());
   await athlete.patch('/v1/me', { timeZone: PROFILE.timeZone });
   await athlete.patch('/v1/me/preferences', preferences);
   await athlete.put('/v1/race', { date: '2027-03-14', distanceM: 10_000, name: 'Harbour 10K' });

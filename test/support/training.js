@@ -68,3 +68,17 @@ export const reject = (athlete, { id }) => athlete.post(`/v1/proposals/${id}/rej
 
 /** Each day as 'type minutes', to compare weeks at a glance. */
 export const outline = ({ days }) => days.map(({ type, durationMin }) => `${type} ${durationMin}`);
+
+/** Does the sessions of these days as they were planned, each on its own day. */
+export async function doAsPlanned(server, athlete, days, fields) {
+  for (const { date, sessions } of days) {
+    server.clock.set(localTime(date, '12:00'));
+    for (const [index, { sport, durationMin }] of sessions.entries()) {
+      await addWorkout(athlete, date, durationMin, {
+        sport,
+        startAt: localTime(date, ['05:00', '10:00'][index]),
+        ...fields,
+      });
+    }
+  }
+}

@@ -1,8 +1,12 @@
 // Writes an outing from `outingAt` as a TCX or GPX file, and sends files to the importer.
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+import { ZipFile } from 'yazl';
 
 const element = (name, content) => (content ? `<${name}>${content}</${name}>` : '');
 
-export function gpxFile(outing, { creator = 'Test Watch', type } = {}) {
+export function gpxFile(outing, { creator = 'Test Watch', type, title } = {}) {
   const point = ({ t, lat, lon, alt, bpm }) => `
     ${outing.pauses.some(({ to }) => to === t) ? '</trkseg><trkseg>' : ''}
     <trkpt lat="${lat}" lon="${lon}">
@@ -12,7 +16,7 @@ export function gpxFile(outing, { creator = 'Test Watch', type } = {}) {
   return `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="${creator}" xmlns="http://www.topografix.com/GPX/1/1"
   xmlns:ns3="http://www.garmin.com/xmlschemas/TrackPointExtension/v1">
-  <trk>${element('type', type)}<trkseg>${outing.samples.map(point).join('')}</trkseg></trk>
+  <trk>${element('name', title)}${element('type', type)}<trkseg>${outing.samples.map(point).join('')}</trkseg></trk>
 </gpx>`;
 }
 
@@ -37,8 +41,21 @@ export function tcxFile(outing) {
 </TrainingCenterDatabase>`;
 }
 
-export function importFile(athlete, content, name = 'workout') {
+/** Takes `{ name: content }`, and yazl's options for each entry. */
+export function zipOf(files, options) {
+  const zip = new ZipFile();
+  for (const [name, content] of Object.entries(files)) {
+    // Added as buffers, thousands of entries would all be packed at once.
+    zip.addReadStreamLazy(name, { ...options }, (give) =>
+      give(null, Readable.from([Buffer.from(content)])),
+    );
+  }
+  zip.end();
+  return buffer(zip.outputStream);
+}
+
+export function importFile(athlete, content, name = 'workout', query = '') {
   const form = new FormData();
   form.append('file', new Blob([content]), name);
-  return athlete.post('/v1/workouts/import', form);
+  return athlete.post(`/v1/workouts/import${query}`, form);
 }

@@ -11,7 +11,7 @@ import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { useText } from '../../../src/hooks/useText';
 import Outcome from './Outcome';
 
-export default function CodeForm({ email, onChangeEmail }) {
+export default function CodeForm({ email, leaveLabel, onLeave }) {
   const { t } = useText();
   const form = useSchemaForm(codeCheckSchema, { email, code: '' });
   const verify = useVerifyCode();
@@ -55,7 +55,7 @@ export default function CodeForm({ email, onChangeEmail }) {
           busy={resend.isPending}
           onPress={sendAgain}
         />
-        <Button variant="plain" label={t('signIn.changeEmail')} onPress={onChangeEmail} />
+        <Button variant="plain" label={leaveLabel} onPress={onLeave} />
       </Row>
     </>
   );

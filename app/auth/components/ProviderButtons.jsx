@@ -1,9 +1,10 @@
 // A button for each identity provider that both this build and the server are set up for.
-import Button from '../../../src/components/ui/Button';
 import Text from '../../../src/components/ui/Text';
 import { useProviders, useProviderSignIn } from '../../../src/hooks/account/useProviderSignIn';
 import { useText } from '../../../src/hooks/useText';
+import AppleButton from './AppleButton';
 import Outcome from './Outcome';
+import ProviderButton from './ProviderButton';
 
 export default function ProviderButtons() {
   const { t } = useText();
@@ -17,17 +18,18 @@ export default function ProviderButtons() {
         {t('signIn.or')}
       </Text>
       <Outcome request={signIn} />
-      {providers.map((provider) => (
-        <Button
-          key={provider}
-          variant="secondary"
-          icon={`logo-${provider}`}
-          label={t(`signIn.with.${provider}`)}
-          busy={signIn.isPending && signIn.variables === provider}
-          disabled={signIn.isPending}
-          onPress={() => signIn.mutate(provider)}
-        />
-      ))}
+      {providers.map((provider) => {
+        const Button = provider === 'apple' ? AppleButton : ProviderButton;
+        return (
+          <Button
+            key={provider}
+            provider={provider}
+            busy={signIn.isPending && signIn.variables === provider}
+            disabled={signIn.isPending}
+            onPress={() => signIn.mutate(provider)}
+          />
+        );
+      })}
     </>
   );
 }

@@ -12,9 +12,8 @@ import { iconOf } from '../citations';
 
 export default function Citation({ citation, onPress }) {
   const styles = useStyles();
-  const figures = new Map(
-    citation.facts.filter((fact) => fact.isFigure).map(({ label, text }) => [label, text]),
-  );
+  const shown = citation.figures ?? citation.facts.filter((fact) => fact.isFigure);
+  const figures = new Map(shown.map(({ label, text }) => [`${label} ${text}`, { label, text }]));
 
   return (
     <Touchable role="link" style={styles.citation} onPress={onPress}>
@@ -26,8 +25,8 @@ export default function Citation({ citation, onPress }) {
         <Icon name="chevron-forward" tone="action" size={14} />
       </Row>
       <Row wrap gap="none" style={styles.figures}>
-        {[...figures].map(([label, text]) => (
-          <Text key={label} variant="caption" tone="secondary">
+        {[...figures].map(([key, { label, text }]) => (
+          <Text key={key} variant="caption" tone="secondary">
             {label} <Text variant="caption">{text}</Text>
           </Text>
         ))}

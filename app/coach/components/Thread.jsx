@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import Stack from '../../../src/components/ui/Stack';
 import Text from '../../../src/components/ui/Text';
 import { SPACE } from '../../../src/constants/layout';
-import { useFollowEnd } from '../../../src/hooks/coach/useFollowEnd';
+import { useThreadScroll } from '../../../src/hooks/coach/useThreadScroll';
 import { useText } from '../../../src/hooks/useText';
 import { useToday } from '../../../src/hooks/useToday';
 import Bubble from './Bubble';
@@ -32,7 +32,7 @@ function rowsOf(messages, waiting, today) {
 export default function Thread({ thread, waiting }) {
   const { t, format } = useText();
   const today = useToday();
-  const following = useFollowEnd(waiting);
+  const scrolling = useThreadScroll(thread, waiting);
   const rows = useMemo(() => rowsOf(thread.data, waiting, today), [thread.data, waiting, today]);
 
   const renderItem = ({ item }) => (
@@ -56,7 +56,7 @@ export default function Thread({ thread, waiting }) {
 
   return (
     <FlashList
-      {...following}
+      {...scrolling}
       role="log"
       aria-label={t('coach.thread')}
       data={rows}
@@ -64,7 +64,6 @@ export default function Thread({ thread, waiting }) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       maintainVisibleContentPosition={FROM_THE_BOTTOM}
-      onStartReached={() => thread.hasNextPage && !thread.isFetching && thread.fetchNextPage()}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
     />

@@ -9,6 +9,7 @@ import IconButton from '../../../src/components/ui/IconButton';
 import Stack from '../../../src/components/ui/Stack';
 import Text from '../../../src/components/ui/Text';
 import { SPACE } from '../../../src/constants/layout';
+import { useAnnouncement } from '../../../src/hooks/useAnnouncement';
 import { useText } from '../../../src/hooks/useText';
 import VoiceButton from './VoiceButton';
 
@@ -28,6 +29,8 @@ export default function VoicePanel({ voice }) {
   const { t } = useText();
   const { icon, action } = BUTTONS[voice.phase];
   const title = t(`coach.voice.${voice.phase}.title`);
+  // Only with the microphone off: it would take the screen reader's voice for the athlete's.
+  useAnnouncement(action === 'open' ? title : null);
   // A phone that locked itself would close voice mode in mid-conversation.
   useKeepAwake('voiceMode', { suppressDeactivateWarnings: true });
 
@@ -40,7 +43,7 @@ export default function VoicePanel({ voice }) {
           label={action ? t(`coach.voice.${action}`) : title}
           onPress={voice[action]}
         />
-        <Text variant="heading" role="status" aria-live="polite" centred>
+        <Text variant="heading" role="status" centred>
           {title}
         </Text>
         <Text variant="caption" tone="secondary" centred>

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import Banner from '../../../src/components/ui/Banner';
 import Button from '../../../src/components/ui/Button';
 import ErrorBanner from '../../../src/components/ui/ErrorBanner';
 import Row from '../../../src/components/ui/Row';
@@ -41,6 +42,9 @@ export default function AccountDetails({ account, isConnecting, onConnect }) {
         {account.problem ??
           t(`devices.${newsOf(account)}`, { ...named, count: account.sessionsOnWatch ?? 0 })}
       </Text>
+      {account.unread.map(({ kind, text }) => (
+        <Banner key={kind} tone="decision" icon="alert-circle" message={text} />
+      ))}
       <ErrorBanner error={sync.error} />
       <Row wrap>
         {account.isAvailable && <Button grow {...main} />}

@@ -22,7 +22,7 @@ export default function DisconnectSheet({ account: { vendor, sessionsOnWatch }, 
       )}
       busy={disconnect.isPending}
       error={disconnect.error}
-      onConfirm={() => disconnect.mutate(removeData)}
+      onConfirm={() => disconnect.mutate({ removeData })}
       onClose={onClose}
     >
       <List>

@@ -3,16 +3,15 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 
 import ErrorBanner from '../../../src/components/ui/ErrorBanner';
 import List from '../../../src/components/ui/List';
-import { useLinking } from '../../../src/hooks/devices/useLinking';
+import Sheet from '../../../src/components/ui/Sheet';
 import { useText } from '../../../src/hooks/useText';
 import Account from './Account';
-import ConsentSheet from './ConsentSheet';
+import Consent from './Consent';
 
-export default function LinkedAccounts({ accounts }) {
+export default function LinkedAccounts({ accounts, linking }) {
   const { t } = useText();
   const { setParams } = useNavigation();
   const { params } = useRoute();
-  const linking = useLinking();
   const asked = accounts.find(({ vendor }) => vendor === params?.connect)?.vendor;
   const ask = (vendor) => setParams({ connect: vendor });
 
@@ -30,12 +29,12 @@ export default function LinkedAccounts({ accounts }) {
         ))}
       </List>
       {asked && (
-        <ConsentSheet
-          vendor={asked}
-          busy={linking.isBusy}
-          onAgree={() => linking.connect(asked, { onSettled: () => ask() })}
+        <Sheet
+          title={t('devices.connectNamed', { vendor: t(`sources.${asked}`) })}
           onClose={() => ask()}
-        />
+        >
+          <Consent vendor={asked} linking={linking} onDone={() => ask()} />
+        </Sheet>
       )}
     </>
   );

@@ -7,21 +7,56 @@ import ListRow from '../../../src/components/ui/ListRow';
 import Sheet from '../../../src/components/ui/Sheet';
 import { useText } from '../../../src/hooks/useText';
 import { SHARING_STORES } from '../watchBrands';
+import Consent from './Consent';
 import SharingSteps from './SharingSteps';
 
-export default function WhichWatch({ accounts }) {
+function Choices({ accounts, onChoose }) {
   const { t } = useText();
-  const { navigate, setParams } = useNavigation();
-  const [sheet, setSheet] = useState(null);
-  const brand = sheet?.brand;
 
   function chooseVendor({ vendor, isAvailable, status }) {
-    setSheet(isAvailable ? null : { brand: 'other' });
-    if (isAvailable && status !== 'connected') setParams({ connect: vendor });
+    if (!isAvailable) onChoose({ brand: 'other' });
+    else onChoose(status === 'connected' ? null : { vendor });
   }
 
+  return (
+    <>
+      <List title={t('devices.which.direct')}>
+        {accounts.map((account) => (
+          <ListRow
+            key={account.vendor}
+            title={t(`sources.${account.vendor}`)}
+            onPress={() => chooseVendor(account)}
+          />
+        ))}
+      </List>
+      <List title={t('devices.which.indirect')}>
+        {Object.keys(SHARING_STORES).map((brand) => (
+          <ListRow
+            key={brand}
+            title={t(`devices.brands.${brand}.name`)}
+            onPress={() => onChoose({ brand })}
+          />
+        ))}
+      </List>
+    </>
+  );
+}
+
+function titleOf({ brand, vendor }, t) {
+  if (vendor) return t('devices.connectNamed', { vendor: t(`sources.${vendor}`) });
+  return t(brand ? `devices.brands.${brand}.name` : 'devices.which.title');
+}
+
+/** Every step stays in one sheet, since iOS freezes when one modal opens as another closes. */
+export default function WhichWatch({ accounts, linking }) {
+  const { t } = useText();
+  const { navigate } = useNavigation();
+  const [sheet, setSheet] = useState(null);
+  const { brand, vendor } = sheet ?? {};
+  const close = () => setSheet(null);
+
   function importFiles() {
-    setSheet(null);
+    close();
     navigate('ImportFiles');
   }
 
@@ -36,34 +71,10 @@ export default function WhichWatch({ accounts }) {
         />
       </List>
       {sheet && (
-        <Sheet
-          title={t(brand ? `devices.brands.${brand}.name` : 'devices.which.title')}
-          onClose={() => setSheet(null)}
-        >
-          {brand ? (
-            <SharingSteps brand={brand} onImportFiles={importFiles} onDone={() => setSheet(null)} />
-          ) : (
-            <>
-              <List title={t('devices.which.direct')}>
-                {accounts.map((account) => (
-                  <ListRow
-                    key={account.vendor}
-                    title={t(`sources.${account.vendor}`)}
-                    onPress={() => chooseVendor(account)}
-                  />
-                ))}
-              </List>
-              <List title={t('devices.which.indirect')}>
-                {Object.keys(SHARING_STORES).map((one) => (
-                  <ListRow
-                    key={one}
-                    title={t(`devices.brands.${one}.name`)}
-                    onPress={() => setSheet({ brand: one })}
-                  />
-                ))}
-              </List>
-            </>
-          )}
+        <Sheet title={titleOf(sheet, t)} onClose={close}>
+          {!brand && !vendor && <Choices accounts={accounts} onChoose={setSheet} />}
+          {brand && <SharingSteps brand={brand} onImportFiles={importFiles} onDone={close} />}
+          {vendor && <Consent vendor={vendor} linking={linking} onDone={close} />}
         </Sheet>
       )}
     </>

@@ -1,24 +1,32 @@
-// How many files are imported, still to go, and refused.
+// How many workouts are new or were already there, and how many files are to go or refused.
+import { sum } from '@passada/domain/numbers';
+
 import Chip from '../../../src/components/ui/Chip';
 import Row from '../../../src/components/ui/Row';
+import { useAnnouncement } from '../../../src/hooks/useAnnouncement';
 import { useText } from '../../../src/hooks/useText';
 
-const TONES = { imported: 'good', waiting: 'action', refused: 'danger' };
+const TONES = { added: 'good', known: 'zone1', waiting: 'action', refused: 'danger' };
 
-function stateOf({ refusal, isPending }) {
-  if (refusal) return 'refused';
-  return isPending ? 'waiting' : 'imported';
-}
-
-export default function ImportTally({ files }) {
+export default function ImportTally({ queued, results }) {
   const { t } = useText();
+  const waiting = queued.filter(({ refusal }) => refusal === null).length;
+  const counts = {
+    added: sum(results, ({ added }) => added),
+    known: sum(results, ({ known }) => known),
+    waiting,
+    refused: sum(results, ({ refused }) => refused) + queued.length - waiting,
+  };
+  const chips = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([state, count]) => ({ tone: TONES[state], label: t(`files.tally.${state}`, { count }) }));
+  useAnnouncement(waiting === 0 ? chips.map(({ label }) => label).join(', ') : null);
+
   return (
-    <Row wrap role="status" aria-live="polite">
-      {Object.entries(TONES).map(([state, tone]) => {
-        const count = files.filter((file) => stateOf(file) === state).length;
-        const label = t(`files.tally.${state}`, { count });
-        return count > 0 && <Chip key={state} tone={tone} label={label} />;
-      })}
+    <Row wrap role="status">
+      {chips.map((chip) => (
+        <Chip key={chip.tone} {...chip} />
+      ))}
     </Row>
   );
 }

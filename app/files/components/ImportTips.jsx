@@ -1,12 +1,12 @@
 // Where to get workout files, and what an import takes.
-import { MAX_FILE_MB, MAX_FILES_IN_ARCHIVE } from '@passada/domain/files/limits';
+import { MAX_FILES_IN_ARCHIVE } from '@passada/domain/files/limits';
 
 import List from '../../../src/components/ui/List';
 import ListRow from '../../../src/components/ui/ListRow';
 import { useText } from '../../../src/hooks/useText';
 
-const ICONS = { original: 'watch', many: 'albums', twice: 'git-merge' };
-const LIMITS = { megabytes: MAX_FILE_MB, files: MAX_FILES_IN_ARCHIVE };
+const ICONS = { history: 'time', original: 'watch', many: 'albums', twice: 'git-merge' };
+const LIMITS = { files: MAX_FILES_IN_ARCHIVE };
 
 export default function ImportTips() {
   const { t } = useText();

@@ -1,6 +1,6 @@
 // A period's chart with the value under the finger, that night's stages, and the period's figures.
 import { BANDS } from '@passada/domain/health/bloodPressure';
-import { formatReading } from '@passada/domain/health/format';
+import { formatReading, readingName } from '@passada/domain/health/format';
 import { useState } from 'react';
 
 import Card from '../../../src/components/ui/Card';
@@ -34,7 +34,7 @@ export default function ChartCards({ chart }) {
   const reading = (values) => ({ kind, method, ...values });
   const written = (values) => formatReading(reading(values), format);
   const inWords = t('health.chart.summary', {
-    name: t(`readings.${kind}`),
+    name: readingName(chart, t),
     dates: datesOf(chart),
     count: summary.count,
     ...Object.fromEntries(FIGURES.map((name) => [name, written(summary[name])])),
@@ -50,6 +50,15 @@ export default function ChartCards({ chart }) {
       <Card large>
         <PointReadout reading={reading(point)} isWeek={chart.period === 'year'} />
         <ReadingChart chart={chart} summary={inWords} chosen={position} onChoose={setTouched} />
+        {point.spread && (
+          <Text tone="soft">
+            {t('health.chart.lastOf', {
+              count: point.count,
+              lowest: written(point.spread.lowest),
+              highest: written(point.spread.highest),
+            })}
+          </Text>
+        )}
         <Text variant="caption" tone="secondary">
           {`${normalNote} ${t('health.chart.touch')}`}
         </Text>
@@ -61,6 +70,7 @@ export default function ChartCards({ chart }) {
               key={name}
               reading={reading(summary[name])}
               variant="figureSmall"
+              {...(kind === 'bpSys' && { unit: null })}
               label={t(`health.chart.${name}`)}
             />
           ))}

@@ -36,9 +36,9 @@ export default function PressureCard({ card }) {
             <BandChip reading={card} />
           </Row>
           <Text variant="caption" tone="secondary">
-            {`${dayOf(card.date)} · ${normalOf(card)}`}
+            {`${dayOf(card.date)} · ${card.queueId ? t('health.typed.waiting') : normalOf(card)}`}
           </Text>
-          <Text tone="soft">{describeWeek(card.weeklyAverage, words)}</Text>
+          {!card.queueId && <Text tone="soft">{describeWeek(card.weeklyAverage, words)}</Text>}
         </Stack>
       ) : (
         <Text tone="soft">{t('health.noPressure')}</Text>

@@ -14,6 +14,7 @@ import Trend from './Trend';
 function notesOn(card, { t, today, dayOf, normalOf }) {
   if (!card) return [t('health.noReadings')];
   if (card.isFromProfile) return [t('health.fromProfile')];
+  if (card.queueId) return [t('health.typed.waiting')];
   if (card.date !== today) return [dayOf(card.date), normalOf(card)];
   return isRunningTotal(card.kind) ? [t('health.soFar'), normalOf(card)] : [normalOf(card)];
 }
@@ -23,7 +24,7 @@ export default function ReadingCard({ kind, card, wide }) {
   const notes = notesOn(card, useReadingWords());
   const Body = wide ? Row : Stack;
   return (
-    <KindCard kind={kind} style={[styles.card, wide && styles.wide]}>
+    <KindCard kind={kind} method={card?.method} style={[styles.card, wide && styles.wide]}>
       <Body gap="xs" style={styles.fills}>
         <Stack gap="none" grow={wide} style={styles.fills}>
           {card && <ReadingFigure reading={card} />}

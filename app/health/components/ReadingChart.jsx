@@ -52,7 +52,13 @@ function Panel({ chart, summary, chosen, onChoose, ...part }) {
   const isAmount = kind === 'sleep' || isRunningTotal(kind);
   const Marks = isAmount ? Bars : Series;
   const colour = tones[pressure ? 'text' : KIND_LOOKS[kind].tone];
-  const [low, high] = extentOf([...values, normal]);
+  // A day with several readings has a stroke that spans them.
+  const spans = chart.points.flatMap(({ spread, [field]: last }, position) =>
+    spread
+      ? [[position, extentOf([spread.lowest[field], spread.highest[field], last].map(shown))]]
+      : [],
+  );
+  const [low, high] = extentOf([...values, normal, ...spans.flatMap(([, ends]) => ends)]);
 
   return (
     <Plot
@@ -75,6 +81,19 @@ function Panel({ chart, summary, chosen, onChoose, ...part }) {
         <>
           {pressure && <PressureBands x={x} y={y} pressure={pressure} />}
           <Line x1={x(chosen)} x2={x(chosen)} y1={0} y2={y.range()[0]} stroke={tones.secondary} />
+          {spans.map(([position, [from, to]]) => (
+            <Line
+              key={position}
+              x1={x(position)}
+              x2={x(position)}
+              y1={y(from)}
+              y2={y(to)}
+              stroke={colour}
+              strokeOpacity={0.5}
+              strokeWidth={4}
+              strokeLinecap="round"
+            />
+          ))}
           <Marks
             x={x}
             y={y}

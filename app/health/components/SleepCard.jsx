@@ -9,6 +9,7 @@ import ReadingFigure from './ReadingFigure';
 import SleepStages from './SleepStages';
 
 function comparisonOf(card, { t, format, normalOf }) {
+  if (card.night.isNap) return { label: t('health.noNight') };
   const slept = sleepAgainstNormal(card);
   if (!slept) return { label: normalOf(card) };
   const amount = format.hoursAndMinutes(Math.abs(card.value - card.normal));
@@ -18,16 +19,18 @@ function comparisonOf(card, { t, format, normalOf }) {
   };
 }
 
+function labelOf({ date, night }, { t, today, dayOf }) {
+  if (night.isNap) return t('health.napOn', { date: dayOf(date) });
+  return date === today ? t('health.lastNight') : t('health.sleepOn', { date: dayOf(date) });
+}
+
 export default function SleepCard({ card }) {
   const words = useReadingWords();
-  const { t, today, dayOf } = words;
-  const label =
-    card.date === today ? t('health.lastNight') : t('health.sleepOn', { date: dayOf(card.date) });
 
   return (
     <KindCard kind="sleep" untitled large>
       <Row spread wrap>
-        <ReadingFigure reading={card} variant="figureLarge" label={label} />
+        <ReadingFigure reading={card} variant="figureLarge" label={labelOf(card, words)} />
         <Chip {...comparisonOf(card, words)} />
       </Row>
       <SleepStages night={card.night} />

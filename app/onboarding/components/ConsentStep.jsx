@@ -1,9 +1,9 @@
 // Says plainly what happens to the data, and asks for consent.
-import Field from '../../../src/components/form/Field';
 import FormField from '../../../src/components/form/FormField';
+import SwitchField from '../../../src/components/form/SwitchField';
+import PrivacyLink from '../../../src/components/profile/PrivacyLink';
 import Card from '../../../src/components/ui/Card';
 import IconLine from '../../../src/components/ui/IconLine';
-import SwitchRow from '../../../src/components/ui/SwitchRow';
 import { useText } from '../../../src/hooks/useText';
 
 const TERMS = {
@@ -13,14 +13,6 @@ const TERMS = {
   medical: 'medkit-outline',
 };
 
-function ConsentSwitch({ label, error, ...props }) {
-  return (
-    <Field error={error}>
-      <SwitchRow title={label} {...props} />
-    </Field>
-  );
-}
-
 export default function ConsentStep({ form }) {
   const { t } = useText();
   return (
@@ -28,10 +20,11 @@ export default function ConsentStep({ form }) {
       {Object.entries(TERMS).map(([term, icon]) => (
         <IconLine key={term} icon={icon} text={t(`onboarding.consent.${term}`)} />
       ))}
+      <PrivacyLink />
       <FormField
         form={form}
         name="consent"
-        as={ConsentSwitch}
+        as={SwitchField}
         label={t('onboarding.consent.agree')}
       />
     </Card>

@@ -30,7 +30,7 @@ export default function BestLists({ bests }) {
       {bests
         .filter((best) => best.sport === sport)
         .map((best) => (
-          <BestRow key={`${best.kind} ${best.distanceM}`} best={best} />
+          <BestRow key={`${best.kind} ${best.distanceM ?? best.durationS}`} best={best} />
         ))}
     </List>
   ));

@@ -10,7 +10,6 @@ import { useTheme } from '../../../src/context/theme';
 import { useText } from '../../../src/hooks/useText';
 import { placeOf, weekAxis } from '../../../src/lib/progress/weekAxis';
 import Bar from './Bar';
-import WaitingCard from './WaitingCard';
 
 export default function CompletionCard({ completion, weeks }) {
   const { t, format } = useText();
@@ -18,7 +17,7 @@ export default function CompletionCard({ completion, weeks }) {
   const done = sum(completion, (week) => week.doneSessions);
   const partly = sum(completion, (week) => week.partlyDoneSessions);
   const due = done + partly + sum(completion, (week) => week.missedSessions);
-  if (!due) return <WaitingCard topic="completion" icon="calendar" />;
+  if (!due) return null;
 
   const most = Math.max(...completion.map((week) => week.plannedSessions));
   const summary = t('progress.completion.done', { done, count: due });

@@ -10,7 +10,6 @@ import Text from '../../../src/components/ui/Text';
 import { useTheme } from '../../../src/context/theme';
 import { useText } from '../../../src/hooks/useText';
 import { placeOf, weekAxis } from '../../../src/lib/progress/weekAxis';
-import WaitingCard from './WaitingCard';
 
 // Without some room above and below, a second's difference would look like a cliff.
 const ROOM = 0.02;
@@ -19,7 +18,7 @@ export default function EasyPaceCard({ easyPaces, weeks }) {
   const { t, format } = useText();
   const { tones } = useTheme();
   const [chosenSport, setSport] = useState(null);
-  if (!easyPaces.length) return <WaitingCard topic="easyPace" icon="speedometer" />;
+  if (!easyPaces.length) return null;
 
   const trend = easyPaces.find(({ sport }) => sport === chosenSport) ?? easyPaces[0];
   const { sport } = trend;

@@ -16,12 +16,12 @@ import Bar from './Bar';
 import MeasurePicker from './MeasurePicker';
 import WeekStepper from './WeekStepper';
 
-export default function VolumeCard({ weeks }) {
+export default function VolumeCard({ weeks, opensWeeksAgo }) {
   const { t, format } = useText();
   const { glow, tones } = useTheme();
   const [measureName, setMeasureName] = useState('load');
   const [chosenSport, setSport] = useState('all');
-  const [weeksAgo, setWeeksAgo] = useState(0);
+  const [weeksAgo, setWeeksAgo] = useState(opensWeeksAgo);
 
   const sports = ENDURANCE_SPORTS.filter((one) => weeks.some((week) => totalsIn(week, one).count));
   const sport = sports.length > 1 && sports.includes(chosenSport) ? chosenSport : 'all';

@@ -18,8 +18,8 @@ export default function WeekStepper({ weeks, place, totals, onChange }) {
         disabled={place === 0}
         onPress={() => onChange(place - 1)}
       />
-      <Stack gap="none" grow aria-live="polite">
-        <Text variant="heading" role="heading" aria-level={2} centred>
+      <Stack gap="none" grow>
+        <Text variant="heading" role="heading" aria-level={2} aria-live="polite" centred>
           {t(isThisWeek ? 'progress.volume.thisWeek' : 'progress.volume.weekOf', { date })}
         </Text>
         <Text variant="caption" tone="secondary" centred>

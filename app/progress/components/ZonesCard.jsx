@@ -5,11 +5,10 @@ import Card from '../../../src/components/ui/Card';
 import Text from '../../../src/components/ui/Text';
 import ZoneBar from '../../../src/components/workouts/ZoneBar';
 import { useText } from '../../../src/hooks/useText';
-import WaitingCard from './WaitingCard';
 
 export default function ZonesCard({ zoneSeconds }) {
   const { t, format } = useText();
-  if (!zoneSeconds) return <WaitingCard topic="zones" icon="heart" />;
+  if (!zoneSeconds) return null;
 
   const share = format.percent(100 * easyShareOf(zoneSeconds));
   return (

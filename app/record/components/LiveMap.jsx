@@ -8,7 +8,7 @@ import IconBadge from '../../../src/components/ui/IconBadge';
 import Text from '../../../src/components/ui/Text';
 import { useText } from '../../../src/hooks/useText';
 
-const LEAST_HEIGHT = 110;
+const LEAST_HEIGHT = 140;
 
 export default memo(function LiveMap({ lines, position }) {
   const { t } = useText();

@@ -1,63 +1,70 @@
-// The workout as it happens: map, step, figures and sensors, above Pause and Finish.
+// The workout as it happens, above its controls. Its header has the map and the touch lock.
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import Screen from '../../../src/components/ui/Screen';
+import Frame from '../../../src/components/ui/Frame';
+import IconButton from '../../../src/components/ui/IconButton';
+import ScreenHeader from '../../../src/components/ui/ScreenHeader';
+import Stack from '../../../src/components/ui/Stack';
 import { SPACE } from '../../../src/constants/layout';
+import { useMapChoice } from '../../../src/hooks/recorder/useMapChoice';
 import { useRecording } from '../../../src/hooks/recorder/useRecording';
+import { useBottomClearance } from '../../../src/hooks/useBottomClearance';
 import { useText } from '../../../src/hooks/useText';
 import { useRecorderSettings } from '../../../src/stores/recorder';
 import Controls from './Controls';
-import LiveFigures from './LiveFigures';
-import LiveMap from './LiveMap';
-import Sensors from './Sensors';
-import StepCard from './StepCard';
+import Readings from './Readings';
+import TouchLock from './TouchLock';
 import Warnings from './Warnings';
-
-// On a shorter screen something is out of sight, and that had better be the map than the clock.
-const HEIGHT_FOR_EVERYTHING = 760;
 
 function KeepAwake() {
   useKeepAwake('recording', { suppressDeactivateWarnings: true });
   return null;
 }
 
-// Only this part follows every fix.
-function Readings() {
-  const live = useRecording();
-  const { height, fontScale } = useWindowDimensions();
-  const isRoomy = height / fontScale >= HEIGHT_FOR_EVERYTHING;
-  const map = <LiveMap lines={live.lines} position={live.position} />;
-  const figures = <LiveFigures live={live} />;
-  return (
-    <>
-      {isRoomy ? map : figures}
-      {live.session && <StepCard steps={live.session.steps} step={live.step} />}
-      {isRoomy ? figures : map}
-      <Sensors signal={live.signal} hasBeat={Boolean(live.bpm)} />
-    </>
-  );
-}
-
 export default function LiveWorkout() {
   const { t } = useText();
   const title = useRecording(({ session, sport }) => session?.title ?? t(`sports.${sport}`));
+  const isIndoor = useRecording((live) => live.isIndoor);
   const keepAwake = useRecorderSettings((settings) => settings.keepAwake);
+  const map = useMapChoice();
   const isInSight = useIsFocused();
+  const [isLocked, setIsLocked] = useState(false);
 
   return (
-    <Screen title={title} source="phone" scroll={false} offlineMessage={null} footer={<Controls />}>
-      {keepAwake && <KeepAwake />}
-      <ScrollView tabIndex={0} style={styles.wide} contentContainerStyle={styles.content}>
+    <Frame>
+      {/* Indoors no GPS keeps the app running behind a dark screen. */}
+      {(keepAwake || isIndoor) && <KeepAwake />}
+      <ScreenHeader title={title} source="phone">
+        {map.isOptional && (
+          <IconButton
+            icon={map.isShown ? 'speedometer-outline' : 'map-outline'}
+            label={t(map.isShown ? 'record.showTarget' : 'record.showMap')}
+            onPress={map.toggle}
+          />
+        )}
+        <IconButton
+          icon={isLocked ? 'lock-closed' : 'lock-open-outline'}
+          filled={isLocked}
+          label={t('record.lock')}
+          onPress={() => setIsLocked(true)}
+        />
+      </ScreenHeader>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Warnings />
-        {isInSight && <Readings />}
+        {isInSight && <Readings showsMap={map.isShown} />}
       </ScrollView>
-    </Screen>
+      <Stack gap="sm" style={[styles.footer, useBottomClearance()]}>
+        <Controls />
+      </Stack>
+      {isLocked && <TouchLock onUnlock={() => setIsLocked(false)} />}
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  wide: { marginHorizontal: -SPACE.lg },
-  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+  content: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
 });

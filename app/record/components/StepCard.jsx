@@ -1,57 +1,55 @@
-// The step of a guided session: its target, how much is left and what comes next.
+// The step of a guided session or the stretch of a race: what is left of it, and what comes next.
+import { isForNewRunner } from '@passada/domain/guide/aim';
+import { StyleSheet } from 'react-native';
+
+import StepsPicture from '../../../src/components/plan/StepsPicture';
 import Banner from '../../../src/components/ui/Banner';
 import Card from '../../../src/components/ui/Card';
-import ProgressBar from '../../../src/components/ui/ProgressBar';
+import Chip from '../../../src/components/ui/Chip';
+import Figure from '../../../src/components/ui/Figure';
 import Row from '../../../src/components/ui/Row';
-import Stack from '../../../src/components/ui/Stack';
 import Text from '../../../src/components/ui/Text';
 import ZoneChip from '../../../src/components/ui/ZoneChip';
+import { SPACE } from '../../../src/constants/layout';
 import { useTheme } from '../../../src/context/theme';
 import { useText } from '../../../src/hooks/useText';
-import { usePairedStrap } from '../../../src/stores/strap';
+import { countdownOf } from '../../../src/lib/recorder/countdown';
 
-export default function StepCard({ steps, step }) {
-  const { t, format } = useText();
+export default function StepCard({ live, isRoomy }) {
+  const words = useText();
   const { zoneFills } = useTheme();
-  const { device } = usePairedStrap();
-  if (!step) {
-    return <Banner tone="good" title={t('record.step.allDone')} message={t('record.step.goOn')} />;
+  const { t } = words;
+  const { step, session, legsAfter } = live;
+  if (step === null) {
+    const done = legsAfter.length ? 'record.legDone' : 'record.allDone';
+    return <Banner tone="good" title={t(`${done}.title`)} message={t(`${done}.message`)} />;
   }
 
-  const { index, name, zone, leftS, durationS } = step;
-  const next = steps[index + 1];
-  const left = format.duration(leftS);
-  const lengthOf = (seconds) =>
-    seconds % 60 ? format.duration(seconds) : format.minutes(seconds / 60);
+  const { zone, index } = step;
+  const { title, left, note, share } = countdownOf(live, words);
 
   return (
-    <Card tone="action">
-      <Stack gap="sm">
-        <Row wrap spread>
-          <Text variant="heading">{name}</Text>
-          <ZoneChip zone={zone} detail={format.heartRateBand(step)} />
-        </Row>
-        <ProgressBar progress={1 - leftS / durationS} label={name} colour={zoneFills[zone]} />
-        <Row top>
-          <Text variant="caption" tone="soft" grow>
-            {next
-              ? t('record.step.leftThen', {
-                  left,
-                  name: next.name.toLowerCase(),
-                  time: lengthOf(next.durationS),
-                })
-              : t('record.step.left', { left })}
-          </Text>
-          <Text variant="label" tone="secondary">
-            {t('record.step.place', { at: index + 1, of: steps.length })}
-          </Text>
-        </Row>
-        {!device && (
-          <Text variant="caption" tone="secondary">
-            {t('record.step.feel', { talkTest: t(`zones.talkTest.${zone}`) })}
-          </Text>
+    <Card large style={[styles.card, { borderColor: zoneFills[zone] }]}>
+      <Row wrap spread gap="xs">
+        <Text variant="title" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {isForNewRunner(session) ? (
+          <Chip tone={`zone${zone}`} label={t(`zones.talkWords.${zone}`)} />
+        ) : (
+          <ZoneChip zone={zone} detail={t(`zones.names.${zone}`)} />
         )}
-      </Stack>
+      </Row>
+      <Figure centred variant={isRoomy ? 'figureGiant' : 'figureHuge'} {...left} />
+      <Text variant="heading" tone="soft" centred style={isRoomy && styles.note}>
+        {note}
+      </Text>
+      {isRoomy && <StepsPicture steps={session.steps} place={{ index, share }} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: SPACE.lg },
+  note: { marginBottom: SPACE.sm },
+});

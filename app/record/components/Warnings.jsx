@@ -28,13 +28,16 @@ export default function Warnings() {
   const isDiskLow = useIsDiskLow();
   const isUnsaved = useRecording((live) => live.isUnsaved);
   const isJustRecovered = useRecording((live) => live.isJustRecovered);
+  const isIndoor = useRecording((live) => live.isIndoor);
   const isOpen = useRecording(Boolean);
   return (
     <>
       {isUnsaved && <Warning name="diskFull" tone="danger" />}
       {isDiskLow && !isUnsaved && <Warning name="diskLow" tone="decision" icon="warning" />}
-      {isOpen && <LocationWarning />}
-      {isJustRecovered && <Warning name="recovered" tone="good" />}
+      {isOpen && !isIndoor && <LocationWarning />}
+      {isJustRecovered && (
+        <Warning name={isIndoor ? 'recoveredIndoors' : 'recovered'} tone="good" />
+      )}
     </>
   );
 }

@@ -1,4 +1,8 @@
 // One choice among today's sessions and the three sports.
+import { joinUnit } from '@passada/domain/format';
+import { isStretch } from '@passada/domain/guide/guide';
+import { sum } from '@passada/domain/numbers';
+import { markerAt } from '@passada/domain/race/title';
 import { ENDURANCE_SPORTS } from '@passada/domain/sports';
 import { StyleSheet } from 'react-native';
 
@@ -25,23 +29,36 @@ function Option({ isChosen, children, ...props }) {
   );
 }
 
-function SessionOption({ session, ...props }) {
-  const { t, format } = useText();
+function captionOf({ sport, session: { steps } }, { t, format }) {
+  const time = format.hoursAndMinutes(sum(steps, (step) => step.durationS) / 60);
+  if (!isStretch(steps[0])) return t('record.guided', { time });
+  const distance = joinUnit(markerAt(steps.at(-1).toM, format));
+  return t('record.race.guided', { sport: t(`sports.${sport}`), distance, time });
+}
+
+function SessionOption({ session, isFollowed, ...props }) {
+  const words = useText();
+  const { title, steps } = session.leg.session;
   return (
     <Option {...props}>
       <Row gap="md">
         <IconBadge name={SPORT_ICONS[session.sport]} size={44} />
         <Stack gap="none" grow>
           <Row wrap>
-            <Text variant="heading">{session.title}</Text>
+            <Text variant="heading">{title}</Text>
             <ZoneChip zone={session.zone} />
           </Row>
           <Text variant="caption" tone="secondary">
-            {t('record.guided', { time: format.hoursAndMinutes(session.durationMin) })}
+            {captionOf(session.leg, words)}
           </Text>
         </Stack>
       </Row>
-      {session.steps.length > 1 && <StepsPicture steps={session.steps} />}
+      {steps.length > 1 && !session.leg.isRace && <StepsPicture steps={steps} />}
+      {isFollowed && props.isChosen && (
+        <Text variant="caption" tone="soft">
+          {words.t('record.goesOn')}
+        </Text>
+      )}
     </Option>
   );
 }
@@ -61,6 +78,7 @@ export default function WorkoutChoice({ sessions, chosen, choose }) {
         <SessionOption
           key={session.index}
           session={session}
+          isFollowed={session !== sessions.at(-1)}
           isChosen={session === chosen}
           onPress={() => choose(session)}
         />
@@ -71,7 +89,7 @@ export default function WorkoutChoice({ sessions, chosen, choose }) {
           <Option
             key={sport}
             aria-label={t(`sports.${sport}`)}
-            isChosen={!chosen.steps && sport === chosen.sport}
+            isChosen={!chosen.leg && sport === chosen.sport}
             onPress={() => choose({ sport })}
             style={styles.sport}
           >

@@ -2,15 +2,16 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import DeleteAccountSheet from '../../../src/components/profile/DeleteAccountSheet';
 import ErrorBanner from '../../../src/components/ui/ErrorBanner';
 import List from '../../../src/components/ui/List';
 import ListRow from '../../../src/components/ui/ListRow';
 import { useMe } from '../../../src/hooks/account/useMe';
 import { useSignOut } from '../../../src/hooks/account/useSignOut';
 import { useExportAccount } from '../../../src/hooks/files/useExports';
+import { useRecording } from '../../../src/hooks/recorder/useRecording';
 import { useText } from '../../../src/hooks/useText';
 import { useQueued } from '../../../src/hooks/workouts/useUploadQueue';
-import DeleteAccountSheet from './DeleteAccountSheet';
 import SignOutSheet from './SignOutSheet';
 
 export default function AccountActions() {
@@ -18,8 +19,9 @@ export default function AccountActions() {
   const email = useMe().data?.email;
   const share = useExportAccount();
   const signOut = useSignOut();
-  const queued = [...useQueued('workout'), ...useQueued('file')];
+  const queued = [...useQueued('workout'), ...useQueued('file'), ...useQueued('reading')];
   const pending = queued.filter(({ isPending, refusal }) => isPending && !refusal).length;
+  const isRecording = Boolean(useRecording(Boolean));
   const [asking, setAsking] = useState(null);
   const close = () => setAsking(null);
 
@@ -41,7 +43,7 @@ export default function AccountActions() {
           aria-label={t('common.signOut')}
           detail={email}
           disabled={signOut.isPending}
-          onPress={() => (pending ? setAsking('here') : signOut.mutate())}
+          onPress={() => (pending > 0 || isRecording ? setAsking('here') : signOut.mutate())}
         />
         <ListRow
           icon="phone-portrait"
@@ -56,9 +58,17 @@ export default function AccountActions() {
         />
       </List>
       <ErrorBanner error={share.error} />
-      {asking === 'deletion' && <DeleteAccountSheet onClose={close} />}
-      {asking === 'here' && <SignOutSheet pending={pending} onClose={close} />}
-      {asking === 'everywhere' && <SignOutSheet everywhere pending={pending} onClose={close} />}
+      {asking === 'deletion' && (
+        <DeleteAccountSheet message={t('settings.deletion.message')} onClose={close} />
+      )}
+      {['here', 'everywhere'].includes(asking) && (
+        <SignOutSheet
+          everywhere={asking === 'everywhere'}
+          pending={pending}
+          isRecording={isRecording}
+          onClose={close}
+        />
+      )}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { useIsOnline } from '../../../src/hooks/useIsOnline';
 import { useText } from '../../../src/hooks/useText';
 import WeekButton from './WeekButton';
 
-export default function Finished({ date, saving }) {
+export default function Finished({ date, saving, onRetry, onAgain }) {
   const { t, format } = useText();
   const isOnline = useIsOnline();
   const { outcome } = useStrengthSession(date);
@@ -21,9 +21,7 @@ export default function Finished({ date, saving }) {
     <Screen title={t('sports.strength')} source="manual" offlineMessage={null}>
       {saving.isPending && <Skeleton heights={[340]} />}
       <ErrorBanner error={saving.error} />
-      {saving.isError && (
-        <Button label={t('common.retry')} onPress={() => saving.mutate(workout)} />
-      )}
+      {saving.isError && <Button label={t('common.retry')} onPress={() => onRetry(workout)} />}
       {saving.isSuccess && (
         <EmptyState
           icon="checkmark"
@@ -40,7 +38,11 @@ export default function Finished({ date, saving }) {
           <WeekButton />
         </EmptyState>
       )}
-      {outcome === 'partlyDone' && <Banner message={t('strength.partlyDone')} />}
+      {outcome === 'partlyDone' && (
+        <Banner message={t('strength.partlyDone')}>
+          <Button variant="secondary" label={t('strength.again')} onPress={onAgain} />
+        </Banner>
+      )}
     </Screen>
   );
 }

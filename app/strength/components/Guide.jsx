@@ -40,10 +40,10 @@ function SessionProgress({ steps, step, timer }) {
   );
 }
 
-export default function Guide({ steps, onFinish }) {
+export default function Guide({ run, onFinish }) {
   const { t } = useText();
-  const { timer, interval, pause, resume, skip, stepBack, finish } = useStrengthTimer(
-    steps,
+  const { timer, interval, pause, resume, skip, stepBack, restart, finish } = useStrengthTimer(
+    run,
     onFinish,
   );
   const { isVoiceOn, toggleVoice } = useStrengthCues(interval);
@@ -77,12 +77,12 @@ export default function Guide({ steps, onFinish }) {
       actions={voice}
       footer={controls}
     >
-      <SessionProgress steps={steps} step={interval.step} timer={timer} />
+      <SessionProgress steps={run.steps} step={interval.step} timer={timer} />
       <IntervalCard interval={interval} timer={timer} />
       <Card>
         <ExerciseInstructions step={interval.step} />
       </Card>
-      <LeaveGuard onAsk={pause} onStay={resume} onSave={finish} />
+      <LeaveGuard onAsk={pause} onStay={resume} onRestart={restart} onSave={finish} />
     </Screen>
   );
 }

@@ -6,8 +6,9 @@ import Button from '../../../src/components/ui/Button';
 import Sheet from '../../../src/components/ui/Sheet';
 import Text from '../../../src/components/ui/Text';
 import { useText } from '../../../src/hooks/useText';
+import { keepRun } from '../../../src/stores/strengthRun';
 
-export default function LeaveGuard({ onAsk, onStay, onSave }) {
+export default function LeaveGuard({ onAsk, onStay, onRestart, onSave }) {
   const { t } = useText();
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState(null);
@@ -17,22 +18,24 @@ export default function LeaveGuard({ onAsk, onStay, onSave }) {
     onAsk();
   });
 
-  function stay() {
+  const stayAnd = (goOn) => () => {
     setHeldBack(null);
-    onStay();
+    goOn();
+  };
+
+  function discard() {
+    keepRun(null);
+    navigation.dispatch(heldBack);
   }
 
   if (!heldBack) return null;
   return (
-    <Sheet title={t('strength.leave.title')} onClose={stay}>
+    <Sheet title={t('strength.leave.title')} onClose={stayAnd(onStay)}>
       <Text tone="soft">{t('strength.leave.message')}</Text>
-      <Button label={t('strength.leave.stay')} onPress={stay} />
+      <Button label={t('strength.leave.stay')} onPress={stayAnd(onStay)} />
       <Button variant="secondary" label={t('strength.leave.save')} onPress={onSave} />
-      <Button
-        variant="plain"
-        label={t('strength.leave.discard')}
-        onPress={() => navigation.dispatch(heldBack)}
-      />
+      <Button variant="secondary" label={t('strength.restart')} onPress={stayAnd(onRestart)} />
+      <Button variant="plain" label={t('strength.leave.discard')} onPress={discard} />
     </Sheet>
   );
 }

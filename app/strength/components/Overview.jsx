@@ -11,6 +11,7 @@ import { useStrengthSession } from '../../../src/hooks/strength/useStrengthSessi
 import { useText } from '../../../src/hooks/useText';
 import { useToday } from '../../../src/hooks/useToday';
 import { untimedWorkout } from '../../../src/lib/strength/untimedWorkout';
+import { useStrengthRun } from '../../../src/stores/strengthRun';
 import SessionSummary from './SessionSummary';
 import WeekButton from './WeekButton';
 
@@ -18,15 +19,20 @@ export default function Overview({ date, onStart, onMarkDone }) {
   const { t, format } = useText();
   const { clock } = useServices();
   const today = useToday();
-  const { query, session, outcome } = useStrengthSession(date);
+  const { query, session, outcome, countsFor } = useStrengthSession(date);
+  const unfinished = useStrengthRun(({ run }) => (run?.date === date ? run : null));
+  const startLabel = outcome === null ? 'strength.start' : 'strength.again';
 
   const actions = session && (
     <>
+      {unfinished !== null && (
+        <Button icon="play" label={t('strength.goOn')} onPress={() => onStart(unfinished)} />
+      )}
       <Button
-        icon="play"
-        variant={outcome ? 'secondary' : 'primary'}
-        label={t(outcome ? 'strength.again' : 'strength.start')}
-        onPress={() => onStart(session.steps)}
+        icon={unfinished === null ? 'play' : 'refresh'}
+        variant={outcome === null && unfinished === null ? 'primary' : 'secondary'}
+        label={t(unfinished === null ? startLabel : 'strength.restart')}
+        onPress={() => onStart({ date, steps: session.steps, countsFor, place: null })}
       />
       {!outcome && date <= today && (
         <Button
@@ -46,7 +52,11 @@ export default function Overview({ date, onStart, onMarkDone }) {
             <>
               <SessionSummary session={session} date={date} outcome={outcome} />
               {!outcome && date !== today && (
-                <Banner message={t('strength.otherDay', { day: format.dayMonth(date) })} />
+                <Banner
+                  message={t(countsFor === null ? 'strength.otherWeek' : 'strength.otherDay', {
+                    day: format.dayMonth(date),
+                  })}
+                />
               )}
               <ExerciseList steps={session.steps} />
               <Text variant="caption" tone="soft" centred>

@@ -1,5 +1,6 @@
-// One day of the plan: its session, zone, duration and reason, and what was done.
+// One day of the plan: its session, zone, size and reason, and then how it went.
 import { capitalise } from '@passada/domain/format';
+import { isRace, isStrength } from '@passada/domain/plan';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,31 +13,46 @@ import Text from '../../../src/components/ui/Text';
 import Touchable from '../../../src/components/ui/Touchable';
 import { SPACE } from '../../../src/constants/layout';
 import { useText } from '../../../src/hooks/useText';
+import { describeDay, describeSize } from '../../../src/lib/plan/describe';
 import DayOutcome from './DayOutcome';
 import StartButton from './StartButton';
 
+// Up to this zone, a day's reason already says how it should feel.
+const EASY_ZONE = 2;
+
 function Summary({ day, tone }) {
-  const { format } = useText();
+  const words = useText();
+  const isOver = day.sessions.length > 0 && day.sessions.every(({ done }) => done);
   return (
     <Stack gap="xs">
-      <Row spread wrap gap="xs">
-        <Text variant="heading" tone={tone}>
+      <Row top wrap gap="xs">
+        <Text variant="heading" tone={tone} style={styles.title}>
           {day.title}
-          {day.durationMin > 0 && <Text tone="soft">{`  ${format.minutes(day.durationMin)}`}</Text>}
+          <Text tone="soft">{`  ${describeSize(day, words)}`}</Text>
         </Text>
         <DayChip day={day} />
       </Row>
-      <Text tone={tone ?? 'soft'}>{day.reason}</Text>
+      {!isOver && (
+        <Text tone={tone ?? 'soft'}>{day.isOpen ? describeDay(day, words) : day.reason}</Text>
+      )}
     </Stack>
   );
 }
 
-function ToDoToday({ day }) {
-  return day.sessions.map(
+function ToDoToday({ day, goesByFeel }) {
+  const { t } = useText();
+  // A duathlon's legs are started together.
+  const sessions = day.sessions.some(isRace) ? day.sessions.slice(0, 1) : day.sessions;
+  return sessions.map(
     (session, index) =>
       session.status === 'planned' && (
         <Stack key={index} gap="sm">
-          {session.sport !== 'strength' && session.steps.length > 1 && (
+          {goesByFeel && session.zone > EASY_ZONE && !isRace(session) && (
+            <Text variant="caption" tone={`zone${session.zone}`}>
+              {t(`zones.talkTest.${session.zone}`)}
+            </Text>
+          )}
+          {!isStrength(session) && session.steps.length > 1 && (
             <StepsPicture steps={session.steps} />
           )}
           <StartButton day={day} index={index} />
@@ -45,7 +61,7 @@ function ToDoToday({ day }) {
   );
 }
 
-export default function DayCard({ day, isToday }) {
+export default function DayCard({ day, isToday, goesByFeel }) {
   const { t, format } = useText();
   const { navigate } = useNavigation();
   const dimmed = day.status === 'before' ? 'secondary' : undefined;
@@ -67,14 +83,17 @@ export default function DayCard({ day, isToday }) {
       </View>
       <Stack gap="sm" grow>
         {day.sessions.length > 0 ? (
-          <Touchable onPress={() => navigate('Session', { date: day.date, index: 0 })}>
+          <Touchable
+            onPress={() => navigate('Session', { date: day.date, index: 0 })}
+            style={styles.summary}
+          >
             {summary}
           </Touchable>
         ) : (
           summary
         )}
         <DayOutcome day={day} />
-        {isToday && <ToDoToday day={day} />}
+        {isToday && <ToDoToday day={day} goesByFeel={goesByFeel} />}
       </Stack>
     </Card>
   );
@@ -90,4 +109,8 @@ const styles = StyleSheet.create({
   },
   dimmed: { backgroundColor: 'transparent' },
   date: { minWidth: 46, alignItems: 'center' },
+  // Reaches into the card's padding, so that a single line is still large enough for a thumb.
+  summary: { paddingVertical: SPACE.md, marginVertical: -SPACE.md },
+  // With less room than this left, the chip goes under the title.
+  title: { flexGrow: 1, flexBasis: 160 },
 });

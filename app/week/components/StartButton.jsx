@@ -1,4 +1,5 @@
-// Starts one of today's sessions: a guided recording, or the guided strength screen.
+// Starts one of today's sessions: a guided recording, the strength screen, or the race by its plan.
+import { isRace } from '@passada/domain/plan';
 import { useNavigation } from '@react-navigation/native';
 
 import Button from '../../../src/components/ui/Button';
@@ -10,6 +11,16 @@ export default function StartButton({ day, index }) {
   const { date, sessions } = day;
   const { sport } = sessions[index];
   const isNext = index === sessions.findIndex((session) => session.status === 'planned');
+
+  if (isRace(sessions[index])) {
+    return (
+      <Button
+        icon="flag"
+        label={t('raceScreen.plan')}
+        onPress={() => navigation.navigate('RaceDay', { date })}
+      />
+    );
+  }
 
   const start = () =>
     sport === 'strength'

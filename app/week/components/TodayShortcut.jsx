@@ -1,28 +1,27 @@
-// Late in the week today's card is out of sight, so this row above the days leads to its session.
+// Leads to today's session when a banner or the days before push its card out of sight.
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
-import List from '../../../src/components/ui/List';
+import Card from '../../../src/components/ui/Card';
 import ListRow from '../../../src/components/ui/ListRow';
 import { SPORT_ICONS } from '../../../src/constants/icons';
+import { SPACE } from '../../../src/constants/layout';
 import { useText } from '../../../src/hooks/useText';
+import { describeSize } from '../../../src/lib/plan/describe';
 
-const DAYS_IN_SIGHT = 3;
-
-export default function TodayShortcut({ days, today }) {
-  const { t, format } = useText();
+export default function TodayShortcut({ day, session, index }) {
+  const words = useText();
   const { navigate } = useNavigation();
-  const day = days.slice(DAYS_IN_SIGHT).find(({ date }) => date === today);
-  const session = day?.sessions.find(({ status }) => status === 'planned');
-  if (!session) return null;
-
   return (
-    <List>
+    <Card tone="action" style={styles.card}>
       <ListRow
         icon={SPORT_ICONS[session.sport]}
-        title={t('thisWeek.today', { title: session.title })}
-        detail={`${format.minutes(session.durationMin)} · ${t('zones.long', { zone: session.zone })}`}
-        onPress={() => navigate('Session', { date: today, index: day.sessions.indexOf(session) })}
+        title={words.t('thisWeek.today', { title: session.title })}
+        detail={`${describeSize(session, words)} · ${words.t('zones.long', { zone: session.zone })}`}
+        onPress={() => navigate('Session', { date: day.date, index })}
       />
-    </List>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACE.none } });

@@ -1,4 +1,5 @@
 // Deletes a workout that the athlete recorded, typed or imported, after asking.
+import { sourceName } from '@passada/domain/health/origins';
 import { OWN_SOURCES } from '@passada/domain/workouts/copy';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -9,9 +10,11 @@ import ListRow from '../../../src/components/ui/ListRow';
 import { useText } from '../../../src/hooks/useText';
 import { useDiscardUpload } from '../../../src/hooks/workouts/useUploadQueue';
 import { useDeleteWorkout } from '../../../src/hooks/workouts/useWorkout';
+import { describeCopy } from '../../../src/lib/workouts/describeCopy';
 
 export default function DeleteWorkout({ workout, isPending }) {
-  const { t } = useText();
+  const words = useText();
+  const { t } = words;
   const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
   const thenLeave = { onSuccess: () => navigation.goBack() };
@@ -19,9 +22,10 @@ export default function DeleteWorkout({ workout, isPending }) {
   const fromQueue = useDiscardUpload(workout.id, thenLeave);
   const removal = isPending ? fromQueue : fromServer;
 
-  const staying = workout.sources.filter((source) => !OWN_SOURCES.includes(source));
-  if (staying.length === workout.sources.length) return null;
-  const sources = staying.map((source) => t(`sources.${source}`)).join(', ');
+  const staying = workout.copies.filter(({ source }) => !OWN_SOURCES.includes(source));
+  const going = workout.copies.filter(({ source }) => OWN_SOURCES.includes(source));
+  if (!going.length) return null;
+  const sources = [...new Set(staying.map((copy) => sourceName(copy, t)))].join(', ');
 
   return (
     <>
@@ -44,7 +48,13 @@ export default function DeleteWorkout({ workout, isPending }) {
           error={removal.error}
           onConfirm={removal.mutate}
           onClose={() => setIsAsking(false)}
-        />
+        >
+          <List title={t('workouts.remove.going')}>
+            {going.map((copy, index) => (
+              <ListRow key={index} {...describeCopy(copy, workout, words)} />
+            ))}
+          </List>
+        </ConfirmSheet>
       )}
     </>
   );

@@ -1,11 +1,12 @@
-// How hard a workout felt, from 1 to 10. Tapping the chosen number clears it.
+// How hard a workout felt, from 1 to 10, as one row that fills up. Tapping the chosen one clears it.
 import { zoneOfEffort } from '@passada/domain/workouts/load';
 import { StyleSheet, View } from 'react-native';
 
 import Field from '../../../src/components/form/Field';
 import Text from '../../../src/components/ui/Text';
 import Touchable from '../../../src/components/ui/Touchable';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../../src/constants/layout';
+import { RADIUS, TOUCH_TARGET } from '../../../src/constants/layout';
+import { THEME_COLOURS } from '../../../src/constants/themes';
 import { themedStyles } from '../../../src/context/theme';
 import { useText } from '../../../src/hooks/useText';
 
@@ -16,30 +17,29 @@ export default function EffortField({ value, onChange, ...field }) {
   const { t } = useText();
   const zone = zoneOfEffort(value);
   const hint = value
-    ? `${t(`zones.names.${zone}`)}. ${t(`zones.talkTest.${zone}`)}`
+    ? `${value} · ${t(`zones.names.${zone}`)}. ${t(`zones.talkTest.${zone}`)}`
     : t('workouts.effort.hint');
 
   return (
     <Field {...field} hint={hint}>
-      <View role="radiogroup" aria-label={t('workouts.effort.question')} style={styles.grid}>
-        {EFFORTS.map((effort) => (
-          <Touchable
-            key={effort}
-            role="radio"
-            aria-label={t('workouts.effort.rating', { effort })}
-            aria-checked={effort === value}
-            onPress={() => onChange(effort === value ? null : effort)}
-            style={[styles.option, effort === value && styles.chosen]}
-          >
-            <Text
-              variant="heading"
-              tone={effort === value ? 'onFill' : `zone${zoneOfEffort(effort)}`}
-              centred
+      <View role="radiogroup" aria-label={t('workouts.effort.question')} style={styles.row}>
+        {EFFORTS.map((effort) => {
+          const isFilled = effort <= (value ?? 0);
+          return (
+            <Touchable
+              key={effort}
+              role="radio"
+              aria-label={t('workouts.effort.rating', { effort })}
+              aria-checked={effort === value}
+              onPress={() => onChange(effort === value ? null : effort)}
+              style={[styles.option, isFilled && styles[zoneOfEffort(effort)]]}
             >
-              {effort}
-            </Text>
-          </Touchable>
-        ))}
+              <Text variant="tiny" tone="soft" centred style={isFilled && styles.onFill}>
+                {effort}
+              </Text>
+            </Touchable>
+          );
+        })}
       </View>
     </Field>
   );
@@ -47,15 +47,18 @@ export default function EffortField({ value, onChange, ...field }) {
 
 const useStyles = themedStyles((theme) =>
   StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+    row: { flexDirection: 'row', gap: 3 },
     option: {
-      flexGrow: 1,
-      flexBasis: '17%',
+      flex: 1,
       minHeight: TOUCH_TARGET,
       justifyContent: 'center',
-      borderRadius: RADIUS.button,
-      backgroundColor: theme.wash,
+      borderRadius: RADIUS.bar,
+      backgroundColor: theme.track,
     },
-    chosen: { backgroundColor: theme.actionFill },
+    ...Object.fromEntries(
+      Object.entries(theme.zoneFills).map(([zone, backgroundColor]) => [zone, { backgroundColor }]),
+    ),
+    // Zone colours are light in both themes.
+    onFill: { color: THEME_COLOURS.light.tones.text },
   }),
 );

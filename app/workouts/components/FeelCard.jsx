@@ -8,7 +8,8 @@ import { useText } from '../../../src/hooks/useText';
 import { useEditWorkout } from '../../../src/hooks/workouts/useWorkout';
 import EffortField from './EffortField';
 
-export default function FeelCard({ workout }) {
+/** The coach can't read a workout that `isPending` upload. */
+export default function FeelCard({ workout, isPending }) {
   const { t, format } = useText();
   const navigation = useNavigation();
   const edit = useEditWorkout(workout.id);
@@ -29,7 +30,14 @@ export default function FeelCard({ workout }) {
         />
         <ErrorBanner error={edit.error} />
       </Card>
-      <Button icon="chatbubbles" label={t('workouts.report.ask')} onPress={askCoach} />
+      {!isPending && (
+        <Button
+          variant="secondary"
+          icon="chatbubbles-outline"
+          label={t('workouts.report.ask')}
+          onPress={askCoach}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-// The two buttons above the list of workouts.
+// The buttons above the list of workouts.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -6,25 +6,27 @@ import Button from '../../../src/components/ui/Button';
 import Row from '../../../src/components/ui/Row';
 import { useText } from '../../../src/hooks/useText';
 
+const ACTIONS = [
+  { name: 'add', icon: 'add', screen: 'AddWorkout' },
+  { name: 'import', icon: 'download-outline', screen: 'ImportFiles' },
+  { name: 'progress', icon: 'trending-up', screen: 'Progress' },
+];
+
 export default function ListActions() {
   const { t } = useText();
   const { navigate } = useNavigation();
   return (
     <Row wrap>
-      <Button
-        style={styles.button}
-        variant="secondary"
-        icon="add"
-        label={t('workouts.list.add')}
-        onPress={() => navigate('AddWorkout')}
-      />
-      <Button
-        style={styles.button}
-        variant="secondary"
-        icon="trending-up"
-        label={t('workouts.list.progress')}
-        onPress={() => navigate('Progress')}
-      />
+      {ACTIONS.map(({ name, icon, screen }) => (
+        <Button
+          key={name}
+          style={styles.button}
+          variant="secondary"
+          icon={icon}
+          label={t(`workouts.list.${name}`)}
+          onPress={() => navigate(screen)}
+        />
+      ))}
     </Row>
   );
 }

@@ -20,6 +20,11 @@ export default function NoWorkouts() {
         label={t('workouts.list.connect')}
         onPress={() => navigate('Devices')}
       />
+      <Button
+        variant="secondary"
+        label={t('workouts.list.bringHistory')}
+        onPress={() => navigate('ImportFiles')}
+      />
     </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 // Each kilometre or mile as a bar: the longer, the faster.
 import { UNITS } from '@passada/domain/units';
+import { speedOf } from '@passada/domain/workouts/metrics';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,14 +15,13 @@ import { useText } from '../../../src/hooks/useText';
 
 const SHOWN_AT_FIRST = 15;
 
-const speedOf = (split) => split.distanceM / Math.max(split.durationS, 1);
-
 function Split({ split, number, sport, fastestMps }) {
   const styles = useStyles();
   const { format } = useText();
   const part = UNITS[format.units].distance.fromMetric(split.distanceM);
+  const speedMps = speedOf(split) ?? 0;
   // Splits differ by a few percent, which only shows when the share is cubed.
-  const width = `${Math.max(100 * (speedOf(split) / fastestMps) ** 3, 6)}%`;
+  const width = `${Math.max(100 * (speedMps / fastestMps) ** 3, 6)}%`;
   return (
     <Row accessible>
       <Text tone="secondary" style={styles.number}>
@@ -30,7 +30,9 @@ function Split({ split, number, sport, fastestMps }) {
       <Stack grow>
         <View style={[styles.bar, { width }]} />
       </Stack>
-      <Text variant="strong">{format.parts.paceOrSpeed(speedOf(split), sport).value}</Text>
+      <Text variant="strong">
+        {speedMps ? format.parts.paceOrSpeed(speedMps, sport).value : '–'}
+      </Text>
       {split.avgHr && (
         <Text variant="caption" tone="secondary" style={styles.heartRate}>
           {format.heartRate(split.avgHr)}
@@ -44,9 +46,9 @@ export default function SplitsCard({ workout }) {
   const { t, format } = useText();
   const [showsAll, setShowsAll] = useState(false);
   const splits = workout.splits?.[format.units] ?? [];
-  if (splits.length < 2) return null;
+  if (splits.length < 2 || !splits.some(speedOf)) return null;
   const shown = showsAll ? splits : splits.slice(0, SHOWN_AT_FIRST);
-  const fastestMps = Math.max(...splits.map(speedOf));
+  const fastestMps = Math.max(...splits.map((split) => speedOf(split) ?? 0));
 
   return (
     <Card title={t(`workouts.report.splits.${format.units}`)}>

@@ -18,16 +18,16 @@ function nameOf(weekStart, today, { t, format }) {
 }
 
 export default function WeekHeading({ week }) {
-  const text = useText();
+  const words = useText();
   const today = useToday();
   return (
     <Row style={styles.heading}>
       <Text variant="label" tone="soft" role="heading" aria-level={2} grow>
-        {nameOf(week.weekStart, today, text)}
+        {nameOf(week.weekStart, today, words)}
       </Text>
       {week.totalS >= 60 && (
         <Text variant="label" tone="soft">
-          {text.format.hoursAndMinutes(week.totalS / 60)}
+          {words.format.hoursAndMinutes(week.totalS / 60)}
         </Text>
       )}
     </Row>

@@ -1,4 +1,5 @@
-// What the athlete can change about a stored workout. Each row opens its own sheet.
+// What the athlete can change about a workout.
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import ExportGpxButton from '../../../src/components/files/ExportGpxButton';
@@ -6,39 +7,38 @@ import ErrorBanner from '../../../src/components/ui/ErrorBanner';
 import List from '../../../src/components/ui/List';
 import ListRow from '../../../src/components/ui/ListRow';
 import SwitchRow from '../../../src/components/ui/SwitchRow';
-import { SPORT_ICONS } from '../../../src/constants/icons';
 import { useText } from '../../../src/hooks/useText';
 import { useSessionChoice } from '../../../src/hooks/workouts/useSessionChoice';
 import { useEditWorkout } from '../../../src/hooks/workouts/useWorkout';
 import NoteSheet from './NoteSheet';
 import SessionSheet, { sessionName } from './SessionSheet';
-import SportSheet from './SportSheet';
-import TrimSheet from './TrimSheet';
 
-const SHEETS = { note: NoteSheet, sport: SportSheet, session: SessionSheet, trim: TrimSheet };
+const SHEETS = { note: NoteSheet, session: SessionSheet };
 
-export default function WorkoutEdits({ workout }) {
+export default function WorkoutEdits({ workout, isPending }) {
   const { t, format } = useText();
+  const { navigate } = useNavigation();
+  const { params } = useRoute();
   const [open, setOpen] = useState(null);
   const edit = useEditWorkout(workout.id);
   const { sessions, completed } = useSessionChoice(workout);
-  const { sport, note, recording } = workout;
+  const { note } = workout;
   const OpenSheet = SHEETS[open];
 
   return (
     <>
       <List title={t('workouts.edit.title')}>
         <ListRow
-          icon="create-outline"
+          icon="document-text-outline"
           title={t(note ? 'fields.note' : 'workouts.edit.addNote')}
           detail={note}
           onPress={() => setOpen('note')}
         />
         <ListRow
-          icon={SPORT_ICONS[sport]}
-          title={t('fields.sport')}
-          detail={t(`sports.${sport}`)}
-          onPress={() => setOpen('sport')}
+          icon="create-outline"
+          title={t('workouts.edit.correct')}
+          detail={t(workout.trim ? 'workouts.edit.correctMeasured' : 'workouts.edit.correctTotals')}
+          onPress={() => navigate('EditWorkout', { id: params.id })}
         />
         {sessions.length > 0 && !workout.excluded && (
           <ListRow
@@ -46,18 +46,6 @@ export default function WorkoutEdits({ workout }) {
             title={t('workouts.edit.countsFor')}
             detail={completed ? sessionName(completed, format) : t('workouts.edit.extra')}
             onPress={() => setOpen('session')}
-          />
-        )}
-        {recording && (
-          <ListRow
-            icon="cut-outline"
-            title={t('workouts.trim.title')}
-            detail={
-              recording.durationS < recording.untrimmedS
-                ? t('workouts.trim.trimmed', { time: format.duration(recording.untrimmedS) })
-                : t('workouts.trim.offer')
-            }
-            onPress={() => setOpen('trim')}
           />
         )}
         <SwitchRow
@@ -69,7 +57,7 @@ export default function WorkoutEdits({ workout }) {
         />
       </List>
       <ErrorBanner error={edit.error} />
-      <ExportGpxButton workout={workout} />
+      {!isPending && <ExportGpxButton workout={workout} />}
       {OpenSheet && <OpenSheet workout={workout} onClose={() => setOpen(null)} />}
     </>
   );

@@ -17,15 +17,17 @@ import { SPACE } from '../../../src/constants/layout';
 import { useText } from '../../../src/hooks/useText';
 import { mainFigures } from '../../../src/lib/workouts/figures';
 
-function statusOf({ refusal, isPending, excluded }) {
+function statusOf({ refusal, isPending, excluded, overlap, isRace }) {
   if (refusal) return { name: 'refused', tone: 'danger', icon: 'warning' };
   if (isPending) return { name: 'pending', tone: 'action', icon: 'cloud-upload-outline' };
-  return excluded ? { name: 'excluded', icon: 'eye-off-outline' } : null;
+  if (excluded) return { name: 'excluded', icon: 'eye-off-outline' };
+  if (overlap) return { name: 'overlaps', icon: 'copy-outline' };
+  return isRace ? { name: 'race', tone: 'good', icon: 'flag' } : null;
 }
 
 export default function WorkoutRow({ workout }) {
-  const text = useText();
-  const { t, format } = text;
+  const words = useText();
+  const { t, format } = words;
   const { navigate } = useNavigation();
   const status = statusOf(workout);
 
@@ -42,7 +44,7 @@ export default function WorkoutRow({ workout }) {
             {`${capitalise(format.day(workout.date))} · ${sourceName(workout, t)}`}
           </Text>
           <Row wrap style={styles.figures}>
-            {mainFigures(workout, text).map(({ label, value, unit }) => (
+            {mainFigures(workout, words).map(({ label, value, unit }) => (
               <Figure key={label} variant="figureSmall" value={value} unit={unit} />
             ))}
             {status && (

@@ -2,6 +2,7 @@
 import { createHmac } from 'node:crypto';
 
 import { DAY_MS, daysBetween } from '@passada/domain/calendar';
+import { VENDORS } from '@passada/domain/devices/catalogue';
 
 import {
   daysSince,
@@ -108,7 +109,7 @@ function serveApi(api, { clock, withdraw }) {
 }
 
 export const polar = {
-  id: 'vendorA',
+  id: VENDORS.polar,
   name: 'Polar',
   settings: { WEBHOOK_SECRET },
   oauth: {

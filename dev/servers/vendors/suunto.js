@@ -2,6 +2,7 @@
 import { createHmac } from 'node:crypto';
 
 import { DAY_MS } from '@passada/domain/calendar';
+import { VENDORS } from '@passada/domain/devices/catalogue';
 
 import { daysSince, fileOf, hexOf, OFFSET, timeWithOffset, workoutsOf } from './members.js';
 import { pageOf, serveGuides } from './suuntoGuides.js';
@@ -12,13 +13,14 @@ const SETTINGS = {
   APP_NAME: 'Passada',
 };
 const ACTIVITY_IDS = { run: 1, cycle: 2, walk: 0, duathlon: 93 };
+const RESTING_SHARE = 0.75;
 
 const keyOf = (workout) => hexOf(workout.startAt, 24);
 const gatewayRefusal = (code) => (reply) => reply.code(401).send(`Access denied. (${code})\n`);
 
 const workoutOf = (workout) => ({
   workoutKey: keyOf(workout),
-  activityId: ACTIVITY_IDS[workout.sport],
+  activityId: workout.activityId ?? ACTIVITY_IDS[workout.sport],
   startTime: Date.parse(workout.startAt),
   timeOffsetInMinutes: OFFSET.minutes,
   totalTime: workout.durationS,
@@ -28,11 +30,10 @@ const workoutOf = (workout) => ({
   hrdata: { workoutAvgHR: workout.avgHr, workoutMaxHR: workout.maxHr, max: 205 },
 });
 
-const sleepOf = (day) => ({
-  timestamp: timeWithOffset(day.asleepAt),
-  entryData: {
-    BedtimeStart: timeWithOffset(day.asleepAt),
-    BedtimeEnd: timeWithOffset(day.wokeAt),
+/** Live, a night comes again as it grows, first as a nap, and has no bedtimes. */
+function sleepsOf(day) {
+  const start = timeWithOffset(day.asleepAt);
+  const whole = {
     Duration: (Date.parse(day.wokeAt) - Date.parse(day.asleepAt)) / 1000,
     DeepSleepDuration: day.secondsIn('deep'),
     LightSleepDuration: day.secondsIn('light'),
@@ -42,8 +43,12 @@ const sleepOf = (day) => ({
     AvgHRV: day.hrv,
     MaxSpo2: day.spo2 / 100,
     IsNap: false,
-  },
-});
+  };
+  return [{ Duration: 5400, IsNap: true }, whole].map((entry) => ({
+    timestamp: start,
+    entryData: { DateTime: start, SleepId: Date.parse(start) / 1000, ...entry },
+  }));
+}
 
 function statisticOf(name, days, valueOf) {
   const samples = days.map((day) => ({
@@ -69,25 +74,25 @@ function serveApi(api, { clock, withdraw }) {
   );
   api.get('/v3/workouts/:key/fit', async ({ member, params }, reply) => {
     const workout = workoutsOf(member, 0, clock.now()).find((one) => keyOf(one) === params.key);
-    return workout ? fileOf(workout) : reply.code(404).send();
+    return workout ? fileOf(workout) : reply.code(403).send();
   });
   api.get('/247samples/sleep', async ({ query }, reply) =>
     query.to - query.from <= 28 * DAY_MS
-      ? daysSince(Number(query.from), clock.now()).map(sleepOf)
+      ? daysSince(Number(query.from), clock.now()).flatMap(sleepsOf)
       : reply.code(400).send(),
   );
   api.get('/247samples/daily-activity-statistics', async ({ query }) => {
     const days = daysSince(query.startdate, clock.now());
     return [
       statisticOf('stepcount', days, (day) => day.steps),
-      statisticOf('energyconsumption', days, (day) => day.caloriesOut * 4184),
+      statisticOf('energyconsumption', days, (day) => day.caloriesOut * (1 - RESTING_SHARE) * 4184),
     ];
   });
   serveGuides(api, SETTINGS.APP_NAME);
 }
 
 export const suunto = {
-  id: 'vendorC',
+  id: VENDORS.suunto,
   name: 'Suunto',
   settings: SETTINGS,
   oauth: {

@@ -4,6 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { strFromU8, unzipSync } from 'fflate';
 
 const TEXT_LIMITS = { name: 60, description: 256, shortDescription: 23, url: 256, externalId: 64 };
+const FIELDS = ['heartRate', 'pace', 'speed', 'power', 'stepDurationCountdown'];
+const TARGETS = ['targetHeartRate', 'targetPace', 'targetSpeed', 'targetPower'];
 
 const answer = (payload) => ({ error: null, payload, metadata: {} });
 const refusal = (description) => ({ error: { description }, payload: null, metadata: {} });
@@ -13,12 +15,17 @@ export const pageOf = (items, { offset = 0, limit = 50 }) =>
 
 const fits = (text, limit) => new RegExp(`^[ -~]{1,${limit}}$`).test(text ?? '');
 
-const isGoodStep = ({ title, fields, transitions }) =>
+function isGoodField({ type, min, max }) {
+  if (!type.startsWith('target')) return FIELDS.includes(type);
+  const isWhole = type !== 'targetHeartRate' || [min, max].every(Number.isInteger);
+  return TARGETS.includes(type) && isWhole && min <= max;
+}
+
+const isGoodStep = ({ title, fields, transitions, notification }) =>
   fits(title, 13) &&
   transitions.length > 0 &&
-  fields.every(
-    ({ type, min, max }) => type !== 'targetHeartRate' || [min, max].every(Number.isInteger),
-  );
+  fields.every(isGoodField) &&
+  (!notification || (fits(notification.title, 13) && fits(notification.text, 54)));
 
 function guideIn(zip, appName) {
   const files = unzipSync(zip);

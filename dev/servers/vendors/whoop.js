@@ -2,11 +2,17 @@
 import { createHmac, randomUUID } from 'node:crypto';
 
 import { daysBetween } from '@passada/domain/calendar';
+import { VENDORS } from '@passada/domain/devices/catalogue';
 
 import { daysSince, hexOf, OFFSET, workoutsOf } from './members.js';
 import { CLIENT } from './oauth.js';
 
-const SPORTS = { run: 'running', cycle: 'mountain-biking', walk: 'hiking/rucking' };
+const SPORTS = {
+  run: 'running',
+  cycle: 'mountain-biking',
+  walk: 'hiking/rucking',
+  strength: 'weightlifting_msk',
+};
 
 const uuidOf = (text) => hexOf(text, 32).replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 const cycleIdOf = (day) => daysBetween('2000-01-01', day.date);
@@ -102,7 +108,7 @@ function serveApi(api, { clock, withdraw }) {
 }
 
 export const whoop = {
-  id: 'vendorB',
+  id: VENDORS.whoop,
   name: 'WHOOP',
   oauth: {
     authorizePath: '/oauth/oauth2/auth',

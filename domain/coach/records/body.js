@@ -1,6 +1,9 @@
 // Heart rate zones and health readings, as records for the fact sheet.
-import { formatReading } from '../../health/format.js';
-import { mean } from '../../numbers.js';
+import { formatReading, readingName } from '../../health/format.js';
+import { summaryOf } from '../../health/summary.js';
+import { spanOf } from './training.js';
+
+const USUAL_WITHIN = 0.025;
 
 export const zonesRecord = ({ t, format, athlete: { zones, zoneBasis } }) => ({
   kind: 'zones',
@@ -17,52 +20,51 @@ export const zonesRecord = ({ t, format, athlete: { zones, zoneBasis } }) => ({
 });
 
 function againstNormal({ value, normal }) {
-  if (typeof normal !== 'number') return undefined;
-  if (value === normal) return 'at the normal';
-  return value > normal ? 'above the normal' : 'below the normal';
+  if (Math.abs(value - normal) <= USUAL_WITHIN * Math.abs(normal)) return 'usual';
+  return value > normal ? 'above' : 'below';
 }
 
-/** Takes a day's reading, or a card with its normal. */
+/** Takes a day's reading, a card with its normal, or a value from the profile, which has no date. */
 export function readingRecord(reading, { t, format }) {
-  const name = t(`readings.${reading.kind}`);
+  const { id, kind, date, normal, normal2, weeklyAverage, band } = reading;
+  const name = readingName(reading, t);
   const write = (values) => formatReading({ ...reading, ...values }, format);
-  const hint = againstNormal(reading);
+  const hasNormal = Number.isFinite(normal);
   return {
     kind: 'reading',
-    id: reading.id,
-    date: reading.date,
-    subject: reading.kind,
-    title: `${name} · ${format.day(reading.date)}`,
-    hint,
+    id,
+    date,
+    subject: kind,
+    title: `${name} · ${date ? format.day(date) : t('records.profile')}`,
     figures: {
       value: { label: name, text: write() },
-      normal: hint && write({ value: reading.normal, value2: reading.normal2 }),
-      weeklyAverage: reading.weeklyAverage && write(reading.weeklyAverage),
+      normal: hasNormal && write({ value: normal, value2: normal2 }),
+      weeklyAverage: weeklyAverage && write(weeklyAverage),
     },
     words: {
       name,
-      date: format.dayMonth(reading.date),
-      band: reading.band && t(`bands.${reading.band}`),
+      date: date && format.dayMonth(date),
+      comparison: hasNormal && t(`facts.againstNormal.${againstNormal(reading)}`),
+      band: band && t(`bands.${band}`),
     },
   };
 }
 
-/** Sums up several days of one kind, given oldest first. */
-export function trendRecord(days, { t, format }) {
+/** Sums up every reading of some days of one kind, given oldest first. */
+export function trendRecord(days, { t, format, today }) {
   const last = days.at(-1);
-  const byValue = [...days].sort((a, b) => a.value - b.value);
-  const meanOf = (field) => mean(days.map((day) => day[field]));
-  const span = `${format.dayMonthShort(days[0].date)} – ${format.dayMonthShort(last.date)}`;
+  const name = readingName(last, t);
+  const period = spanOf({ from: days[0].date, to: last.date }, { format, today });
+  const { average, lowest, highest } = summaryOf(days, today);
+  const write = (values) => formatReading({ ...last, ...values }, format);
   return {
     kind: 'trend',
     id: last.id,
+    from: days[0].date,
+    date: last.date,
     subject: last.kind,
-    title: `${t(`readings.${last.kind}`)} · ${span}`,
-    figures: {
-      average: formatReading({ ...last, value: meanOf('value'), value2: meanOf('value2') }, format),
-      lowest: formatReading(byValue[0], format),
-      highest: formatReading(byValue.at(-1), format),
-    },
-    words: { name: t(`readings.${last.kind}`), period: span },
+    title: `${name} · ${period}`,
+    figures: { average: write(average), lowest: write(lowest), highest: write(highest) },
+    words: { name, period },
   };
 }

@@ -1,62 +1,66 @@
-// The week, its days, proposals, load and the race, as records for the fact sheet.
-import { daysBetween } from '../../calendar.js';
+// The week, its days, proposals and load, as records for the fact sheet.
 
-const NEARBY = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const sessionOf = ({ title, durationMin }, format) =>
+  durationMin ? `${title}, ${format.minutes(durationMin)}` : title;
 
-const sessionOf = (day, format) =>
-  day.durationMin ? `${day.title}, ${format.minutes(day.durationMin)}` : day.title;
+const listOf = (days, format) =>
+  days.map((day) => `${format.weekday(day.date)}: ${sessionOf(day, format)}`).join('; ');
 
-export function dayRecord(day, week, { t, format, today, athlete }) {
-  const zone = day.type !== 'strength' && athlete.zones[day.zone - 1];
+// These would tell the model how the athlete answered the questions on injury and conditions.
+const withoutHealthAnswers = (text, t) =>
+  text.replace(t('plan.weekReasons.gentle'), '').replace(t('plan.limits.gentle'), '').trim();
+
+export function dayRecord(day, week, { t, format, athlete, plan }) {
+  const [session = {}] = day.sessions;
+  const zone = session.type !== 'strength' && athlete.zones[session.zone - 1];
   return {
     kind: 'day',
     id: week.id,
     date: day.date,
-    subject: day.sessions[0]?.sport,
+    subject: session.sport,
     title: t('records.day', { day: format.day(day.date) }),
-    hint: [NEARBY[daysBetween(today, day.date)], day.status].filter(Boolean).join(', '),
+    hint: day.status,
     figures: {
       plannedTime: day.durationMin && format.minutes(day.durationMin),
-      targetHr: zone && format.heartRateBand(zone),
+      target: session.target && format.target(session.target),
+      targetHr: zone && !plan.goesByFeel && format.heartRateBand(zone),
+      distance: day.distanceM && format.roughDistance(day.distanceM),
     },
     words: {
       session: day.title,
-      zone: day.zone && day.zoneLine,
       weekday: format.weekday(day.date),
+      effort: zone && plan.goesByFeel && t(`zones.talkWords.${zone.index}`),
       reason: day.reason,
+      purpose: session.purpose,
+      fuel: session.fuel,
     },
   };
 }
 
 export function weekRecord(week, { t, format, today }) {
   const sessions = week.days.flatMap((day) => day.sessions);
-  const count = (status) => format.count(sessions.filter((one) => one.status === status).length);
+  const countOf = (status) => sessions.filter((one) => one.status === status).length;
+  const toCome = week.days.filter(({ status }) => status === 'planned');
   return {
     kind: 'week',
     id: week.id,
     date: week.weekStart,
     title: t('records.week', { day: format.dayMonthShort(week.weekStart) }),
-    hint: `the approved plan, ${week.kind}`,
     figures: {
       plannedTime: format.minutes(week.plannedMin),
-      plannedLoad: format.load(week.plannedLoad),
-      sessions: format.count(sessions.length),
       ...(week.weekStart <= today && {
         doneTime: format.minutes(week.doneMin),
-        doneLoad: format.load(week.doneLoad),
-        doneSessions: count('done'),
-        missedSessions: count('missed'),
+        doneSessions: t('facts.done', { done: countOf('done'), count: sessions.length }),
+        missedSessions: countOf('missed') && t('facts.missed', { count: countOf('missed') }),
       }),
+      plannedLoad: format.load(week.plannedLoad),
     },
-    words: { reason: week.reason },
+    words: { toCome: listOf(toCome, format), reason: withoutHealthAnswers(week.reason, t) },
   };
 }
 
 export function proposalRecord(proposal, { t, format }) {
   const { figures, days, changes } = proposal;
-  const changed = days
-    .filter((day) => changes.includes(day.date))
-    .map((day) => `${format.weekday(day.date)}: ${sessionOf(day, format)}`);
   return {
     kind: 'proposal',
     id: proposal.id,
@@ -64,15 +68,18 @@ export function proposalRecord(proposal, { t, format }) {
     title: t('records.proposal', { day: format.dayMonthShort(proposal.weekStart) }),
     hint: proposal.status === 'pending' ? 'waits for Approve or Reject' : proposal.status,
     figures: {
-      plannedLoad: format.load(figures.plannedLoad),
       plannedTime: format.minutes(figures.plannedMin),
+      plannedLoad: format.load(figures.plannedLoad),
       targetLoad: figures.targetLoad && format.load(figures.targetLoad),
       factor: figures.factor && format.factor(figures.factor),
     },
     words: {
-      changes: changed.join('; '),
-      reason: proposal.reason,
-      limits: figures.limits.map((limit) => limit.text).join(' '),
+      changes: listOf(
+        days.filter(({ date }) => changes.includes(date)),
+        format,
+      ),
+      reason: withoutHealthAnswers(proposal.reason, t),
+      limits: withoutHealthAnswers(figures.limits.map((limit) => limit.text).join(' '), t),
       advice: proposal.advice?.text,
     },
   };
@@ -86,15 +93,4 @@ export const loadRecord = ({ acuteLoad, chronicLoad, ratio }, { t, format }) => 
     chronicLoad: format.load(chronicLoad),
     ratio: ratio && format.factor(ratio),
   },
-});
-
-export const raceRecord = (race, { t, format, today }) => ({
-  kind: 'race',
-  date: race.date,
-  title: t('records.race', { day: format.day(race.date) }),
-  figures: {
-    distance: format.distance(race.distanceM),
-    daysToGo: race.date > today && format.count(daysBetween(today, race.date)),
-  },
-  words: { name: race.name, date: format.dayMonth(race.date) },
 });

@@ -2,17 +2,18 @@
 import { sum } from '../../numbers.js';
 import { describeBest } from '../../progress/bests.js';
 import { UNITS } from '../../units.js';
+import { metricsOf, speedOf } from '../../workouts/metrics.js';
 
-const speedOf = ({ distanceM, durationS }) => distanceM / durationS;
-
-const paceFigure = (workout, format) => ({
-  [workout.sport === 'cycle' ? 'speed' : 'pace']:
-    workout.distanceM && format.paceOrSpeed(speedOf(workout), workout.sport),
-});
+function paceFigure(workout, format) {
+  const speedMps = speedOf(workout);
+  const name = workout.sport === 'cycle' ? 'speed' : 'pace';
+  return { [name]: speedMps && format.paceOrSpeed(speedMps, workout.sport) };
+}
 
 function splitFigures({ splits, sport }, format) {
   const wholeM = Math.floor(UNITS[format.units].distance.size);
-  const speeds = splits?.[format.units].filter((one) => one.distanceM >= wholeM).map(speedOf) ?? [];
+  const whole = splits?.[format.units].filter((one) => one.distanceM >= wholeM) ?? [];
+  const speeds = whole.flatMap((split) => speedOf(split) ?? []);
   if (speeds.length < 2) return {};
   return {
     firstSplit: format.paceOrSpeed(speeds[0], sport),
@@ -32,97 +33,119 @@ const zoneFigures = ({ zoneSeconds }, { t, format }) =>
     ]),
   );
 
-export const workoutRecord = (workout, { t, format }) => ({
-  kind: 'workout',
-  id: workout.id,
-  date: workout.date,
-  subject: workout.sport,
-  title: `${t(`sports.${workout.sport}`)} · ${format.day(workout.date)}`,
-  hint: workout.excluded ? 'done, but excluded from training' : 'done',
-  figures: {
-    distance: workout.distanceM && format.distance(workout.distanceM),
-    duration: format.duration(workout.durationS),
-    ...paceFigure(workout, format),
-    avgHr: workout.avgHr && format.heartRate(workout.avgHr),
-    load: workout.load && {
-      label: t(workout.isLoadEstimated ? 'facts.estimatedLoad' : 'facts.load'),
-      text: format.load(workout.load),
-    },
-  },
-  words: { date: format.dayMonth(workout.date) },
+const reviewWords = ({ verdict, findings, next }, t) => ({
+  verdict: verdict && t(`review.verdicts.${verdict}`),
+  review: findings.map(({ text }) => text).join(' '),
+  nextTime: next,
 });
 
-/** A workout with everything that its report shows. */
-export function reportRecord(workout, { t, format }) {
-  const record = workoutRecord(workout, { t, format });
-  const figures = {
-    ...record.figures,
-    maxHr: workout.maxHr && format.heartRate(workout.maxHr),
-    ...zoneFigures(workout, { t, format }),
-    ...splitFigures(workout, format),
-    ascent: workout.ascentM && format.elevation(workout.ascentM),
-    power: workout.avgPowerW && format.power(workout.avgPowerW),
-    cadence: workout.cadence && format.cadence(workout.cadence, workout.sport),
-    calories: workout.calories && format.calories(workout.calories),
+/** Takes a workout from the list, or its whole report with the review. */
+export function workoutRecord(workout, { t, format }) {
+  const { distance, duration, ...others } = Object.fromEntries(
+    metricsOf(workout).map(({ name, measure, value }) => [
+      name,
+      value > 0 && format[measure](value, workout.sport),
+    ]),
+  );
+  return {
+    kind: 'workout',
+    id: workout.id,
+    date: workout.date,
+    subject: workout.sport,
+    title: `${t(`sports.${workout.sport}`)} · ${format.day(workout.date)}`,
+    hint: workout.excluded ? 'excluded from training' : null,
+    note: workout.note,
+    figures: {
+      distance,
+      duration,
+      ...paceFigure(workout, format),
+      ...others,
+      load: workout.load && {
+        label: t(workout.isLoadEstimated ? 'facts.estimatedLoad' : 'facts.load'),
+        text: format.load(workout.load),
+      },
+      ...zoneFigures(workout, { t, format }),
+      ...splitFigures(workout, format),
+    },
+    words: {
+      date: format.dayMonth(workout.date),
+      ...(workout.review && reviewWords(workout.review, t)),
+    },
   };
-  return { ...record, figures, note: workout.note };
 }
 
 export function totalsOf(workouts, { from, to, sport }) {
-  const counted = workouts.filter((one) => !one.excluded && (!sport || one.sport === sport));
+  const all = workouts.filter((one) => !one.excluded);
+  const counted = all.filter((one) => one.sport === sport);
   const total = (field) => sum(counted, (workout) => workout[field] ?? 0);
   const [distanceM, durationS, load] = ['distanceM', 'durationS', 'load'].map(total);
   const measuredS = sum(counted, (workout) => (workout.distanceM ? workout.durationS : 0));
-  return { from, to, sport, count: counted.length, distanceM, durationS, load, measuredS };
+  const allSportsS = sum(all, (workout) => workout.durationS);
+  return {
+    from,
+    to,
+    sport,
+    count: counted.length,
+    distanceM,
+    durationS,
+    load,
+    measuredS,
+    allSportsS,
+  };
 }
 
-function spanOf({ from, to }, { format, today }) {
-  const write = from.slice(0, 4) === today.slice(0, 4) ? format.dayMonthShort : format.date;
-  return from === to ? write(from) : `${write(from)} – ${write(to)}`;
+export function spanOf({ from, to }, { format, today }) {
+  const isOfThisYear = to.slice(0, 4) === today.slice(0, 4);
+  const [first, last] = isOfThisYear
+    ? [from, to].map(format.dayMonthShort)
+    : [format.dayMonth(from), format.date(to)];
+  return from === to ? last : `${first} – ${last}`;
 }
 
 const TOTALS = {
-  workouts: ['count', (count, format) => format.count(count)],
-  distance: ['distanceM', (metres, format) => format.distance(metres)],
-  duration: ['durationS', (seconds, format) => format.hoursAndMinutes(seconds / 60)],
-  load: ['load', (load, format) => format.load(load)],
+  distance: ['distanceM', (metres, { format }) => format.distance(metres)],
+  duration: ['durationS', (seconds, { format }) => format.hoursAndMinutes(seconds / 60)],
+  workouts: ['count', (count, { t }) => t('facts.workoutCount', { count })],
+  load: ['load', (load, { format }) => format.load(load)],
 };
 
-const eachTotal = (figureOf) =>
-  Object.fromEntries(
-    Object.entries(TOTALS).map(([name, [field, write]]) => [
-      name,
-      figureOf({ name, field, write }),
-    ]),
-  );
-
-export const totalsRecord = (totals, { t, format, today }) => ({
+export const totalsRecord = (totals, words) => ({
   kind: 'totals',
-  title: `${t(totals.sport ? `sports.${totals.sport}` : 'records.totals')} · ${spanOf(totals, { format, today })}`,
-  hint: 'sums of the workouts done',
+  from: totals.from,
+  date: totals.to,
+  subject: totals.sport,
+  title: `${words.t(`sports.${totals.sport}`)} · ${spanOf(totals, words)}`,
   figures: {
-    ...eachTotal(({ field, write }) => write(totals[field], format)),
-    ...(totals.sport && paceFigure({ ...totals, durationS: totals.measuredS }, format)),
+    ...Object.fromEntries(
+      Object.entries(TOTALS).map(([name, [field, write]]) => [name, write(totals[field], words)]),
+    ),
+    ...paceFigure({ ...totals, durationS: totals.measuredS }, words.format),
+    allSports:
+      totals.allSportsS > totals.durationS && words.format.hoursAndMinutes(totals.allSportsS / 60),
   },
-  words: { period: spanOf(totals, { format, today }) },
+  words: { sport: words.t(`sports.${totals.sport}`), period: spanOf(totals, words) },
 });
 
 /** Each difference carries its own "more" or "less", so that a model can't turn it around. */
-export const comparisonRecord = (first, second, { t, format, today }) => ({
-  kind: 'comparison',
-  title: t('records.comparison', {
-    first: spanOf(first, { format, today }),
-    second: spanOf(second, { format, today }),
-  }),
-  hint: 'how the first period differs from the second',
-  figures: eachTotal(({ name, field, write }) => {
+export function comparisonRecord(first, second, words) {
+  const { t } = words;
+  function differenceIn(name) {
+    const [field, write] = TOTALS[name];
     const gap = first[field] - second[field];
-    return {
-      label: t('facts.difference', { of: t(`facts.${name}`) }),
-      text: t(gap < 0 ? 'facts.less' : 'facts.more', { amount: write(Math.abs(gap), format) }),
-    };
-  }),
-});
+    return t(gap < 0 ? 'facts.less' : 'facts.more', { amount: write(Math.abs(gap), words) });
+  }
+  return {
+    kind: 'comparison',
+    from: first.from,
+    date: first.to,
+    title: t('records.comparison', {
+      sport: t(`sports.${first.sport}`),
+      period: spanOf(second, words),
+    }),
+    figures: { distance: differenceIn('distance'), duration: differenceIn('duration') },
+    words: { period: spanOf(first, words) },
+  };
+}
 
 export function bestRecord(best, { t, format }) {
   const { name, figure } = describeBest(best, { t, format });

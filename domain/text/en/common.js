@@ -1,3 +1,5 @@
+import { VENDORS } from '../../devices/catalogue.js';
+
 export default {
   sports: {
     run: 'Run',
@@ -10,9 +12,9 @@ export default {
   sources: {
     phone: 'Phone recording',
     healthStore: 'Health store',
-    vendorA: 'Polar',
-    vendorB: 'WHOOP',
-    vendorC: 'Suunto',
+    [VENDORS.polar]: 'Polar',
+    [VENDORS.whoop]: 'WHOOP',
+    [VENDORS.suunto]: 'Suunto',
     file: 'Imported file',
     manual: 'Entered by you',
     calculated: 'Calculated',
@@ -28,8 +30,15 @@ export default {
       4: 'You can manage only a few words.',
       5: 'You can’t talk.',
     },
+    talkWords: {
+      1: 'you could sing',
+      2: 'you can chat',
+      3: 'short sentences',
+      4: 'a few words at a time',
+      5: 'no talking',
+    },
   },
-  units: { stepsPerMinute: 'spm' },
+  units: { stepsPerMinute: 'spm', hourMark: ':' },
   datePatterns: {
     weekday: 'EEEE',
     afterWeekday: ' d MMM',

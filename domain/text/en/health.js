@@ -26,6 +26,7 @@ export default {
     stage3: 'Stage 3',
   },
   health: {
+    activeCalories: 'Active calories',
     warning:
       'Your blood pressure was {{reading}} on {{date}}. Please seek medical care. With chest pain, shortness of breath, weakness or changes in vision or speech, call emergency services now. Passada is not a medical device.',
   },

@@ -9,6 +9,7 @@ export default {
       saddleComfort: 'Trunk and shoulders, for comfort in the saddle.',
       runOffBike: 'Thighs and calves, for running well off the bike.',
       lastingForm: 'Hips and trunk, to hold your form when tired.',
+      mobility: 'Gentle mobility, to keep you loose and fresh.',
     },
   },
 };

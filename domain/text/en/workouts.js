@@ -24,7 +24,14 @@ export default {
     avgHr: 'Average heart rate',
     points: 'The list of GPS points',
     heartRate: 'The list of heart rates',
+    power: 'The list of power readings',
+    cadence: 'The list of cadence readings',
     pauses: 'The list of pauses',
+    laps: 'The list of laps',
+    isIndoor: 'Indoors',
+    isRace: 'This was a race',
+    ignoresHeartRate: 'Ignore the heart rate',
+    keptS: 'Time to keep',
     effort: 'Effort',
     note: 'Note',
   },
@@ -45,7 +52,9 @@ export default {
     tooManySamples: 'This recording holds too many samples to take in.',
     syncedWorkout:
       'This workout comes from a connected source, so it can’t be deleted here. You can exclude it from training.',
-    notARecording: 'Only a workout recorded on the phone can be trimmed.',
+    notARecording: 'This workout has only totals, so there is no end to trim.',
+    notTyped:
+      'A device measured this workout, so its start, duration and heart rate can’t be typed. You can trim its end or ignore its heart rate.',
     trimTooLate: 'The new end can’t be later than the end of the recording, at {{end}}.',
   },
 };

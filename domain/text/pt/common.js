@@ -1,3 +1,5 @@
+import { VENDORS } from '../../devices/catalogue.js';
+
 export default {
   sports: {
     run: 'Corrida',
@@ -10,9 +12,9 @@ export default {
   sources: {
     phone: 'Gravação no celular',
     healthStore: 'App de saúde',
-    vendorA: 'Polar',
-    vendorB: 'WHOOP',
-    vendorC: 'Suunto',
+    [VENDORS.polar]: 'Polar',
+    [VENDORS.whoop]: 'WHOOP',
+    [VENDORS.suunto]: 'Suunto',
     file: 'Arquivo importado',
     manual: 'Informado por você',
     calculated: 'Calculado',
@@ -28,8 +30,15 @@ export default {
       4: 'Só dá para dizer poucas palavras.',
       5: 'Não dá para falar.',
     },
+    talkWords: {
+      1: 'dá para cantar',
+      2: 'dá para conversar',
+      3: 'frases curtas',
+      4: 'poucas palavras',
+      5: 'sem conversa',
+    },
   },
-  units: { stepsPerMinute: 'ppm' },
+  units: { stepsPerMinute: 'ppm', hourMark: 'h' },
   datePatterns: {
     weekday: 'EEEE',
     afterWeekday: ', d MMM',

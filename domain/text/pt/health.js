@@ -26,6 +26,7 @@ export default {
     stage3: 'Estágio 3',
   },
   health: {
+    activeCalories: 'Calorias ativas',
     warning:
       'Sua pressão chegou a {{reading}} em {{date}}. Por favor, procure atendimento médico. Se tiver dor no peito, falta de ar, fraqueza ou alterações na visão ou na fala, ligue agora para a emergência. O Passada não é um dispositivo médico.',
   },

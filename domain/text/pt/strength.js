@@ -9,6 +9,7 @@ export default {
       saddleComfort: 'Tronco e ombros, para mais conforto no selim.',
       runOffBike: 'Coxas e panturrilhas, para correr bem depois de pedalar.',
       lastingForm: 'Quadril e tronco, para manter a técnica no cansaço.',
+      mobility: 'Mobilidade suave, para manter o corpo solto e descansado.',
     },
   },
 };

@@ -24,7 +24,14 @@ export default {
     avgHr: 'Frequência cardíaca média',
     points: 'A lista de pontos de GPS',
     heartRate: 'A lista de batimentos',
+    power: 'A lista de leituras de potência',
+    cadence: 'A lista de leituras de cadência',
     pauses: 'A lista de pausas',
+    laps: 'A lista de voltas',
+    isIndoor: 'Em ambiente fechado',
+    isRace: 'Foi uma prova',
+    ignoresHeartRate: 'Ignorar a frequência cardíaca',
+    keptS: 'Tempo a manter',
     effort: 'Esforço',
     note: 'Anotação',
   },
@@ -46,7 +53,9 @@ export default {
     tooManySamples: 'Esta gravação tem amostras demais para ser recebida.',
     syncedWorkout:
       'Este treino vem de uma fonte conectada e não pode ser excluído aqui. Você pode deixá-lo fora do treinamento.',
-    notARecording: 'Só é possível cortar um treino gravado no celular.',
+    notARecording: 'Este treino só tem totais, então não há final para cortar.',
+    notTyped:
+      'Um aparelho mediu este treino, então início, duração e frequência cardíaca não podem ser digitados. Você pode cortar o final ou ignorar a frequência cardíaca.',
     trimTooLate: 'O novo fim não pode passar do fim da gravação, em {{end}}.',
   },
 };

@@ -9,18 +9,43 @@ import { fitMessagesIn } from './fitMessages.js';
 
 const WORKOUT_FILE_TYPES = ['activity', 'activity_summary', undefined];
 const SHORTEST_UNFINISHED_LEG_S = 300;
+const VAGUE_SPORTS = ['generic', 'fitness_equipment', 'all', undefined];
+const AUTOMATIC_TRIGGER = /^(time|distance|position)/;
+const ADDED_HEART_RATE = { number: 3, name: /^heart[ _]?rate$/i };
+const ADDED_POWER = { number: 7, name: /^(r[ps]_|run(ning)?[ _]?)?power(_avg)?$/i };
 
 const seconds = (date) => (date instanceof Date ? date.getTime() / 1000 : NaN);
 
-const sampleOf = (record) => ({
-  time: seconds(record.timestamp),
-  lat: record.position_lat,
-  lon: record.position_long,
-  alt: record.enhanced_altitude ?? record.altitude,
-  bpm: record.heart_rate,
-  distance: record.distance,
-  power: record.power,
-  cadence: record.cadence + (record.fractional_cadence ?? 0),
+/** The name under which an app on the watch, such as Stryd's, adds this field to each record. */
+function addedField({ field_description: added = [] }, { number, name }) {
+  const isIt = (field) =>
+    name.test(field.field_name) ||
+    (field.native_field_num === number && [undefined, 'record'].includes(field.native_mesg_num));
+  return added.find(isIt)?.field_name ?? null;
+}
+
+function samplesIn(messages) {
+  const [bpm, power] = [ADDED_HEART_RATE, ADDED_POWER].map((field) => addedField(messages, field));
+  return (messages.record ?? []).map((record) => ({
+    time: seconds(record.timestamp),
+    lat: record.position_lat,
+    lon: record.position_long,
+    alt: record.enhanced_altitude ?? record.altitude,
+    bpm: record.heart_rate || record[bpm],
+    distance: record.distance,
+    power: record.power ?? record[power],
+    cadence: record.cadence + (record.fractional_cadence ?? 0),
+  }));
+}
+
+const lapOf = (lap) => ({
+  start: seconds(lap.start_time),
+  elapsedS: lap.total_elapsed_time,
+  durationS: lap.total_timer_time,
+  distanceM: lap.total_distance,
+  avgHr: lap.avg_heart_rate,
+  // The steps of a structured workout end on time or distance too.
+  isAutomatic: AUTOMATIC_TRIGGER.test(lap.lap_trigger) && !('wkt_step_index' in lap),
 });
 
 const totalsOf = (session) => ({
@@ -53,7 +78,7 @@ const offsetMinOf = ({ local_timestamp: local, timestamp } = {}) =>
 
 /** A device that dies mid-workout leaves records that no session sums up. */
 function sessionsIn({ session = [], sport = [], lap = [], record = [] }) {
-  if (!session.length) return [{ sport: (sport[0] ?? lap[0])?.sport }];
+  if (!session.length) return [{ sport: lap[0]?.sport, ...sport[0] }];
   const sessions = [...session].sort((a, b) => a.start_time - b.start_time);
   const last = sessions.at(-1);
   const end = seconds(last.start_time) + last.total_elapsed_time;
@@ -67,7 +92,8 @@ function sessionsIn({ session = [], sport = [], lap = [], record = [] }) {
 
 function activitiesIn(messages) {
   const sessions = limitWorkouts(sessionsIn(messages));
-  const samples = (messages.record ?? []).map(sampleOf);
+  const samples = samplesIn(messages);
+  const laps = (messages.lap ?? []).map(lapOf);
   const pauses = pausesIn(messages.event);
   const isLeg = sessions.length > 1;
 
@@ -77,13 +103,16 @@ function activitiesIn(messages) {
     const nextStart = seconds(sessions[index + 1]?.start_time) || Infinity;
     const isOwn = (time) => (index === 0 || time >= start) && time < nextStart;
     return newActivity({
-      sportName: [session.sport, session.sub_sport].join(' '),
+      type: [session.sport, session.sub_sport].join(' '),
+      title: isLeg ? null : String(messages.sport?.[0].name ?? ''),
+      isTypeSure: isLeg || !VAGUE_SPORTS.includes(session.sport),
       start,
       elapsedS: session.total_elapsed_time,
       utcOffsetMin: offsetMinOf(messages.activity?.[0]),
       isLeg,
       totals: totalsOf(session),
       pauses: pauses.filter(({ from }) => isOwn(from)),
+      laps: isLeg ? laps.filter((lap) => isOwn(lap.start)) : laps,
       samples: isLeg ? samples.filter(({ time }) => isOwn(time)) : samples,
     });
   });
@@ -95,15 +124,21 @@ function creatorOf({ manufacturer, product }) {
   return [...manufacturer.split('_').map(capitalise), model].join(' ');
 }
 
+const idOf = (messages) => messages.file_id?.[0] ?? {};
+const isWorkoutFile = (messages) => WORKOUT_FILE_TYPES.includes(idOf(messages).type);
+
+/** Whether these first bytes begin a FIT file of another kind, such as a day's steps or a course. */
+export async function isOtherFit(head) {
+  const files = await fitMessagesIn(head);
+  return files.length > 0 && !files.some(isWorkoutFile);
+}
+
 export async function readFit(bytes) {
   const files = await fitMessagesIn(bytes);
   if (!files.length) throw new Refusal(400, 'fileDamaged');
-  const idOf = (messages) => messages.file_id?.[0] ?? {};
   return {
     creators: [creatorOf(idOf(files[0]))],
     hasRoute: idOf(files[0]).type === 'course',
-    activities: files
-      .filter((messages) => WORKOUT_FILE_TYPES.includes(idOf(messages).type))
-      .flatMap(activitiesIn),
+    activities: files.filter(isWorkoutFile).flatMap(activitiesIn),
   };
 }

@@ -2,7 +2,7 @@
 import { newActivity, newSample } from '@passada/domain/files/activity';
 import { sum } from '@passada/domain/numbers';
 
-import { numberIn, timeIn } from './xml.js';
+import { numberIn, offsetIn, timeIn } from './xml.js';
 
 // A number in a <Value> goes by the name of the element around it.
 const SAMPLE_FIELDS = new Map([
@@ -21,8 +21,11 @@ const LAP_FIELDS = new Map([
   ['DistanceMeters', 'distanceM'],
   ['Calories', 'calories'],
   ['AverageHeartRateBpm', 'avgHr'],
+  ['HeartRateBpm', 'avgHr'],
   ['MaximumHeartRateBpm', 'maxHr'],
 ]);
+
+const AUTOMATIC_TRIGGERS = ['Distance', 'Time', 'Location'];
 
 function totalsOf(laps) {
   const total = (field, some = laps) => sum(some, (lap) => lap[field] || 0);
@@ -36,6 +39,27 @@ function totalsOf(laps) {
   };
 }
 
+function activityOf({ laps, ...stated }) {
+  // The steps of a structured workout end on time or distance too, and only their rests show it.
+  const hasRests = laps.some((lap) => lap.intensity === 'Resting');
+  const isAutomatic = (lap) => !hasRests && AUTOMATIC_TRIGGERS.includes(lap.trigger);
+  return newActivity({
+    ...stated,
+    start: laps[0]?.start,
+    utcOffsetMin: laps[0]?.utcOffsetMin,
+    totals: totalsOf(laps),
+    laps: laps.map((lap) => ({ ...lap, isAutomatic: isAutomatic(lap) })),
+  });
+}
+
+const lapAt = ({ StartTime }) => ({ start: timeIn(StartTime), utcOffsetMin: offsetIn(StartTime) });
+
+function closeInLap(lap, name, text) {
+  if (name === 'TriggerMethod') lap.trigger = text;
+  else if (name === 'Intensity') lap.intensity = text;
+  else if (LAP_FIELDS.has(name)) lap[LAP_FIELDS.get(name)] ??= numberIn(text);
+}
+
 export function tcxReader() {
   const found = [];
   let [activity, sample, isInMultisport] = [];
@@ -44,19 +68,23 @@ export function tcxReader() {
     creators: [],
     hasRoute: false,
     get activities() {
-      return found.map(({ laps, ...stated }) =>
-        newActivity({ ...stated, start: laps[0]?.start, totals: totalsOf(laps) }),
-      );
+      return found.map(activityOf);
     },
   };
 
   function open(name, attributes) {
     if (name === 'Trackpoint') sample = newSample();
-    else if (name === 'Lap') activity?.laps.push({ start: timeIn(attributes.StartTime) });
+    else if (name === 'Lap') activity?.laps.push(lapAt(attributes));
     else if (name === 'Position') file.hasRoute = true;
     else if (name === 'MultiSportSession') isInMultisport = true;
     else if (name === 'Activity') {
-      activity = { sportName: attributes.Sport, isLeg: isInMultisport, laps: [], samples: [] };
+      activity = {
+        type: attributes.Sport,
+        isLeg: isInMultisport,
+        isTypeSure: isInMultisport,
+        laps: [],
+        samples: [],
+      };
       found.push(activity);
     }
   }
@@ -76,9 +104,8 @@ export function tcxReader() {
     else if (name === 'Activity') activity = null;
     else if (name === 'MultiSportSession') isInMultisport = false;
     else if (name === 'Name' && ['Creator', 'Author'].includes(parent)) file.creators.push(text);
-    else if (text && LAP_FIELDS.has(name) && activity?.laps.length) {
-      activity.laps.at(-1)[LAP_FIELDS.get(name)] ??= numberIn(text);
-    }
+    else if (name === 'Notes' && activity) activity.title ||= text;
+    else if (text && activity?.laps.length) closeInLap(activity.laps.at(-1), name, text);
   }
 
   return { file, open, close };

@@ -1,5 +1,7 @@
 // Writes a workout as GPX 1.1, with its totals, so that it reads back with the same figures.
-import { readSamples } from '../../workouts/prepare.js';
+import { withOverlap } from '@passada/domain/workouts/remainder';
+
+import { combineStored } from '../../workouts/prepare.js';
 import { TRACK_TOTALS } from './gpx.js';
 
 const TYPES = { run: 'running', walk: 'walking', cycle: 'cycling' };
@@ -46,11 +48,13 @@ function segmentsOf({ points, pauses }) {
   return segments.filter((segment) => segment.length);
 }
 
-/** Takes the entry, and the stored `samples` and length of the copy that its route comes from. */
-export function writeGpx({ workout, samples, endS }) {
-  const copy = readSamples(samples, endS);
+/** Takes the entry, and its `ranked` copies with their stored samples. */
+export function writeGpx({ workout, ranked }) {
+  const copy = combineStored({ ranked, edits: workout });
   const writePoint = pointWriter({ ...copy, sport: workout.sport });
-  const measured = { ...workout, calories: workout.areCaloriesEstimated ? null : workout.calories };
+  const calories = workout.areCaloriesEstimated ? null : workout.calories;
+  // The file holds the whole track, so it can't state totals that leave a part out.
+  const measured = workout.overlap ? withOverlap(workout) : { ...workout, calories };
   const totals = [...TRACK_TOTALS].map(([name, field]) =>
     element(`gpxtrkx:${name}`, measured[field]),
   );

@@ -1,12 +1,13 @@
 // Polar AccessLink v3.
 import { createHmac, randomUUID } from 'node:crypto';
 
-import { wallClockAtOffset } from '@passada/domain/calendar';
-import { DateTime, Duration, FixedOffsetZone } from 'luxon';
+import { MINUTE_MS, wallClockAtOffset } from '@passada/domain/calendar';
+import { VENDORS } from '@passada/domain/devices/catalogue';
 
 import {
   idOf,
   momentOf,
+  momentOn,
   readEach,
   readingsOf,
   sleepOf,
@@ -42,16 +43,23 @@ const FEEDS_BY_EVENT = new Map([
   ['ACTIVITY_SUMMARY', ['activity']],
 ]);
 
+function secondsIn(duration) {
+  const [, hours = 0, minutes = 0, seconds = 0] = /^PT(?:(\d+)H)?(?:(\d+)M)?(?:([\d.]+)S)?$/.exec(
+    duration,
+  );
+  return hours * 3600 + minutes * 60 + Number(seconds);
+}
+
 function workoutOf(exercise) {
   const utcOffsetMin = exercise.start_time_utc_offset;
-  const zone = FixedOffsetZone.instance(utcOffsetMin);
+  const startMs = Date.parse(`${exercise.start_time}Z`) - utcOffsetMin * MINUTE_MS;
   return {
     externalId: idOf(exercise.id),
     sport: sportIn(SPORTS, exercise.detailed_sport_info) ?? sportIn(SPORTS, exercise.sport),
-    startAt: DateTime.fromISO(exercise.start_time, { zone }).toJSDate().toISOString(),
+    startAt: new Date(startMs).toISOString(),
     utcOffsetMin,
     totals: {
-      durationS: Duration.fromISO(exercise.duration).as('seconds'),
+      durationS: secondsIn(exercise.duration),
       distanceM: exercise.distance,
       calories: exercise.calories,
       avgHr: exercise.heart_rate?.average,
@@ -69,9 +77,7 @@ const nightOf = (night) =>
     unstaged: night.unrecognized_sleep_stage,
   });
 
-/** These records have a date and no time. With no offset they stay on it in every time zone. */
-const readingsOn = (date, values) =>
-  readingsOf({ externalId: date, at: `${date}T06:00:00Z`, utcOffsetMin: 0 }, values);
+const readingsOn = (date, values) => readingsOf({ externalId: date, ...momentOn(date) }, values);
 
 const rechargeOf = (recharge) =>
   readingsOn(recharge.date, {
@@ -106,7 +112,7 @@ function secondsToWait({ headers }) {
 }
 
 export const polar = {
-  id: 'vendorA',
+  id: VENDORS.polar,
   prefix: 'POLAR',
   addresses: {
     authorize: 'https://flow.polar.com/oauth2/authorization',

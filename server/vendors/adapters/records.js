@@ -1,7 +1,6 @@
 // What the adapters share in reading a vendor's records.
-import { DAY_MS } from '@passada/domain/calendar';
+import { DAY_MS, MINUTE_MS } from '@passada/domain/calendar';
 import { sum } from '@passada/domain/numbers';
-import { DateTime } from 'luxon';
 
 import { Trouble } from '../trouble.js';
 
@@ -12,14 +11,14 @@ export function idOf(value) {
   return String(value);
 }
 
-/** What `read` makes of each record. One that can't be read doesn't spoil the others. */
+/** What `read` makes of each record. One that can't be read gives null, and spoils no other. */
 export function readEach(records, read) {
   if (!Array.isArray(records)) throw new Trouble('nonsense');
   return records.flatMap((record) => {
     try {
       return read(record);
     } catch {
-      return [];
+      return null;
     }
   });
 }
@@ -28,13 +27,20 @@ export function readEach(records, read) {
 export const sportIn = (sports, name) =>
   Object.keys(sports).find((sport) => sports[sport].includes(name));
 
-/** A reading's `at` and `utcOffsetMin`, from a time that is written with its offset. */
-export function momentOf(text) {
-  const moment = DateTime.fromISO(text, { setZone: true });
-  // A time in UTC says nothing of where the athlete was, so their own time zone decides.
-  const utcOffsetMin = /[+-]\d\d:?\d\d$/.test(text) ? moment.offset : null;
-  return { at: moment.toJSDate().toISOString(), utcOffsetMin };
+/** The offset that a text ends in. UTC's 'Z' says nothing of where the athlete was, and is null. */
+export function offsetIn(text) {
+  const [offset] = /[+-]\d\d:?\d\d$/.exec(text) ?? [null];
+  return offset === null ? null : (0 - Date.parse(`1970-01-01T00:00${offset}`)) / MINUTE_MS;
 }
+
+/** A reading's `at` and `utcOffsetMin`, `laterS` after a time that is written with its offset. */
+export const momentOf = (text, laterS = 0) => ({
+  at: new Date(Date.parse(text) + laterS * 1000).toISOString(),
+  utcOffsetMin: offsetIn(text),
+});
+
+/** The same for a record with only a date. With no offset it stays on it in every time zone. */
+export const momentOn = (date) => momentOf(`${date}T06:00:00+00:00`);
 
 /** Polar and Suunto answer for at most 28 days at a time, which is also all that a normal needs. */
 export const withinFourWeeks = ({ since, now }) => new Date(Math.max(since, now - 27 * DAY_MS));
@@ -44,18 +50,20 @@ const METHODS = { hrv: 'rmssd', skinTemp: 'absolute' };
 /** A reading for each kind in `values` that has one. */
 export const readingsOf = (shared, values) =>
   Object.entries(values)
-    .filter(([, value]) => value > 0)
-    .map(([kind, value]) => ({ ...shared, kind, value, method: METHODS[kind] }));
+    .filter(([, value]) => (value ?? 0) > 0)
+    .map(([kind, value]) => ({ method: METHODS[kind], ...shared, kind, value }));
 
 /** Takes the seconds in each stage. */
 export function sleepOf(shared, startAt, { unstaged, ...seconds }) {
-  const minutes = (value) => Math.round((value || 0) / 60);
-  const stages = Object.entries(seconds).map(([stage, value]) => [stage, minutes(value)]);
+  const minutes = (lengthS) => Math.round((lengthS || 0) / 60);
+  const stages = Object.entries(seconds).map(([stage, lengthS]) => [stage, minutes(lengthS)]);
+  const value = sum([seconds.light, seconds.deep, seconds.rem, unstaged], minutes);
+  if (!value) throw new Trouble('nonsense');
   return {
     ...shared,
     kind: 'sleep',
     startAt: new Date(startAt).toISOString(),
-    value: sum([seconds.light, seconds.deep, seconds.rem, unstaged], minutes),
+    value,
     stages: Object.fromEntries(stages),
   };
 }

@@ -1,11 +1,13 @@
 // Suunto Cloud API. Its allowance is small, so whatever a notice holds is not asked for again.
 import { createHmac } from 'node:crypto';
 
+import { VENDORS } from '@passada/domain/devices/catalogue';
 import { decodeJwt } from 'jose';
 
 import {
   idOf,
   momentOf,
+  momentOn,
   readEach,
   readingsOf,
   sleepOf,
@@ -34,8 +36,11 @@ const workoutOf = (workout) => ({
   },
 });
 
-function nightOf({ entryData: night }) {
-  const shared = { externalId: momentOf(night.BedtimeStart).at, ...momentOf(night.BedtimeEnd) };
+// Live records may have no bedtimes.
+function nightOf({ timestamp, entryData: night }) {
+  const start = night.BedtimeStart ?? night.DateTime ?? timestamp;
+  const end = night.BedtimeEnd ? momentOf(night.BedtimeEnd) : momentOf(start, night.Duration);
+  const shared = { externalId: momentOf(start).at, ...end };
   const [light, deep, rem] = ['Light', 'Deep', 'REM'].map(
     (stage) => night[`${stage}SleepDuration`] ?? 0,
   );
@@ -43,43 +48,48 @@ function nightOf({ entryData: night }) {
   const seconds = light
     ? { light, deep, rem, awake: Math.max(0, night.Duration - stagedS) }
     : { unstaged: night.Duration };
-  const measures = { restHr: night.HRAvg, hrv: night.AvgHRV, spo2: night.MaxSpo2 * 100 };
-  return [
-    sleepOf(shared, night.BedtimeStart, seconds),
-    ...(night.IsNap ? [] : readingsOf(shared, measures)),
-  ];
+  const measures = { restHr: night.HRAvg, hrv: night.AvgHRV, spo2: (night.MaxSpo2 ?? 0) * 100 };
+  return [sleepOf(shared, start, seconds), ...(night.IsNap ? [] : readingsOf(shared, measures))];
 }
 
-function totalsOf({ Name: name, Sources: sources }) {
-  // Each of the athlete's watches has its own count, and the day's largest is the one shown.
-  return sources.flatMap(({ Samples: samples }, watch) =>
-    readEach(samples, ({ TimeISO8601: time, Value: value }) =>
-      readingsOf(
-        { externalId: `${time.slice(0, 10)}/${watch}`, ...momentOf(time) },
-        {
-          steps: name === 'stepcount' && value,
-          caloriesOut: name === 'energyconsumption' && Math.round(value / JOULES_PER_KCAL),
-        },
-      ),
-    ),
+/** A night comes again each time that it grows, under the same id. The longest must be the last. */
+const nightsOf = (records) =>
+  readEach(records, nightOf).sort((a, b) => (a?.at ?? '').localeCompare(b?.at ?? ''));
+
+function totalOf(name, { TimeISO8601: time, Value: value }, watch) {
+  const date = time.slice(0, 10);
+  const shared = { externalId: `${date}/${watch}`, ...momentOn(date) };
+  if (name === 'stepcount') return readingsOf(shared, { steps: Number(value) });
+  if (name !== 'energyconsumption') return [];
+  return readingsOf(
+    { ...shared, method: 'active' },
+    { caloriesOut: Math.round(value / JOULES_PER_KCAL) },
   );
 }
 
-// The gateway answers 401 to much else than a bad token, and names the cause in brackets.
-function troubleCodeOf({ status, bytes }) {
+// Each of the athlete's watches has its own count, and the day's largest is the one shown.
+const totalsOf = ({ Name: name, Sources: sources }) =>
+  sources.flatMap(({ Samples: samples }, watch) =>
+    readEach(samples, (sample) => totalOf(name, sample, watch)),
+  );
+
+// The gateway answers 401 and 403 to much else than a bad token, and then names the cause.
+function troubleCodeOf({ status, bytes, url }) {
+  if (status !== 401 && status !== 403) return null;
   const text = bytes.toString();
-  if (status === 403) return /quota/i.test(text) ? 'rateLimited' : 'misconfigured';
-  if (text.includes('(RateLimitExceeded)')) return 'rateLimited';
-  return status === 401 && !text.includes('(Token') ? 'misconfigured' : null;
+  if (/quota|RateLimitExceeded/i.test(text)) return 'rateLimited';
+  const areGuidesForbidden = status === 403 && url.includes('/guides/');
+  const isOurFault = areGuidesForbidden || /subscription ?key|OperationNotFound/i.test(text);
+  return isOurFault ? 'misconfigured' : 'expired';
 }
 
 function deliveryIn({ type, workout, samples }) {
   if (type === 'WORKOUT_CREATED') return { workouts: readEach([workout], workoutOf) };
-  return type === 'SUUNTO_247_SLEEP_CREATED' ? { readings: readEach(samples, nightOf) } : null;
+  return type === 'SUUNTO_247_SLEEP_CREATED' ? { readings: nightsOf(samples) } : null;
 }
 
 export const suunto = {
-  id: 'vendorC',
+  id: VENDORS.suunto,
   prefix: 'SUUNTO',
   addresses: {
     authorize: 'https://cloudapi-oauth.suunto.com/oauth/authorize',
@@ -88,6 +98,8 @@ export const suunto = {
   },
   headersFor: (keys) => ({ 'ocp-apim-subscription-key': keys.subscriptionKey }),
   troubleCodeOf,
+  // In an outage it has refused good tokens, and taken them again later.
+  doubtHours: 12,
   secondsToWait: ({ status, headers }) =>
     Number(headers.get('retry-after')) || (status === 403 ? SPENT_QUOTA_WAIT_S : null),
 
@@ -103,7 +115,7 @@ export const suunto = {
 
     async sleep(client, span) {
       const query = { from: withinFourWeeks(span).getTime(), to: span.now.getTime() };
-      return { readings: readEach((await client.json('/247samples/sleep', query)) ?? [], nightOf) };
+      return { readings: nightsOf((await client.json('/247samples/sleep', query)) ?? []) };
     },
 
     async activity(client, span) {
@@ -115,7 +127,7 @@ export const suunto = {
     },
   },
 
-  fileOf: (client, key) => client.file(`/v3/workouts/${key}/fit`),
+  fileOf: (client, key) => client.file(`/v3/workouts/${key}/fit`, [403, 404]),
   watch: suuntoGuides,
 
   webhook: {

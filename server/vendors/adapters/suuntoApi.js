@@ -4,7 +4,12 @@ import { Trouble } from '../trouble.js';
 const PAGE_SIZE = 50;
 const MOST_PAGES = 20;
 
-export const ACTIVITY_IDS = { run: [1, 22, 53, 103], cycle: [2, 10, 52, 99], walk: [0, 11, 24] };
+export const ACTIVITY_IDS = {
+  run: [1, 22, 53, 103, 115],
+  cycle: [2, 10, 52, 99, 114],
+  walk: [0, 11, 24, 70],
+  strength: [20, 23, 54, 63, 104],
+};
 
 export async function everyPage(client, path, query) {
   const items = [];

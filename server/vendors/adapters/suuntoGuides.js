@@ -1,39 +1,59 @@
 // Planned sessions as SuuntoPlus guides, which a Suunto watch offers on their date.
 import { readFileSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 
-import { strToU8, zipSync } from 'fflate';
+import { ZipFile } from 'yazl';
 
 import { idOf, readEach } from './records.js';
 import { ACTIVITY_IDS, everyPage } from './suuntoApi.js';
 
 const FILES = '/v2/guides/files';
-const ICON = new Uint8Array(readFileSync(new URL('./suuntoGuideIcon.png', import.meta.url)));
+const ICON = readFileSync(new URL('./suuntoGuideIcon.png', import.meta.url));
+
+const TARGET_FIELDS = { speed: ['targetPace', 'pace'], power: ['targetPower', 'power'] };
+const HEART_RATE_GOVERNS_TO_ZONE = 2;
 
 /** The watch shows plain ASCII, and refuses a text that is too long. */
 const watchText = (text, length) =>
   text
     .replaceAll('×', 'x')
+    .replaceAll('–', '-')
     .normalize('NFKD')
     .replace(/[^ -~]/g, '')
     .slice(0, length)
     .trim();
 
-function stepOf({ kind, name, durationS, lowBpm, highBpm }, t) {
-  const value = Math.round(durationS);
+function targetFieldsOf({ target, zone }) {
+  if (!target || zone <= HEART_RATE_GOVERNS_TO_ZONE) return [];
+  const [wanted, measured] = TARGET_FIELDS[target.kind];
+  return [{ type: wanted, min: target.low, max: target.high }, { type: measured }];
+}
+
+function stepOf(step, { t, format }) {
+  const value = Math.round(step.durationS);
+  const title = watchText(t(`watchGuide.shortSteps.${step.kind}`, { defaultValue: step.name }), 13);
+  const aims = [
+    format.duration(value),
+    step.target && format.target(step.target),
+    format.heartRateBand(step),
+  ];
   return {
     type: 'fields',
-    title: watchText(t(`watchGuide.shortSteps.${kind}`, { defaultValue: name }), 13),
+    title,
     fields: [
-      { type: 'targetHeartRate', min: lowBpm, max: highBpm },
-      { type: 'heartRate' },
+      { type: 'targetHeartRate', min: step.lowBpm, max: step.highBpm },
+      ...targetFieldsOf(step),
       { type: 'stepDurationCountdown', value },
+      { type: 'heartRate' },
     ],
+    // Without it, the watch changes step in silence.
+    notification: { title, text: watchText(aims.filter(Boolean).join(', '), 54) },
     transitions: [{ condition: { type: 'stepDuration', value } }],
   };
 }
 
 const guideFor = (
-  { t, settings },
+  { t, format, settings },
   { appName },
   { key, date, sport, title, durationMin, steps },
 ) => ({
@@ -47,20 +67,28 @@ const guideFor = (
   activities: ACTIVITY_IDS[sport],
   localDate: date,
   externalId: key,
-  steps: steps.map((step) => stepOf(step, t)),
+  steps: steps.map((step) => stepOf(step, { t, format })),
 });
 
 /** The `{ id }` of each of our guides, by its key. */
 async function list(client) {
   const items = await everyPage(client, '/v2/guides/items');
   return Object.fromEntries(
-    readEach(items, (item) => [[idOf(item.externalId), { id: idOf(item.id) }]]),
+    readEach(items, (item) => [[idOf(item.externalId), { id: idOf(item.id) }]]).filter(Boolean),
   );
+}
+
+function zipOf(guide) {
+  const zip = new ZipFile();
+  zip.addBuffer(Buffer.from(JSON.stringify(guide)), 'guide.json');
+  zip.addBuffer(ICON, 'icon.png');
+  zip.end();
+  return buffer(zip.outputStream);
 }
 
 /** Replaces the guide with this `id`, or adds it. Gives the id that it then has. */
 async function put(client, guide, id) {
-  const body = zipSync({ 'guide.json': strToU8(JSON.stringify(guide)), 'icon.png': ICON });
+  const body = await zipOf(guide);
   const upload = (method, path, tolerate) =>
     client.call(path, { method, body, tolerate, headers: { 'content-type': 'application/zip' } });
 

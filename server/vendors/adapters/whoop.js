@@ -2,10 +2,10 @@
 import { createHmac } from 'node:crypto';
 
 import { HOUR_MS } from '@passada/domain/calendar';
-import { FixedOffsetZone } from 'luxon';
+import { VENDORS } from '@passada/domain/devices/catalogue';
 
 import { Trouble } from '../trouble.js';
-import { idOf, readEach, readingsOf, sleepOf, sportIn } from './records.js';
+import { idOf, offsetIn, readEach, readingsOf, sleepOf, sportIn } from './records.js';
 
 const KILOJOULES_PER_KCAL = 4.184;
 const PAGE_SIZE = 25;
@@ -13,10 +13,10 @@ const MOST_PAGES = 40;
 
 // Without their separators, which WHOOP doesn't document.
 const SPORTS = {
-  run: ['running'],
+  run: ['running', 'strollerjogging'],
   cycle: ['cycling', 'mountainbiking', 'spin'],
-  walk: ['walking', 'hikingrucking'],
-  strength: ['weightlifting', 'powerlifting', 'strengthtrainer'],
+  walk: ['walking', 'hikingrucking', 'dogwalking', 'strollerwalking'],
+  strength: ['weightlifting', 'weightliftingmsk', 'powerlifting', 'strengthtrainer'],
 };
 
 async function recordsSince(client, path, since) {
@@ -31,10 +31,9 @@ async function recordsSince(client, path, since) {
   throw new Trouble('nonsense');
 }
 
-const offsetOf = (record) =>
-  FixedOffsetZone.parseSpecifier(`UTC${record.timezone_offset}`.replace('Z', ''))?.offset(0);
+const offsetOf = ({ timezone_offset: offset }) => (offset === 'Z' ? 0 : offsetIn(offset));
 
-const caloriesOf = (score) => Math.round(score?.kilojoule / KILOJOULES_PER_KCAL);
+const caloriesOf = (score) => (score ? Math.round(score.kilojoule / KILOJOULES_PER_KCAL) : null);
 
 /** One that isn't scored yet counts by its time, and is filled in when its score comes. */
 const workoutOf = ({ score, ...workout }) => ({
@@ -108,7 +107,7 @@ function meaningOf({ type, id }) {
 }
 
 export const whoop = {
-  id: 'vendorB',
+  id: VENDORS.whoop,
   prefix: 'WHOOP',
   addresses: {
     authorize: 'https://api.prod.whoop.com/oauth/oauth2/auth',
@@ -127,7 +126,7 @@ export const whoop = {
   feeds: {
     async workouts(client, { id, since }) {
       const records = id
-        ? [await client.json(`/v2/activity/workout/${id}`)]
+        ? [await client.json(`/v2/activity/workout/${id}`)].filter(Boolean)
         : await recordsSince(client, '/v2/activity/workout', since);
       return { workouts: readEach(records, workoutOf) };
     },

@@ -10,14 +10,13 @@ import HealthStoreCard from '../healthSync/HealthStoreCard';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 
-function AccountPrompt({ account: { vendor, status, isAvailable, isImporting } }) {
+function AccountPrompt({ account: { vendor, isImporting } }) {
   const { t } = useText();
   const { navigate } = useNavigation();
   const named = { vendor: t(`sources.${vendor}`) };
 
   if (isImporting)
     return <Banner tone="action" icon="download-outline" title={t('devices.importing', named)} />;
-  if (status !== 'expired' || !isAvailable) return null;
   return (
     <Banner
       tone="decision"
@@ -33,7 +32,7 @@ function AccountPrompt({ account: { vendor, status, isAvailable, isImporting } }
   );
 }
 
-export default function SourcePrompts() {
+export default function SourcePrompts({ otherwise = null }) {
   const { t } = useText();
   const { navigate } = useNavigation();
   const accounts = useDevices().data?.accounts ?? [];
@@ -43,22 +42,21 @@ export default function SourcePrompts() {
   const canLinkFirst =
     accounts.some((one) => one.isAvailable) && !accounts.some((one) => one.status);
 
+  const account = accounts.find(
+    (one) => one.isImporting || (one.status === 'expired' && one.isAvailable),
+  );
+
+  if (account) return <AccountPrompt account={account} />;
+  if (toSetUp === 'healthStore' && !hasHealthStore) return <HealthStoreCard />;
+  if (toSetUp !== 'linked' || !canLinkFirst) return otherwise;
   return (
-    <>
-      {accounts.map((account) => (
-        <AccountPrompt key={account.vendor} account={account} />
-      ))}
-      {toSetUp === 'healthStore' && !hasHealthStore && <HealthStoreCard />}
-      {toSetUp === 'linked' && canLinkFirst && (
-        <Banner
-          tone="action"
-          icon="watch"
-          title={t('devices.prompts.linkTitle')}
-          message={t('devices.prompts.link')}
-        >
-          <Button label={t('devices.prompts.linkAction')} onPress={() => navigate('Devices')} />
-        </Banner>
-      )}
-    </>
+    <Banner
+      tone="action"
+      icon="watch"
+      title={t('devices.prompts.linkTitle')}
+      message={t('devices.prompts.link')}
+    >
+      <Button label={t('devices.prompts.linkAction')} onPress={() => navigate('Devices')} />
+    </Banner>
   );
 }

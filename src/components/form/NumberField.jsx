@@ -15,11 +15,10 @@ export default function NumberField({ quantity, decimal, unit, value, onChange, 
   const [typed, setTyped] = useState(null);
 
   function type(text) {
-    const number = readTypedNumber(text);
+    const bare = readTypedNumber(text);
+    const metric = Number.isFinite(bare) ? scale.toMetric(bare) : readTypedNumber(text, quantity);
     // Text that is no number is passed on as it is, for the form's rules to name the fault.
-    const meant = Number.isFinite(number)
-      ? roundTo(scale.toMetric(number), 3)
-      : text.trim() || null;
+    const meant = Number.isFinite(metric) ? roundTo(metric, 3) : text.trim() || null;
     setTyped({ text, meant, scale });
     onChange(meant);
   }

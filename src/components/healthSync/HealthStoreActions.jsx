@@ -6,14 +6,15 @@ import Button from '../ui/Button';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import Stack from '../ui/Stack';
 
-const NEEDS_PERMISSION = ['unconnected', 'refused'];
+const NEEDS_PERMISSION = ['unconnected', 'refused', 'unasked'];
 const MENDED_IN_SETTINGS = ['refused', 'partial', 'empty'];
-const CAN_SYNC = ['connected', 'partial', 'empty', 'serverFailed', 'storeFailed'];
+const CAN_SYNC = ['connected', 'partial', 'unasked', 'empty', 'serverFailed', 'storeFailed'];
 
 export default function HealthStoreActions({ store, storeName }) {
   const { t } = useText();
   const [isConfirming, setIsConfirming] = useState(false);
   const say = (key) => t(`healthSync.actions.${key}`, { store: storeName });
+  const hasStoppedKinds = Object.values(store.link?.stopped ?? {}).flat().length > 0;
 
   function disconnect() {
     setIsConfirming(false);
@@ -26,7 +27,7 @@ export default function HealthStoreActions({ store, storeName }) {
       {NEEDS_PERMISSION.includes(store.state) && (
         <Button label={say(store.state)} busy={store.isConnecting} onPress={store.connect} />
       )}
-      {MENDED_IN_SETTINGS.includes(store.state) && (
+      {(MENDED_IN_SETTINGS.includes(store.state) || hasStoppedKinds) && (
         <Button variant="secondary" label={say('open')} onPress={store.openSettings} />
       )}
       {CAN_SYNC.includes(store.state) && (

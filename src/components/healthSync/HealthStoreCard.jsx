@@ -15,13 +15,16 @@ import Text from '../ui/Text';
 import HealthStoreActions from './HealthStoreActions';
 import ImportMeter from './ImportMeter';
 import SkippedRecords from './SkippedRecords';
+import StoppedKinds from './StoppedKinds';
 
+const HISTORY = { weeks: HISTORY_DAYS.workouts / 7, days: HISTORY_DAYS.readings };
 const CONNECTED = { name: 'connected', tone: 'good' };
 const CHIPS = {
   connected: CONNECTED,
   importing: CONNECTED,
   empty: CONNECTED,
   partial: { name: 'partial', tone: 'decision' },
+  unasked: { name: 'partial', tone: 'decision' },
   refused: { name: 'refused', tone: 'danger' },
   serverFailed: { name: 'behind', tone: 'decision' },
   storeFailed: { name: 'behind', tone: 'decision' },
@@ -40,6 +43,7 @@ export default function HealthStoreCard() {
   const store = useHealthStore();
   const { state, link } = store;
   const storeName = t(`healthSync.stores.${store.name}`);
+  const names = { store: storeName, path: t(`healthSync.permissionPaths.${store.name}`) };
   const chip = CHIPS[state];
 
   return (
@@ -59,13 +63,12 @@ export default function HealthStoreCard() {
         </Stack>
       </Row>
       <Text tone="soft" aria-live="polite">
-        {t(`healthSync.states.${state}`, {
-          store: storeName,
-          path: t(`healthSync.permissionPaths.${store.name}`),
-          days: HISTORY_DAYS,
-        })}
+        {t(`healthSync.states.${state}`, { ...names, ...HISTORY })}
       </Text>
       {state === 'importing' && <ImportMeter />}
+      {link !== null && (
+        <StoppedKinds stopped={link.stopped} names={names} onForget={store.forgetStopped} />
+      )}
       {link?.skipped && <SkippedRecords {...link.skipped} onClose={store.forgetSkipped} />}
       <ErrorBanner error={store.error} />
       {state !== 'unsupported' && <HealthStoreActions store={store} storeName={storeName} />}

@@ -33,7 +33,9 @@ export default function MapSurface({ view, lines, dots }) {
 
   return (
     <>
+      {/* Overlays stack as they are added, so only a new map keeps new tiles under the route. */}
       <MapView
+        key={template}
         region={regionOf(view)}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         scrollEnabled={false}
@@ -42,19 +44,13 @@ export default function MapSurface({ view, lines, dots }) {
         pitchEnabled={false}
         style={StyleSheet.absoluteFill}
       >
-        <UrlTile
-          key={template}
-          urlTemplate={template}
-          tileSize={TILE_SIZE}
-          shouldReplaceMapContent
-        />
+        <UrlTile urlTemplate={template} tileSize={TILE_SIZE} shouldReplaceMapContent />
         {lines.map((line, index) => (
           <Polyline
             key={index}
             coordinates={line.map(coordinateOf)}
             strokeColor={tones.action}
             strokeWidth={4}
-            zIndex={1}
           />
         ))}
         {dots.map(({ name, place, colour }) => (

@@ -23,16 +23,18 @@ export default function RouteMap({ lines: allLines, position, height = 220 }) {
   ].filter((dot) => dot.place);
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('workouts.map')}
-      onLayout={onLayout}
-      style={[styles.map, { height }]}
-    >
+    <View style={[styles.map, { height }]}>
       {width > 0 && dots.length > 0 && (
         <MapSurface view={viewOf({ lines, position, width, height })} lines={lines} dots={dots} />
       )}
+      {/* Lies over the map, which takes no touches, and under the attribution's links. */}
+      <View
+        accessible
+        role="img"
+        aria-label={t('workouts.map')}
+        onLayout={onLayout}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }
@@ -41,7 +43,6 @@ const useStyles = themedStyles((theme) =>
   StyleSheet.create({
     map: {
       overflow: 'hidden',
-      pointerEvents: 'none',
       borderRadius: RADIUS.largeCard,
       borderWidth: 1,
       borderColor: theme.border,

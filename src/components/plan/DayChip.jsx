@@ -8,7 +8,11 @@ export default function DayChip({ day, brief }) {
   return (
     <Chip
       tone="strength"
-      label={brief ? day.zoneLine : `${t('sports.strength')} · ${day.zoneLine}`}
+      label={
+        brief || day.sessions.length > 1
+          ? day.zoneLine
+          : `${t('sports.strength')} · ${day.zoneLine}`
+      }
     />
   );
 }

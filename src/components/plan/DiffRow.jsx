@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { useText } from '../../hooks/useText';
+import { describeDay } from '../../lib/plan/describe';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
@@ -21,45 +22,59 @@ function wordsFor(day, oldDay, format) {
     );
   const parts = partsOf(day);
   const oldParts = oldDay ? partsOf(oldDay).filter((part) => !parts.includes(part)) : [];
-  const kept = isSameKind && oldParts.length && parts.length > 1 ? `${parts.shift()} ` : '';
-  return { kept, before: oldParts.join(' '), now: parts.join(' ') };
+  const kept = isSameKind && oldParts.length && parts.length > 1 ? `${parts.shift()} · ` : '';
+  return { kept, before: oldParts.join(' · '), now: parts.join(' · ') };
 }
 
 export default function DiffRow({ day, oldDay, withReason }) {
-  const { t, format } = useText();
+  const words = useText();
+  const { t, format } = words;
   const { kept, before, now } = wordsFor(day, oldDay, format);
+  const about =
+    day.distanceM && t('proposalScreen.about', { distance: format.roughDistance(day.distanceM) });
 
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" top style={styles.row}>
       <Text variant="label" tone="secondary" style={styles.weekday}>
         {capitalise(format.weekdayShort(day.date))}
       </Text>
-      <Stack gap="none" grow>
-        <Text variant={day.isChanged ? 'strong' : 'body'} tone={day.isChanged ? 'text' : 'soft'}>
-          {kept}
-          {before ? (
-            <Text tone="secondary">
-              <Text tone="secondary" style={styles.struck} accessibilityHint={t('review.before')}>
-                {before}
+      <Stack gap="xs" grow>
+        <Row top wrap>
+          <Text
+            variant={day.isChanged ? 'strong' : 'body'}
+            tone={day.isChanged ? 'text' : 'soft'}
+            style={styles.words}
+          >
+            {kept}
+            {before ? (
+              <Text tone="secondary">
+                <Text
+                  tone="secondary"
+                  style={styles.struck}
+                  accessibilityHint={t('proposalScreen.before')}
+                >
+                  {before}
+                </Text>
+                {' → '}
               </Text>
-              {' → '}
-            </Text>
-          ) : null}
-          {now}
-        </Text>
-        {withReason && day.isChanged && (
+            ) : null}
+            {now}
+          </Text>
+          {day.type !== 'rest' && <DayChip day={day} brief />}
+        </Row>
+        {withReason && (day.isChanged || (day.isOpen && day.type !== 'rest')) && (
           <Text variant="caption" tone="secondary">
-            {day.reason}
+            {[about, describeDay(day, words)].filter(Boolean).join(' ')}
           </Text>
         )}
       </Stack>
-      {day.type !== 'rest' && <DayChip day={day} brief />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.md },
-  weekday: { minWidth: 32, flexShrink: 0 },
+  weekday: { minWidth: 32, flexShrink: 0, marginTop: 2 },
+  words: { flexGrow: 1, flexBasis: 150 },
   struck: { textDecorationLine: 'line-through' },
 });

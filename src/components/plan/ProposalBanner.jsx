@@ -12,7 +12,7 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import ProposalActions from './ProposalActions';
 
-export default function ProposalBanner({ proposal, children }) {
+export default function ProposalBanner({ proposal, footer, children }) {
   const { t } = useText();
   const { navigate } = useNavigation();
   const { id, title, status, advice } = proposal;
@@ -27,7 +27,7 @@ export default function ProposalBanner({ proposal, children }) {
             <Text variant="heading">{title}</Text>
             {isPending && (
               <Text tone="soft">
-                {advice.code === 'approve' ? t('review.promise') : advice.text}
+                {advice.code === 'approve' ? t('proposalScreen.promise') : advice.text}
               </Text>
             )}
           </Stack>
@@ -35,6 +35,7 @@ export default function ProposalBanner({ proposal, children }) {
         </Touchable>
         {children}
         <ProposalActions proposal={proposal} />
+        {footer}
       </Card>
     </Animated.View>
   );

@@ -1,8 +1,7 @@
 // A proposal in the coach's thread, with the days that it changes.
 import { useProposal } from '../../hooks/plan/useProposal';
 import Loaded from '../ui/Loaded';
-import Stack from '../ui/Stack';
-import DiffRow from './DiffRow';
+import ChangedDays from './ChangedDays';
 import ProposalBanner from './ProposalBanner';
 
 export default function ProposalCard({ id }) {
@@ -10,14 +9,7 @@ export default function ProposalCard({ id }) {
     <Loaded query={useProposal(id)} skeleton={[200]}>
       {(proposal) => (
         <ProposalBanner key={id} proposal={proposal}>
-          <Stack gap="none">
-            {proposal.days.map(
-              (day, weekday) =>
-                day.isChanged && (
-                  <DiffRow key={day.date} day={day} oldDay={proposal.oldDays[weekday]} />
-                ),
-            )}
-          </Stack>
+          <ChangedDays proposal={proposal} />
         </ProposalBanner>
       )}
     </Loaded>

@@ -1,5 +1,5 @@
 // A height, typed in centimetres or in feet and inches, and kept in centimetres.
-import { roundTo } from '@passada/domain/numbers';
+import { readHeight } from '@passada/domain/profile';
 import { UNITS } from '@passada/domain/units';
 import { useState } from 'react';
 
@@ -18,12 +18,14 @@ function inFeetAndInches(centimetres) {
 
 function FeetAndInches({ value, onChange, ...field }) {
   const { t } = useText();
-  const [height, setHeight] = useState(() => inFeetAndInches(value));
+  const [height, setHeight] = useState(() => inFeetAndInches(readHeight(value)));
 
   function change(part) {
     const { feet, inches } = { ...height, ...part };
     setHeight({ feet, inches });
-    onChange(roundTo(INCH.toMetric(Number(feet) * 12 + Number(inches)), 1));
+    onChange(
+      readHeight([feet && `${feet} ft`, inches && `${inches} in`].filter(Boolean).join(' ')),
+    );
   }
 
   return (

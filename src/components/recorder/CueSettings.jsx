@@ -7,8 +7,10 @@ export default function CueSettings() {
   return (
     <List title={useText().t('record.settings.cues')}>
       <RecorderSwitch name="stepCues" icon="volume-high" />
-      <RecorderSwitch name="splitCues" icon="speedometer" />
+      <RecorderSwitch name="splitCues" icon="flag" />
+      <RecorderSwitch name="paceCues" icon="speedometer" />
       <RecorderSwitch name="heartCues" icon="pulse" />
+      <RecorderSwitch name="fuelCues" icon="nutrition" />
     </List>
   );
 }

@@ -8,10 +8,10 @@ import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 
-export default function MorningGreeting() {
+export default function MorningGreeting({ otherwise = null }) {
   const { t } = useText();
   const greeting = useMorningGreeting();
-  if (!greeting) return null;
+  if (!greeting) return otherwise;
 
   return (
     <Card role="status">

@@ -1,4 +1,5 @@
 // A message across the screen. Its children, such as buttons, go under the text.
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Card from './Card';
 import Icon from './Icon';
 import Row from './Row';
@@ -19,9 +20,13 @@ export default function Banner({
   title,
   message,
   children,
+  ref,
 }) {
+  const role = tone === 'danger' ? 'alert' : 'status';
+  useAnnouncement([title, message].filter(Boolean).join('. '), role);
+
   return (
-    <Card tone={tone} role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
+    <Card tone={tone} role={role} ref={ref}>
       <Row gap="md">
         <Icon name={icon} tone={tone} size={22} />
         <Stack gap="none" grow>

@@ -2,7 +2,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/layout';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
@@ -13,6 +13,7 @@ import Frame from './Frame';
 import IconButton from './IconButton';
 import PullToRefresh from './PullToRefresh';
 import ScreenHeader from './ScreenHeader';
+import Scroller from './Scroller';
 import Stack from './Stack';
 
 function Shortcuts() {
@@ -73,14 +74,14 @@ export default function Screen({
         </Stack>
       )}
       {scroll ? (
-        <ScrollView
+        <Scroller
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
+          coveredBelow={footer ? 0 : clearance.paddingBottom}
           contentContainerStyle={[styles.content, !footer && clearance]}
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <Stack grow style={[styles.content, styles.toTheEdge]}>
           {children}

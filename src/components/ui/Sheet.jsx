@@ -1,5 +1,5 @@
 // A panel that rises over the screen. Render it to open it; `onClose` asks for it to be removed.
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { COLUMN, RADIUS, SPACE } from '../../constants/layout';
@@ -8,6 +8,7 @@ import { useHomeBarGap } from '../../hooks/useBottomClearance';
 import { useText } from '../../hooks/useText';
 import IconButton from './IconButton';
 import Row from './Row';
+import Scroller from './Scroller';
 import Text from './Text';
 
 export default function Sheet({ title, onClose, children }) {
@@ -37,9 +38,7 @@ export default function Sheet({ title, onClose, children }) {
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
         </View>
       </KeyboardAvoidingView>
     </Modal>

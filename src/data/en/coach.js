@@ -7,6 +7,7 @@ export default {
     slow: 'The coach is slower than usual. If it doesn’t answer, your message will be kept.',
     offline: 'You’re offline. You can write now, and send when you’re back.',
     seekCare: 'Seek medical care',
+    change: 'Change my week',
     welcome: {
       title: 'Let’s talk training',
       message:
@@ -28,6 +29,7 @@ export default {
       close: 'Close voice mode',
       endTurn: 'I’ve finished speaking',
       skipReply: 'Skip this reply',
+      failed: 'Something went wrong, so I’ve paused. Tap the microphone to try again.',
       starting: { title: 'Getting ready…', hint: 'Your audio is never kept.' },
       listening: { title: 'Listening…', hint: 'Pause when you’re done. Your audio is never kept.' },
       thinking: { title: 'Thinking…', hint: 'The microphone is off.' },

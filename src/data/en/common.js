@@ -27,6 +27,7 @@ export default {
     settings: 'Settings',
     signOut: 'Sign out',
     today: 'Today',
+    durationParts: { h: '{{label}}, hours', min: '{{label}}, minutes', s: '{{label}}, seconds' },
     decimalMark: '.',
   },
   states: {
@@ -45,6 +46,8 @@ export default {
   errors: {
     slow: 'Passada is taking too long to answer. Please try again.',
     unreachable: 'Passada can’t be reached. Check your connection and try again.',
-    onPhone: 'That didn’t work on this phone. Check that it has free space, and try again.',
+    onPhone: 'That didn’t work on this phone. Please try again.',
+    tooManyDownloads: 'That is many downloads in a short time. Please try again in an hour.',
+    phoneFull: 'This phone has no free space left. Make some room, and try again.',
   },
 };

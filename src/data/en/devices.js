@@ -2,9 +2,9 @@ export default {
   devices: {
     accounts: 'Linked accounts',
     offers: {
-      vendorA: 'Workouts, sleep and recovery',
-      vendorB: 'Sleep, recovery and workouts',
-      vendorC: 'Workouts, and your plan on the watch',
+      polar: 'Workouts, sleep and recovery',
+      whoop: 'Sleep, recovery and workouts',
+      suunto: 'Workouts, and your plan on the watch',
     },
     states: { connected: 'Connected', expired: 'Expired', delayed: 'Delayed' },
     connect: 'Connect',
@@ -23,20 +23,20 @@ export default {
       'Workouts arrive by themselves. {{count}} sessions are ready for your watch: sync it with the {{vendor}} app.',
     consent: {
       reads: {
-        vendorA:
+        polar:
           'Passada reads your workouts with their routes, your sleep and overnight readings, steps and calories.',
-        vendorB:
+        whoop:
           'Passada reads your workouts, sleep, overnight readings, steps and calories, starting 90 days back.',
-        vendorC:
+        suunto:
           'Passada reads your workouts with their routes, starting 90 days back, and your sleep, steps and calories.',
       },
       notes: {
-        vendorA:
+        polar:
           'Polar shares only the workouts that you sync from now on. Older ones can be imported as files. Sessions are not sent to the watch.',
-        vendorB:
+        whoop:
           'WHOOP shares no routes or heart rate curves, so the load of its workouts is estimated.',
-        vendorC:
-          'Your approved runs and rides for the next 7 days are sent to your watch, with a heart rate band for each step.',
+        suunto:
+          'Your approved runs and rides for the next 7 days are sent to your watch, with each step’s heart rate band and target.',
       },
       use: 'Your Passada account keeps a copy. When you chat with the coach, the figures it needs go to a language model.',
       leave: 'You can disconnect at any time, and remove all that came from {{vendor}}.',
@@ -48,8 +48,10 @@ export default {
       withWatch: 'Passada takes its sessions off your watch and gives up its access to {{vendor}}.',
       remove: 'Also remove its data',
       removeDetail:
-        'Workouts and readings from {{vendor}} leave Passada. They stay in your {{vendor}} account.',
+        'Workouts and readings from {{vendor}} leave Passada, as do the coach’s replies about them. They stay in your {{vendor}} account.',
       confirmRemoval: 'Disconnect and remove',
+      removeLater: 'Remove {{vendor}} data',
+      removeTitle: 'Remove all that came from {{vendor}}?',
     },
     prompts: {
       expired: 'Your {{vendor}} link has expired',

@@ -188,5 +188,35 @@ export default {
       easier: 'Put your knees down.',
       harder: 'Pause with your chest just above the floor.',
     },
+    legSwing: {
+      name: 'Leg swing',
+      how: 'Stand tall with a hand on a wall. Let one leg swing forwards and back from the hip, loose as a pendulum.',
+      easier: 'Keep the swing low.',
+      harder: 'Swing a little higher each time, without forcing it.',
+    },
+    ankleRock: {
+      name: 'Ankle rock',
+      how: 'Face a wall with one foot ahead. Ease that knee towards the wall with the heel down, then come back.',
+      easier: 'Stand closer to the wall.',
+      harder: 'Move the front foot a little farther back.',
+    },
+    hamstringSweep: {
+      name: 'Hamstring sweep',
+      how: 'Put one heel ahead with the toes up. Send your hips back, sweep both hands past that foot and stand tall again.',
+      easier: 'Sweep only as low as your knee.',
+      harder: 'Let your fingers brush the floor.',
+    },
+    hipOpener: {
+      name: 'Hip opener',
+      how: 'Kneel on one knee, with the other foot ahead. Tuck your tail under and shift forwards until the front of the hip lengthens.',
+      easier: 'Do it standing, in a long step.',
+      harder: 'Reach up with the arm on the kneeling side.',
+    },
+    rockBack: {
+      name: 'Rock-back',
+      how: 'Start on your hands and knees. Breathe out as you sit back towards your heels with long arms, then return.',
+      easier: 'Go only halfway back.',
+      harder: 'Stay back for one slow breath.',
+    },
   },
 };

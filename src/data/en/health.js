@@ -1,5 +1,6 @@
 export default {
   sources: { noReadings: 'No readings' },
+  invalid: { stillToCome: 'That time is still to come. Choose when you took the reading.' },
   health: {
     warningTitle: 'Very high blood pressure',
     notMedical: 'For information only. Passada is not a medical device.',
@@ -15,6 +16,8 @@ export default {
     },
     lastNight: 'Sleep last night',
     sleepOn: 'Sleep · {{date}}',
+    napOn: 'Nap · {{date}}',
+    noNight: 'No night recorded',
     nap: 'Plus {{length}} of naps',
     soFar: 'So far today',
     fromProfile: 'From your profile',
@@ -38,10 +41,13 @@ export default {
       add: { bpSys: 'Add blood pressure', weight: 'Add weight' },
       short: { bpSys: 'Pressure', weight: 'Weight' },
       hints: { systolic: 'The upper number on your cuff.', diastolic: 'The lower number.' },
-      offline: 'You’re offline. Saving a reading needs a connection.',
+      offline: 'You’re offline. The reading is kept on this phone, and sent when you’re back.',
       kept: 'Kept in your Passada account. Nothing is written to your phone’s health store.',
       list: 'Latest readings',
       more: 'Show more',
+      waiting: 'Pending upload',
+      correct: 'Correct {{reading}}',
+      correctTitle: 'Correct this reading',
       delete: 'Delete {{reading}}',
       deleteTitle: 'Delete this reading?',
       deleteMessage: '{{reading}}, taken on {{date}}, will be removed for good.',
@@ -52,6 +58,7 @@ export default {
       later: 'Later',
       weekFrom: 'Average of the 7 days from {{date}}',
       noReading: 'No reading',
+      lastOf: 'The last of {{count}} readings that day, which went from {{lowest}} to {{highest}}.',
       touch: 'Touch the chart to read a value.',
       normalKey: 'Dashed line: your normal, {{value}}.',
       usualKey: 'Dashed line: your usual pressure, {{value}}.',
@@ -80,10 +87,12 @@ export default {
         'When your phone and your watch both count, Passada takes the larger count and never adds them.',
       caloriesOut:
         'Your device’s estimate of the energy that you used in the day. The trend says more than any single figure.',
+      active:
+        'Your watch’s estimate of the energy that you used in moving. It leaves out what your body burns at rest.',
       food: 'The energy in the meals that you logged in another app.',
       water: 'The drinks that you logged in another app.',
       bpSys:
-        'The chart shows each day’s last reading. A reading takes the higher band of its two numbers. Measure seated, after five quiet minutes, and not just after exercise.',
+        'The line joins each day’s last reading; the average, lowest and highest count them all. A reading takes the higher band of its two numbers. Measure seated, after five quiet minutes, and not just after exercise.',
       weight:
         'It moves from day to day with water and meals. Weigh yourself at the same time of day, and watch the trend.',
       bmi: 'Your weight in kilograms divided by the square of your height in metres. It can’t tell muscle from fat.',

@@ -23,10 +23,13 @@ export default {
         'Bring in workouts, sleep and health readings from any watch or band whose app writes to {{store}}. Passada only reads, and never writes there.',
       refused:
         'Passada isn’t allowed to read anything. If your phone doesn’t ask again, open {{store}} and go to {{path}}.',
-      importing: 'Importing up to {{days}} days of history. You can keep using Passada meanwhile.',
+      importing:
+        'Importing up to {{weeks}} weeks of workouts and {{days}} days of readings. You can keep using Passada meanwhile.',
       connected: 'New workouts and readings arrive by themselves. Passada only reads.',
       partial:
         'Passada reads only what you allowed. To add the rest, open {{store}} and go to {{path}}.',
+      unasked:
+        'Your phone has new kinds of health data that Passada hasn’t asked for yet. The rest keeps arriving.',
       empty:
         'Nothing has arrived yet. Turn on sharing with {{store}} in your watch’s app, and check what is allowed under {{path}}.',
       serverFailed:
@@ -37,12 +40,31 @@ export default {
       install: 'Get {{store}}',
       unconnected: 'Connect and import',
       refused: 'Allow access',
+      unasked: 'Review new data',
       open: 'Open {{store}}',
       sync: 'Sync now',
       disconnect: 'Disconnect',
       disconnectTitle: 'Disconnect {{store}}?',
       disconnectMessage:
         'Passada will stop reading from it on this phone. What has already arrived stays in your account.',
+    },
+    workoutKind: 'Workouts',
+    stopped: {
+      failed: {
+        title: 'Couldn’t be read: {{kinds}}',
+        advice: 'Sync again in a few minutes. If it goes on, update {{store}} and check {{path}}.',
+      },
+      refused: {
+        title: 'No longer allowed: {{kinds}}',
+        advice: 'To get it back, open {{store}} and go to {{path}}.',
+        close: 'Close the list of data that is no longer allowed',
+      },
+      silent: {
+        title: 'Stopped arriving: {{kinds}}',
+        advice:
+          'Open your watch’s app so that it syncs. Then check that it still shares with {{store}}, and what is allowed under {{path}}.',
+        close: 'Close the list of data that stopped arriving',
+      },
     },
     importing: 'Importing your history',
     workouts_one: '{{amount}} workout',

@@ -1,4 +1,6 @@
-export default {
+import fitness from './fitness';
+
+const progress = {
   progress: {
     title: 'Progress',
     periods: { 12: '12 weeks', 26: '6 months' },
@@ -43,12 +45,10 @@ export default {
       partly_one: 'One more was partly done.',
       partly_other: '{{count}} more were partly done.',
       summary: 'Sessions done and planned, week by week.',
-      waiting: 'This appears after the first session of your plan.',
     },
     zones: {
       title: 'Time in zones',
       easyShare: '{{share}} of your time with heart rate was easy, in zones 1 and 2.',
-      waiting: 'Train with a heart rate strap or a watch to see where your time goes.',
     },
     easyPace: {
       title: 'Pace at an easy heart rate',
@@ -60,7 +60,6 @@ export default {
         walk: 'From walks in zones 1 and 2. Faster at the same heart rate usually means fitter.',
         cycle: 'From rides in zones 1 and 2. Wind and hills move this too, so watch the trend.',
       },
-      waiting: 'This needs an easy workout of 15 minutes or more, with heart rate and distance.',
     },
     bests: {
       run: 'Personal bests · Running',
@@ -69,3 +68,5 @@ export default {
     },
   },
 };
+
+export default [progress, fitness];

@@ -18,8 +18,10 @@ const screens = {
     again: 'Do it again',
     markDone: 'I did it without the timer',
     outcomes: { done: 'Done', partlyDone: 'Partly done', queued: 'Saved, pending upload' },
-    otherDay:
-      'This is planned for {{day}}. Done now, it is saved as today’s workout, and its report lets you count it for another day of this week.',
+    goOn: 'Go on from where you stopped',
+    restart: 'Start from the beginning',
+    otherDay: 'This is planned for {{day}}. Done today, it still counts for that day.',
+    otherWeek: 'This is planned for {{day}}, in another week. Done today, it counts in this one.',
     noneTitle: 'No strength on this day',
     none: 'Your week shows which days have it. Strength joins the plan from three training days a week.',
     toWeek: 'See my week',

@@ -1,4 +1,5 @@
 export default {
+  invalid: { noGoal: 'Choose the goal that is closest to yours.' },
   signIn: {
     title: 'Sign in or join',
     emailHint: 'We’ll send you a code. There is no password.',
@@ -14,6 +15,11 @@ export default {
     or: 'or',
     with: { apple: 'Continue with Apple', google: 'Continue with Google' },
     providerFailed: 'That sign-in didn’t finish. Try again, or use your e-mail address.',
+    confirm: {
+      title: 'Confirm your e-mail',
+      message:
+        'We’ll send a code to {{email}}, just this once. Then Google and your e-mail open the same account.',
+    },
     ended: {
       expired: 'You were signed out. Sign in again to carry on; nothing you recorded is lost.',
       deleted: 'Your account and all its data were deleted.',
@@ -23,17 +29,30 @@ export default {
     progress: 'Step {{step}} of {{steps}}',
     finish: 'Finish',
     offline: 'You’re offline. You can answer now, and finish once you’re connected.',
+    deletion:
+      'Your e-mail address and your answers are erased at once. If you just leave, the account is deleted after a week.',
+    goal: { title: 'Your goal', intro: 'What brings you here? You can change any answer later.' },
     body: {
       title: 'About you',
-      intro: 'Your age sets your heart rate zones, and your weight the calories you burn.',
+      intro: 'With these, Passada fits the effort to you and counts your calories.',
     },
-    sport: { title: 'Your sport', intro: 'What should your plan be for? You can change it later.' },
-    schedule: { title: 'Your week', intro: 'Pick what you can keep up in an ordinary week.' },
-    fitness: {
+    sport: { title: 'Your sport', intro: 'What should your plan be for?' },
+    race: { title: 'Your race', intro: 'Your plan is laid out backwards from race day.' },
+    training: {
       title: 'Where you are now',
-      intro: 'All of this is optional. Leave out what you don’t know.',
-      recent: 'Your sport in the last month',
-      recentHint: 'Just starting? Leave both empty for a gentle first week.',
+      intro: 'Your plan starts from what you already do. Leave out what you don’t know.',
+    },
+    schedule: {
+      title: 'Your week',
+      intro: 'Pick what you can keep up in an ordinary week.',
+      limit: 'Most time a day, Monday to Friday',
+      noLimit: 'No limit',
+      limitHint: 'Optional. You can set each day apart later.',
+    },
+    health: {
+      title: 'Your health',
+      intro: 'Optional. Your answers only make the plan gentler, and never go to the coach’s AI.',
+      knowsRates: 'I know my heart rates',
     },
     storage: {
       title: 'Your workouts',
@@ -60,6 +79,62 @@ export default {
     daysHint: 'Strength sessions count within these days.',
     weekdaysHint: 'Optional. With none picked, Passada spreads them out.',
     usualTimeHint: 'Optional. With a time, you can be reminded an hour before.',
+    goals: {
+      startRunning: { label: 'Start running', detail: 'From walking to 30 minutes non-stop' },
+      keepFit: { label: 'Keep fit', detail: 'A steady week that fits your life' },
+      getFaster: { label: 'Get faster', detail: 'Build speed, with no date to meet' },
+      race: { label: 'Train for a race', detail: 'To finish it, or to beat a time' },
+    },
+    race: {
+      date: 'Race day',
+      distanceM: 'Distance',
+      legsM: 'Distance of each leg',
+      goalS: 'Goal time',
+      name: 'Name',
+      exactly: '{{label}}, exactly',
+      otherDistance: 'Or another distance',
+      goalHint: 'Optional. Leave it empty if finishing is the goal.',
+      goalPace: 'That is {{pace}}.',
+      legs: { firstRun: 'First run', ride: 'Ride', secondRun: 'Second run' },
+      distances: {
+        fiveK: '5K',
+        tenK: '10K',
+        half: 'Half',
+        marathon: 'Marathon',
+        fiftyK: '50K',
+        hundredK: '100K',
+        century: '100 miles',
+        sprint: 'Sprint',
+        standard: 'Standard',
+      },
+    },
+    training: {
+      title: 'A usual week in the last month',
+      either: 'Distance or minutes: one is enough.',
+      hard: { 0: 'None', 1: 'One', 2: 'Two or more' },
+      hardHint: 'Intervals, hills, or any session too hard for talking.',
+      powerHint: 'Also called FTP: what you can hold for about an hour. Only with a power meter.',
+    },
+    result: {
+      has: 'I have run a race lately',
+      why: 'Its time sets your training paces.',
+      distanceM: 'Distance raced',
+      durationS: 'Your time',
+      date: 'Date of that race',
+    },
+    health: {
+      hasRecentInjury: {
+        label: 'I had an injury recently',
+        detail: 'One that stopped you exercising in the last three months',
+      },
+      hasCondition: {
+        label: 'My health affects how I exercise',
+        detail: 'A condition, a pregnancy, or a medicine that affects exercise or heart rate',
+      },
+      adviceTitle: 'Ask a doctor before you start',
+      advice:
+        'Only they can say what is safe for you. Your plan starts more gently and goes by how you feel. Stop if anything hurts.',
+    },
     sports: {
       run: { label: 'Running', detail: 'From run-walk to the marathon' },
       walk: { label: 'Walking', detail: 'A steady habit, with no hard days' },

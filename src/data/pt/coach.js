@@ -7,6 +7,7 @@ export default {
     slow: 'O treinador está mais lento que o normal. Se ele não responder, sua mensagem fica guardada.',
     offline: 'Você está sem internet. Pode escrever agora e enviar quando ela voltar.',
     seekCare: 'Procure atendimento médico',
+    change: 'Mudar minha semana',
     welcome: {
       title: 'Vamos falar de treino',
       message:
@@ -28,6 +29,7 @@ export default {
       close: 'Fechar o modo de voz',
       endTurn: 'Terminei de falar',
       skipReply: 'Pular esta resposta',
+      failed: 'Algo deu errado, então fiz uma pausa. Toque no microfone para tentar de novo.',
       starting: { title: 'Preparando…', hint: 'Seu áudio nunca é guardado.' },
       listening: {
         title: 'Ouvindo…',

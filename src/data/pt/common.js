@@ -27,6 +27,7 @@ export default {
     settings: 'Ajustes',
     signOut: 'Sair',
     today: 'Hoje',
+    durationParts: { h: '{{label}}, horas', min: '{{label}}, minutos', s: '{{label}}, segundos' },
     decimalMark: ',',
   },
   states: {
@@ -45,6 +46,8 @@ export default {
   errors: {
     slow: 'O Passada está demorando demais para responder. Tente de novo.',
     unreachable: 'Não foi possível falar com o Passada. Confira sua conexão e tente de novo.',
-    onPhone: 'Isso não funcionou neste celular. Veja se há espaço livre e tente de novo.',
+    onPhone: 'Isso não funcionou neste celular. Tente de novo.',
+    tooManyDownloads: 'Foram muitos downloads em pouco tempo. Tente de novo daqui a uma hora.',
+    phoneFull: 'Este celular está sem espaço livre. Libere um pouco e tente de novo.',
   },
 };

@@ -2,9 +2,9 @@ export default {
   devices: {
     accounts: 'Contas vinculadas',
     offers: {
-      vendorA: 'Treinos, sono e recuperação',
-      vendorB: 'Sono, recuperação e treinos',
-      vendorC: 'Treinos, e seu plano no relógio',
+      polar: 'Treinos, sono e recuperação',
+      whoop: 'Sono, recuperação e treinos',
+      suunto: 'Treinos, e seu plano no relógio',
     },
     states: { connected: 'Conectada', expired: 'Expirada', delayed: 'Atrasada' },
     connect: 'Conectar',
@@ -24,20 +24,20 @@ export default {
       'Os treinos chegam sozinhos. {{count}} sessões estão prontas para o relógio: sincronize-o com o app {{vendor}}.',
     consent: {
       reads: {
-        vendorA:
+        polar:
           'O Passada lê seus treinos com os percursos, seu sono e as medidas da noite, passos e calorias.',
-        vendorB:
+        whoop:
           'O Passada lê seus treinos, sono, medidas da noite, passos e calorias, a partir de 90 dias atrás.',
-        vendorC:
+        suunto:
           'O Passada lê seus treinos com os percursos, a partir de 90 dias atrás, além de sono, passos e calorias.',
       },
       notes: {
-        vendorA:
+        polar:
           'A Polar só compartilha os treinos sincronizados daqui em diante. Os antigos podem ser importados como arquivos. As sessões não são enviadas ao relógio.',
-        vendorB:
+        whoop:
           'A WHOOP não compartilha percursos nem curvas de batimentos, então a carga dos treinos é estimada.',
-        vendorC:
-          'As corridas e os pedais aprovados para os próximos 7 dias vão para o seu relógio, com uma faixa de batimentos em cada etapa.',
+        suunto:
+          'As corridas e os pedais aprovados para os próximos 7 dias vão para o seu relógio, com a faixa de batimentos e o alvo de cada etapa.',
       },
       use: 'Sua conta do Passada guarda uma cópia. Quando você conversa com o treinador, os números necessários vão para um modelo de linguagem.',
       leave: 'Você pode desconectar quando quiser e remover tudo o que veio da {{vendor}}.',
@@ -49,8 +49,10 @@ export default {
       withWatch: 'O Passada tira as sessões do seu relógio e abre mão do acesso à {{vendor}}.',
       remove: 'Remover também os dados',
       removeDetail:
-        'Treinos e medidas da {{vendor}} saem do Passada. Eles continuam na sua conta {{vendor}}.',
+        'Treinos e medidas da {{vendor}} saem do Passada, assim como as respostas do treinador sobre eles. Os dados continuam na sua conta {{vendor}}.',
       confirmRemoval: 'Desconectar e remover',
+      removeLater: 'Remover dados da {{vendor}}',
+      removeTitle: 'Remover tudo o que veio da {{vendor}}?',
     },
     prompts: {
       expired: 'Sua conexão com a {{vendor}} expirou',

@@ -188,5 +188,35 @@ export default {
       easier: 'Apoie os joelhos.',
       harder: 'Segure com o peito quase no chão.',
     },
+    legSwing: {
+      name: 'Balanço de perna',
+      how: 'Fique em pé, com uma mão na parede. Deixe uma perna balançar para a frente e para trás, solta como um pêndulo.',
+      easier: 'Balance mais baixo.',
+      harder: 'Suba um pouco mais a cada vez, sem forçar.',
+    },
+    ankleRock: {
+      name: 'Mobilidade de tornozelo',
+      how: 'De frente para a parede, ponha um pé adiante. Leve esse joelho em direção à parede sem tirar o calcanhar do chão e volte.',
+      easier: 'Fique mais perto da parede.',
+      harder: 'Afaste um pouco mais o pé da frente.',
+    },
+    hamstringSweep: {
+      name: 'Varredura de posteriores',
+      how: 'Apoie um calcanhar à frente, com a ponta do pé para cima. Leve o quadril para trás, passe as mãos ao lado desse pé e suba.',
+      easier: 'Desça as mãos só até o joelho.',
+      harder: 'Deixe os dedos roçarem o chão.',
+    },
+    hipOpener: {
+      name: 'Abertura de quadril',
+      how: 'Apoie um joelho no chão, com o outro pé à frente. Encaixe o quadril e avance até sentir alongar a frente da coxa.',
+      easier: 'Faça em pé, em um passo largo.',
+      harder: 'Levante o braço do lado do joelho apoiado.',
+    },
+    rockBack: {
+      name: 'Balanço em quatro apoios',
+      how: 'Comece em quatro apoios. Solte o ar enquanto leva o quadril aos calcanhares, com os braços esticados, e volte.',
+      easier: 'Vá só até a metade.',
+      harder: 'Fique lá atrás por uma respiração lenta.',
+    },
   },
 };

@@ -1,5 +1,6 @@
 export default {
   sources: { noReadings: 'Sem medições' },
+  invalid: { stillToCome: 'Esse horário ainda não chegou. Escolha quando você fez a medição.' },
   health: {
     warningTitle: 'Pressão muito alta',
     notMedical: 'Apenas informativo. O Passada não é um dispositivo médico.',
@@ -15,6 +16,8 @@ export default {
     },
     lastNight: 'Sono da última noite',
     sleepOn: 'Sono · {{date}}',
+    napOn: 'Cochilo · {{date}}',
+    noNight: 'Noite não registrada',
     nap: 'Mais {{length}} de cochilo',
     soFar: 'Hoje, até agora',
     fromProfile: 'Do seu perfil',
@@ -41,10 +44,14 @@ export default {
         systolic: 'O número maior. Em “12 por 8”, é 120.',
         diastolic: 'O número menor. Em “12 por 8”, é 80.',
       },
-      offline: 'Você está sem internet. Para salvar uma medição é preciso conexão.',
+      offline:
+        'Você está sem internet. A medição fica neste celular e é enviada quando a conexão voltar.',
       kept: 'Fica na sua conta do Passada. Nada é gravado no app de saúde do celular.',
       list: 'Últimas medições',
       more: 'Mostrar mais',
+      waiting: 'Envio pendente',
+      correct: 'Corrigir {{reading}}',
+      correctTitle: 'Corrigir esta medição',
       delete: 'Excluir {{reading}}',
       deleteTitle: 'Excluir esta medição?',
       deleteMessage: 'A medição de {{reading}}, feita em {{date}}, será removida de vez.',
@@ -55,6 +62,7 @@ export default {
       later: 'Período seguinte',
       weekFrom: 'Média dos 7 dias desde {{date}}',
       noReading: 'Sem medição',
+      lastOf: 'A última das {{count}} medições do dia, que foram de {{lowest}} a {{highest}}.',
       touch: 'Toque no gráfico para ler um valor.',
       normalKey: 'Linha tracejada: seu normal, {{value}}.',
       usualKey: 'Linha tracejada: sua pressão habitual, {{value}}.',
@@ -83,10 +91,12 @@ export default {
         'Quando o celular e o relógio contam ao mesmo tempo, o Passada fica com a maior contagem e nunca soma as duas.',
       caloriesOut:
         'A estimativa do seu aparelho para a energia gasta no dia. A tendência diz mais que um número isolado.',
+      active:
+        'A estimativa do seu relógio para a energia gasta em movimento. Não inclui o que o corpo gasta em repouso.',
       food: 'A energia das refeições que você anotou em outro app.',
       water: 'As bebidas que você anotou em outro app.',
       bpSys:
-        'O gráfico mostra a última medição de cada dia. Vale a faixa mais alta entre os dois números. Sente-se, descanse cinco minutos antes de medir e evite medir logo após o treino.',
+        'A linha liga a última medição de cada dia; a média, o mínimo e o máximo contam todas. Vale a faixa mais alta entre os dois números. Sente-se, descanse cinco minutos antes de medir e evite medir logo após o treino.',
       weight:
         'Varia de um dia para o outro com a água e as refeições. Pese-se sempre no mesmo horário e observe a tendência.',
       bmi: 'Seu peso em quilos dividido pelo quadrado da sua altura em metros. Ele não distingue músculo de gordura.',

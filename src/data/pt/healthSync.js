@@ -24,10 +24,12 @@ export default {
       refused:
         'O Passada não tem permissão para ler nada. Se o celular não perguntar de novo, abra o app {{store}} e vá em {{path}}.',
       importing:
-        'Importando até {{days}} dias de histórico. Enquanto isso, pode continuar usando o Passada.',
+        'Importando até {{weeks}} semanas de treinos e {{days}} dias de medições. Enquanto isso, pode continuar usando o Passada.',
       connected: 'Novos treinos e medições chegam sozinhos. O Passada só lê.',
       partial:
         'O Passada lê só o que você permitiu. Para liberar o resto, abra o app {{store}} e vá em {{path}}.',
+      unasked:
+        'Seu celular tem novos tipos de dados de saúde que o Passada ainda não pediu. O resto continua chegando.',
       empty:
         'Nada chegou ainda. No app do seu relógio, ative o envio para o app {{store}}, e confira o que está permitido em {{path}}.',
       serverFailed:
@@ -39,12 +41,32 @@ export default {
       install: 'Baixar {{store}}',
       unconnected: 'Conectar e importar',
       refused: 'Permitir acesso',
+      unasked: 'Ver os novos dados',
       open: 'Abrir {{store}}',
       sync: 'Sincronizar agora',
       disconnect: 'Desconectar',
       disconnectTitle: 'Desconectar {{store}}?',
       disconnectMessage:
         'O Passada deixa de ler esses dados neste celular. O que já chegou continua na sua conta.',
+    },
+    workoutKind: 'Treinos',
+    stopped: {
+      failed: {
+        title: 'Não foi possível ler: {{kinds}}',
+        advice:
+          'Sincronize de novo em alguns minutos. Se continuar, atualize o app {{store}} e confira {{path}}.',
+      },
+      refused: {
+        title: 'Sem permissão agora: {{kinds}}',
+        advice: 'Para voltar a receber, abra o app {{store}} e vá em {{path}}.',
+        close: 'Fechar a lista de dados sem permissão',
+      },
+      silent: {
+        title: 'Parou de chegar: {{kinds}}',
+        advice:
+          'Abra o app do seu relógio para ele sincronizar. Depois veja se ele ainda envia dados ao app {{store}} e o que está permitido em {{path}}.',
+        close: 'Fechar a lista de dados que pararam de chegar',
+      },
     },
     importing: 'Importando seu histórico',
     workouts_one: '{{amount}} treino',

@@ -5,8 +5,10 @@ import files from './files';
 import health from './health';
 import healthSync from './healthSync';
 import progress from './progress';
+import raceDay from './raceDay';
 import record from './record';
 import reminders from './reminders';
+import review from './review';
 import settings from './settings';
 import strength from './strength';
 import week from './week';
@@ -21,8 +23,10 @@ export default [
   health,
   healthSync,
   progress,
+  raceDay,
   record,
   reminders,
+  review,
   settings,
   strength,
   week,

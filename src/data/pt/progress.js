@@ -1,4 +1,6 @@
-export default {
+import fitness from './fitness';
+
+const progress = {
   progress: {
     title: 'Evolução',
     periods: { 12: '12 semanas', 26: '6 meses' },
@@ -45,12 +47,10 @@ export default {
       partly_one: 'Mais uma foi feita em parte.',
       partly_other: 'Mais {{count}} foram feitas em parte.',
       summary: 'Sessões feitas e planejadas, semana a semana.',
-      waiting: 'Aparece depois da primeira sessão do seu plano.',
     },
     zones: {
       title: 'Tempo nas zonas',
       easyShare: '{{share}} do seu tempo com frequência cardíaca foi leve, nas zonas 1 e 2.',
-      waiting: 'Treine com uma cinta cardíaca ou um relógio para ver como seu tempo se divide.',
     },
     easyPace: {
       title: 'Ritmo em frequência leve',
@@ -63,8 +63,6 @@ export default {
         cycle:
           'Dos pedais nas zonas 1 e 2. Vento e subidas também influem, então observe a tendência.',
       },
-      waiting:
-        'É preciso um treino leve de 15 minutos ou mais, com frequência cardíaca e distância.',
     },
     bests: {
       run: 'Recordes pessoais · Corrida',
@@ -73,3 +71,5 @@ export default {
     },
   },
 };
+
+export default [progress, fitness];

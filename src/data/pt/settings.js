@@ -1,11 +1,17 @@
 export default {
   settings: {
     links: {
-      Profile: { title: 'Perfil e zonas', detail: 'Seu corpo e seus batimentos' },
+      Goal: { title: 'Seu objetivo', detail: 'Para que você treina e de onde parte' },
+      Profile: { title: 'Perfil e zonas', detail: 'Seu corpo, sua saúde e seus batimentos' },
       Calendar: { title: 'Esporte e agenda', detail: 'O que você treina e em quais dias' },
-      Race: { title: 'Prova-alvo', detail: 'Uma data para o seu plano mirar' },
+      Race: { title: 'Prova e temporada', detail: 'As semanas até o dia da prova' },
       Devices: { title: 'Dispositivos', detail: 'Relógios, cinta, app de saúde e arquivos' },
       About: { title: 'Sobre e privacidade', detail: 'O que guardamos e quem vê' },
+    },
+    goal: {
+      intro: 'Se uma mudança aqui mexer no seu plano, ela chega como proposta na aba Semana.',
+      removesRace: 'Ao salvar, sua prova de {{date}} sai do plano.',
+      becomesRunner: 'Ao salvar, a corrida passa a ser o seu esporte.',
     },
     maxHr: {
       title: 'Aumentar sua frequência máxima?',
@@ -28,6 +34,9 @@ export default {
       pending_other: '{{count}} envios ainda estão pendentes',
       pendingDetail:
         'O que não foi enviado só existe neste celular. Segue quando você entrar aqui de novo e se perde se você remover o app.',
+      recording: 'Há um treino sendo gravado',
+      recordingDetail:
+        'Sair encerra a gravação. O treino fica neste celular e é enviado quando você entrar aqui de novo.',
       anyway: 'Sair mesmo assim',
     },
     deletion: {
@@ -45,36 +54,6 @@ export default {
       age: '{{rate}} (estimada pela idade)',
       wearable: '{{rate}} (o normal do seu relógio)',
       assumed: '{{rate}} (suposto)',
-    },
-  },
-  about: {
-    medical: {
-      title: 'Não é um dispositivo médico',
-      text: 'O Passada não faz diagnósticos. Suas faixas e seus avisos são apenas informativos. Em caso de dor no peito ou outro sinal preocupante, procure atendimento médico.',
-    },
-    kept: {
-      title: 'O que a sua conta guarda',
-      text: 'Seu e-mail e seu perfil, seus treinos com percursos e batimentos, suas medições de saúde, seus planos, sua conversa com o treinador e as chaves das contas que você vincular. Essas chaves ficam criptografadas.',
-    },
-    use: {
-      title: 'Para que isso serve',
-      text: 'Só para o seu treino e a sua saúde. Nada é vendido. O Passada não tem anúncios nem rastreamento de uso, e seus logs não guardam e-mail, posição, medição nem mensagem.',
-    },
-    sensors: {
-      title: 'Localização, Bluetooth e microfone',
-      text: 'A localização e o Bluetooth só são usados para gravar um treino ou parear uma cinta. O microfone só liga na conversa por voz, e o áudio é descartado assim que vira texto.',
-    },
-    healthStore: {
-      title: 'Seu app de saúde',
-      text: 'Com a sua permissão, o Passada lê o Saúde da Apple ou o Conexão Saúde. Ele nunca grava nada lá e ignora o que o Strava gravou.',
-    },
-    others: {
-      title: 'Quem mais vê alguma coisa',
-      text: 'Na conversa, suas mensagens e os números necessários vão para um modelo de linguagem, e o que você fala vai para um serviço de transcrição. Nenhum deles recebe seu e-mail nem seus percursos. Um serviço de e-mail entrega seus códigos de acesso. O Mapbox vê qual parte do mapa você abre. Se você vincular a Suunto, ela recebe suas próximas sessões.',
-    },
-    leaving: {
-      title: 'Leve tudo com você',
-      text: 'Nos Ajustes você pode exportar tudo ou excluir sua conta. A exclusão é imediata, no nosso servidor e neste celular.',
     },
     version: 'Passada {{version}}',
   },

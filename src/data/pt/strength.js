@@ -17,8 +17,10 @@ const screens = {
     again: 'Fazer de novo',
     markDone: 'Já fiz, sem o cronômetro',
     outcomes: { done: 'Feito', partlyDone: 'Feito em parte', queued: 'Salvo, envio pendente' },
-    otherDay:
-      'Este treino está planejado para {{day}}. Se fizer agora, ele fica salvo como treino de hoje, e no relatório você pode contá-lo para outro dia desta semana.',
+    goOn: 'Continuar de onde parou',
+    restart: 'Recomeçar do início',
+    otherDay: 'Este treino é de {{day}}. Se fizer hoje, ele ainda vale para esse dia.',
+    otherWeek: 'Este treino é de {{day}}, em outra semana. Se fizer hoje, ele conta nesta.',
     noneTitle: 'Sem treino de força neste dia',
     none: 'Sua semana mostra em quais dias ele está. A força entra no plano a partir de três dias de treino por semana.',
     toWeek: 'Ver minha semana',

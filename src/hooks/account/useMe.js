@@ -1,5 +1,4 @@
 // The signed-in athlete's account, profile and zones, and the ways to change them.
-import { phoneTimeZone } from '../../services/locale';
 import { useSession } from '../../stores/session';
 import { useServerChange, useServerData } from '../useServer';
 
@@ -8,8 +7,13 @@ export function useMe() {
   return useServerData(['me'], '/v1/me', { enabled });
 }
 
-export const useCreateProfile = () =>
-  useServerChange((api, profile) => api.put('/v1/me', { ...profile, timeZone: phoneTimeZone() }));
-
 /** Takes only the fields that change. */
 export const useChangeProfile = () => useServerChange((api, fields) => api.patch('/v1/me', fields));
+
+/** Takes profile fields and the `race`. With a null one, `raceNow` is removed. */
+export const useChangeGoal = (raceNow) =>
+  useServerChange(async (api, { race, ...fields }) => {
+    await api.patch('/v1/me', fields);
+    if (race !== null) await api.put('/v1/race', race);
+    else if (raceNow !== null) await api.delete('/v1/race');
+  });

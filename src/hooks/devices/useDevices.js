@@ -29,7 +29,7 @@ export const useSyncAccount = (vendor) =>
   useServerChange((api) => api.post(`/v1/links/${vendor}/sync`));
 
 export const useDisconnectAccount = (vendor) =>
-  useServerChange((api, removeData) => api.delete(`/v1/links/${vendor}`, { removeData }));
+  useServerChange((api, { removeData }) => api.delete(`/v1/links/${vendor}`, { removeData }));
 
 export const useDeviceInterest = () =>
   useServerChange((api, { model, isWanted }) =>

@@ -1,10 +1,11 @@
-// Shares a workout as GPX, or the whole account as a ZIP.
+// Shares a file from the server, such as a workout as GPX or the whole account as a ZIP.
 import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../../context/services';
 import { useToday } from '../useToday';
 
-function useShare(file) {
+/** Takes `{ path, name, mimeType }`. */
+export function useShare(file) {
   const { fileExports } = useServices();
   return useMutation({ mutationFn: () => fileExports.share(file) });
 }

@@ -3,14 +3,23 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../../context/services';
 import { useImports } from '../../stores/imports';
-import { useQueued } from '../workouts/useUploadQueue';
+import { useSession } from '../../stores/session';
+import { useUploads } from '../../stores/uploads';
 
 export function useFileImports() {
   const { fileImports, uploads } = useServices();
-  const { progress, results } = useImports();
-  const queued = useQueued('file')
-    .filter(({ isPending }) => isPending)
-    .map((file) => ({ ...file, progress: progress[file.id] }));
+  const { current, results } = useImports();
+  const athleteId = useSession((session) => session.athleteId);
+  const queued = useUploads(({ items }) => items)
+    .filter((item) => item.kind === 'file' && item.athleteId === athleteId && !item.isSent)
+    .map(({ id, summary, refusal, isOutOfTries }) => ({
+      id,
+      name: summary.name,
+      refusal,
+      isOutOfTries,
+      isPending: true,
+      progress: current?.id === id ? current : null,
+    }));
   const pick = useMutation({ mutationFn: fileImports.pick });
-  return { queued, results, pick, discard: uploads.discard };
+  return { queued, results, pick, discard: uploads.discard, retry: uploads.retry };
 }

@@ -3,6 +3,7 @@ import { bmiOf } from '@passada/domain/health/days';
 
 import { useMe } from '../account/useMe';
 import { useHealth } from './useHealth';
+import { useQueuedReadings } from './useTypedReadings';
 
 function profileCards({ weightKg, heightCm }) {
   const card = (kind, source, value) => ({ kind, source, value, trend: [], isFromProfile: true });
@@ -15,5 +16,10 @@ function profileCards({ weightKg, heightCm }) {
 export function useHealthCards() {
   const query = useHealth();
   const profile = useMe().data?.profile;
-  return { query, cards: { ...(profile && profileCards(profile)), ...query.data?.cards } };
+  const cards = { ...(profile && profileCards(profile)), ...query.data?.cards };
+  for (const reading of useQueuedReadings()) {
+    const { at = '', trend = [], normal = null } = cards[reading.kind] ?? {};
+    if (reading.at >= at) cards[reading.kind] = { ...reading, trend, normal };
+  }
+  return { query, cards };
 }

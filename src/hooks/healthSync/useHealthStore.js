@@ -10,10 +10,10 @@ import { useHealthLink } from './useHealthLink';
 function stateOf({ access, isSyncing, problem }, link, wasRefused) {
   if (access === 'unsupported' || access === 'missing') return access;
   if (access === 'refused' && (link || wasRefused)) return 'refused';
-  if (!link) return 'unconnected';
+  if (link === null) return 'unconnected';
   if (isSyncing && !link.lastSyncAt) return 'importing';
   if (problem) return `${problem}Failed`;
-  if (access === 'partial') return 'partial';
+  if (access === 'partial' || access === 'unasked') return access;
   return link.hasData || !link.lastSyncAt ? 'connected' : 'empty';
 }
 
@@ -44,5 +44,6 @@ export function useHealthStore() {
     sync: healthSync.sync,
     disconnect: healthSync.disconnect,
     forgetSkipped: healthSync.forgetSkipped,
+    forgetStopped: healthSync.forgetStopped,
   };
 }

@@ -1,10 +1,9 @@
-// The signed-in athlete's open recording, and the commands that start and end one.
+// The signed-in athlete's open recording, and the commands that start and discard one.
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '../../context/services';
-import { haptics } from '../../services/haptics';
 import { useRecorder } from '../../stores/recorder';
 import { useSession } from '../../stores/session';
 import { useMe } from '../account/useMe';
@@ -28,22 +27,7 @@ export function useReturnToRecording() {
 export function useStartRecording() {
   const { recorder } = useServices();
   const zones = useMe().data?.zones;
-  return useMutation({
-    mutationFn: ({ sport, title, steps }) =>
-      recorder.start({ sport, zones, session: steps && { title, steps } }),
-  });
-}
-
-export function useFinishRecording() {
-  const { recorder } = useServices();
-  const { navigate } = useNavigation();
-  return useMutation({
-    mutationFn: recorder.finish,
-    onSuccess(id) {
-      haptics.success();
-      if (id) navigate('Workout', { id });
-    },
-  });
+  return useMutation({ mutationFn: (legs) => recorder.start({ legs, zones }) });
 }
 
 export const useDiscardRecording = () =>

@@ -3,23 +3,32 @@ import {
   currentInterval,
   finish,
   pause,
+  placeOf,
+  restart,
   resume,
   skip,
   startTimer,
   stepBack,
   tick,
+  timerAt,
 } from '@passada/domain/strength/timer';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '../../context/services';
+import { keepRun } from '../../stores/strengthRun';
 
 const TICK_MS = 250;
+const KEPT_EVERY_MS = 5000;
 
-/** `onFinish` is told the `{ startAt, durationS }` of what was done, without pauses or skips. */
-export function useStrengthTimer(steps, onFinish) {
+/** Goes on from the `run`'s place, if it has one. `onFinish` is told the workout that was done. */
+export function useStrengthTimer(run, onFinish) {
   const { clock } = useServices();
-  const [timer, setTimer] = useState(() => startTimer(steps, clock.now()));
+  const [timer, setTimer] = useState(() =>
+    run.place === null
+      ? startTimer(run.steps, clock.now())
+      : timerAt(run.place, run.steps, clock.now()),
+  );
   const interval = currentInterval(timer);
   useKeepAwake('strength', { suppressDeactivateWarnings: true });
 
@@ -28,8 +37,18 @@ export function useStrengthTimer(steps, onFinish) {
     return () => clearInterval(ticker);
   }, [clock]);
 
+  const keepPlace = useEffectEvent(() => keepRun({ ...run, place: placeOf(timer) }));
+  const stretch = Math.floor(timer.positionMs / KEPT_EVERY_MS);
+  useEffect(() => {
+    keepPlace();
+  }, [stretch]);
+
   const reportFinish = useEffectEvent(() =>
-    onFinish({ startAt: timer.startAt.toISOString(), durationS: Math.ceil(timer.activeMs / 1000) }),
+    onFinish({
+      startAt: timer.startAt.toISOString(),
+      durationS: Math.ceil(timer.activeMs / 1000),
+      countsFor: run.countsFor,
+    }),
   );
   useEffect(() => {
     if (!interval) reportFinish();
@@ -43,6 +62,7 @@ export function useStrengthTimer(steps, onFinish) {
     resume: control(resume),
     skip: control(skip),
     stepBack: control(stepBack),
+    restart: control(restart),
     finish: control(finish),
   };
 }

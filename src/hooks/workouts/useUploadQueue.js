@@ -7,7 +7,7 @@ import { useServices } from '../../context/services';
 import { useSession } from '../../stores/session';
 import { useUploads } from '../../stores/uploads';
 
-/** Each is its summary with `id`, `isPending` (false just after it was sent) and any `refusal`. */
+/** Each is its summary, `id`, `isPending` (false once sent), and any `edits` and `refusal`. */
 export function useQueued(kind) {
   const athleteId = useSession((session) => session.athleteId);
   const items = useUploads((uploads) => uploads.items);
@@ -15,9 +15,10 @@ export function useQueued(kind) {
     () =>
       items
         .filter((item) => item.kind === kind && item.athleteId === athleteId)
-        .map(({ id, summary, refusal, isSent }) => ({
+        .map(({ id, summary, edits, refusal, isSent }) => ({
           ...summary,
           id,
+          edits,
           refusal,
           isPending: !isSent,
         })),
@@ -39,5 +40,5 @@ export function useRetryUpload(id) {
 
 export function useDiscardUpload(id, options) {
   const { uploads } = useServices();
-  return useMutation({ mutationFn: () => uploads.discard(id), ...options });
+  return useMutation({ mutationFn: () => uploads.deleteWorkout(id), ...options });
 }

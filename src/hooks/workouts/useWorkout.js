@@ -1,25 +1,24 @@
 // One workout's report, worked out on the phone until it is uploaded, and the ways to change it.
-import { deriveDetail, deriveEntry } from '@passada/domain/workouts/entry';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../context/services';
-import { analysePayload } from '../../lib/uploads/workoutUploads';
+import { pendingReport, pendingSummary } from '../../lib/workouts/pendingReport';
 import { useUploads } from '../../stores/uploads';
 import { useMe } from '../account/useMe';
 import { useServerChange, useServerData } from '../useServer';
 import { useQueued } from './useUploadQueue';
 
-function useReportOnPhone(id, enabled) {
+function useReportOnPhone(id, pending) {
   const { uploads } = useServices();
   const { zones, profile } = useMe().data;
   return useQuery({
-    queryKey: ['queuedWorkout', id],
+    queryKey: ['queuedWorkout', id, pending?.edits],
     async queryFn() {
-      const { effort, ...copy } = analysePayload(await uploads.read(id));
-      const entry = deriveEntry([copy], { zones, weightKg: profile.weightKg }, { effort });
-      return { ...entry, ...deriveDetail([copy]), id, effort };
+      const basis = { zones, weightKg: profile.weightKg, thresholdPowerW: profile.thresholdPowerW };
+      return { ...pendingReport(await uploads.read(id), basis, pending.edits), id };
     },
-    enabled,
+    enabled: Boolean(pending),
+    placeholderData: keepPreviousData,
     networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
@@ -30,19 +29,30 @@ function useReportOnPhone(id, enabled) {
 export function useWorkout(id) {
   const isQueueLoaded = useUploads((uploads) => uploads.isLoaded);
   const pending = useQueued('workout').find((item) => item.id === id && item.isPending);
-  const onPhone = useReportOnPhone(id, Boolean(pending));
+  const onPhone = useReportOnPhone(id, pending);
   const onServer = useServerData(['workout', id], `/v1/workouts/${id}`, {
     enabled: isQueueLoaded && !pending,
   });
   return { query: pending ? onPhone : onServer, pending };
 }
 
-/** Takes any of `effort`, `note`, `sport`, `excluded` and `countsFor`. */
-export const useEditWorkout = (id) =>
-  useServerChange((api, edits) => api.patch(`/v1/workouts/${id}`, edits));
+/** Takes a request of `editsSchema`. A workout that is still queued takes its edits along. */
+export function useEditWorkout(id) {
+  const { uploads } = useServices();
 
-export const useTrimWorkout = (id) =>
-  useServerChange((api, kept) => api.post(`/v1/workouts/${id}/trim`, kept));
+  async function editQueued(request) {
+    const item = useUploads.getState().items.find((each) => each.id === id && !each.isSent);
+    if (!item) return false;
+    const edits = { ...item.edits, ...request };
+    return uploads.amend(id, { edits, summary: pendingSummary(await uploads.read(id), edits) });
+  }
+
+  return useServerChange(
+    async (api, request) => (await editQueued(request)) || api.patch(`/v1/workouts/${id}`, request),
+    // One at a time, so that no edit overtakes an earlier one.
+    { scope: { id } },
+  );
+}
 
 // When a deletion's reply was lost, the second try finds the workout gone already.
 function unlessGone(error) {

@@ -2,8 +2,10 @@
 import { REPLY_TIMEOUT_MS } from '@passada/domain/coach/message';
 import { speakable } from '@passada/domain/coach/speakable';
 import { warningFor } from '@passada/domain/safety/warningSigns';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 
+import { ApiError } from '../../services/api';
 import { currentText } from '../text';
 import { turnEnd } from './turnEnd';
 
@@ -14,8 +16,8 @@ const nextSample = () => new Promise((resolve) => setTimeout(resolve, METER_MS))
 /** Its `phase` is closed, starting, denied, listening, thinking, speaking or paused. */
 export function createVoiceMode({ api, speaker, microphone }) {
   const store = createStore(() => ({ phase: 'closed', levelDb: undefined, error: null }));
+  const oneTakeAtATime = pLimit(1);
   let current = null;
-  let lastTake = Promise.resolve();
 
   const show = (talk, state) => talk === current && store.setState(state);
 
@@ -37,12 +39,10 @@ export function createVoiceMode({ api, speaker, microphone }) {
   }
 
   // Closed and opened again at once, the earlier take must let go of the recorder first.
-  function listen(talk) {
-    const record = () =>
-      talk === current && microphone.record((meter) => untilTurnEnds(talk, meter));
-    lastTake = lastTake.then(record, record);
-    return lastTake;
-  }
+  const listen = (talk) =>
+    oneTakeAtATime(
+      () => talk === current && microphone.record((meter) => untilTurnEnds(talk, meter)),
+    );
 
   async function say(talk, text) {
     if (!text || talk !== current) return;
@@ -55,11 +55,12 @@ export function createVoiceMode({ api, speaker, microphone }) {
     show(talk, { phase: 'thinking' });
     const { text } = await api.post('/v1/transcriptions', clip, { timeout: REPLY_TIMEOUT_MS });
     if (!text || talk !== current) return;
-    const { reply } = await talk.ask(text).catch(async (error) => {
-      await say(talk, warningFor(text, currentText().t));
-      throw error;
-    });
-    await say(talk, [reply.warning, reply.text].filter(Boolean).join(' '));
+    const warning = warningFor(text, currentText().t);
+    const asking = talk.ask(text);
+    // The warning is said at once, and to its end, however the message fares.
+    await Promise.allSettled([asking, say(talk, warning)]);
+    const { reply } = await asking;
+    await say(talk, [!warning && reply.warning, reply.text].filter(Boolean).join(' '));
   }
 
   return {
@@ -77,7 +78,12 @@ export function createVoiceMode({ api, speaker, microphone }) {
         }
         show(talk, { phase: 'paused' });
       } catch (error) {
-        show(talk, { phase: 'paused', error });
+        show(talk, { error });
+        await say(
+          talk,
+          error instanceof ApiError ? error.message : currentText().t('coach.voice.failed'),
+        );
+        show(talk, { phase: 'paused' });
       }
     },
 

@@ -1,67 +1,79 @@
-// Sends picked files through the upload queue, and keeps the result of each.
-import { MAX_FILE_MB, MEGABYTE } from '@passada/domain/files/limits';
+// Sends picked files through the upload queue, follows their import, and keeps the result of each.
+import { MAX_ARCHIVE_MB, MAX_FILE_MB, MEGABYTE } from '@passada/domain/files/limits';
 import { randomUUID } from 'expo-crypto';
 
+import { ApiError, failure } from '../../services/api';
 import { useImports } from '../../stores/imports';
 import { useSession } from '../../stores/session';
 import { currentText } from '../text';
 
-// The largest ZIP takes minutes to send on a weak signal, and more to read.
-const TIMEOUT_MS = 15 * 60_000;
+const ASK_EVERY_MS = 1000;
+const NOTHING_IMPORTED = { added: 0, known: 0, refused: 1, workouts: [], refusals: [] };
 
-const showProgress = (id, share) => useImports.setState({ progress: { [id]: share } });
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-const showResults = (results) =>
-  useImports.setState((state) => ({ results: [...results, ...state.results] }));
+const showCurrent = (current) => useImports.setState({ current });
 
-function resultsOf({ id, summary }, { files, workouts }) {
-  const figuresOf = (workoutId) =>
-    workouts
-      .filter((workout) => workout.id === workoutId)
-      .map(({ sport, date, durationS, distanceM }) => {
-        return { id: workoutId, sport, date, durationS, distanceM };
-      });
-  return files.map(({ name, workoutIds, isNew, error }, index) => ({
-    id: `${id}/${index}`,
-    // React Native percent-encodes the name that it sends.
-    name: files.length > 1 ? name.split('/').pop() : summary.name,
-    workouts: workoutIds.flatMap(figuresOf),
-    isNew,
-    refusal: error?.message,
-  }));
-}
+const showResult = (result) =>
+  useImports.setState((state) => ({ results: [result, ...state.results] }));
 
 export function createImports({ api, files, session, uploads }) {
-  async function send(item, { token }) {
-    const form = new FormData();
-    form.append('file', await files.formPart(item.id, item.summary.name));
-    showProgress(item.id, 0);
-    try {
-      const reply = await api.post('/v1/workouts/import', form, {
-        token,
-        timeout: TIMEOUT_MS,
-        headers: { 'Content-Type': 'multipart/form-data' },
-        onUploadProgress: ({ progress = 0 }) => showProgress(item.id, progress),
-      });
-      const results = resultsOf(item, reply);
-      if (item.athleteId === useSession.getState().athleteId) showResults(results);
-    } finally {
-      showProgress(item.id, undefined);
+  /** Null if the server doesn't have this file, or lost it in a restart. */
+  const progressOf = (id, { token, signal }) =>
+    api.get(`/v1/imports/${id}`, {}, { token, signal }).catch((error) => {
+      if (error.status !== 404) throw error;
+      return null;
+    });
+
+  function upload(id, { token, signal, onMove }) {
+    function onProgress(sentShare) {
+      onMove();
+      showCurrent({ id, sentShare, fileCount: null, filesRead: 0 });
     }
+    onProgress(0);
+    const carry = (request) => files.upload(id, { ...request, signal, onProgress });
+    return api.upload(`/v1/workouts/import?clientId=${id}`, carry, { token });
+  }
+
+  async function send(item, trip) {
+    const { id, athleteId, summary } = item;
+    // An earlier try may have arrived whole, though its answer never did.
+    let progress = await progressOf(id, trip);
+    if (progress === null || progress.error !== null) progress = await upload(id, trip);
+
+    while (!progress.isDone) {
+      trip.onMove();
+      showCurrent({
+        id,
+        sentShare: 1,
+        fileCount: progress.fileCount,
+        filesRead: progress.filesRead,
+      });
+      await pause(ASK_EVERY_MS);
+      progress = await progressOf(id, trip);
+      if (progress === null) throw failure('unreachable');
+    }
+    if (progress.error !== null) throw new ApiError({ ...progress.error, status: 400 });
+    const isTheirs = athleteId === useSession.getState().athleteId;
+    if (isTheirs) showResult({ ...progress, id, name: summary.name, refusal: null });
   }
 
   async function enqueue(picked) {
     const { name, size } = picked;
     const id = randomUUID();
-    if (size > MAX_FILE_MB * MEGABYTE) {
+    if (size > (/\.zip$/i.test(name) ? MAX_ARCHIVE_MB : MAX_FILE_MB) * MEGABYTE) {
       const refusal = currentText().t('errors.fileTooLarge', { megabytes: MAX_FILE_MB });
-      return showResults([{ id, name, workouts: [], refusal }]);
+      return showResult({ ...NOTHING_IMPORTED, id, name, refusal });
     }
     await files.keep(id, picked);
     await uploads.add({ id, kind: 'file', summary: { name } });
   }
 
-  uploads.register('file', { send, release: ({ id }) => files.discard(id) });
+  uploads.register('file', {
+    lane: 'files',
+    send: (item, trip) => send(item, trip).finally(() => showCurrent(null)),
+    release: ({ id }) => files.discard(id),
+  });
   session.onEnd(() => useImports.setState({ results: [] }));
 
   return {

@@ -5,27 +5,38 @@ import { clamp } from '@passada/domain/numbers';
 import { ApiError } from '../../services/api';
 import { phoneTimeZone } from '../../services/locale';
 import { dayTotalFeed } from './dayTotalFeed';
+import { findDeleted } from './findDeleted';
 import { workoutFeed } from './workoutFeed';
 
-export const HISTORY_DAYS = 90;
+// The fitness estimate rests on 26 weeks of workouts.
+export const HISTORY_DAYS = { workouts: 26 * 7, readings: 90, dayTotals: 90 };
 
 // Deletions go last, so that a workout rewritten under a new id keeps its entry on the server.
 const BATCH_SIZES = { workouts: 10, readings: 500, deletions: 500 };
 const REFUSED_FOR_ITS_CONTENT = [400, 413];
 
-const readingFeed = ({ name, changes }, { since }) => ({
-  name,
-  pages: (cursor) => changes(cursor, since),
+const readingFeed = (log, span) => ({
+  pages: (cursor) => log.changes(cursor, span.since, span.findDeleted),
 });
 
-/** Each feed's `pages(cursor)` yields `{ workouts?, readings?, deletions?, cursor }`. */
-async function feedsOf(healthStore, span) {
-  const { workouts, readings, dayTotals } = await healthStore.readers();
-  return [
-    ...workouts.map((log) => workoutFeed(log, span)),
-    ...readings.map((log) => readingFeed(log, span)),
-    ...dayTotals.map((totals) => dayTotalFeed(totals, span)),
-  ];
+const FEEDS = { workouts: workoutFeed, readings: readingFeed, dayTotals: dayTotalFeed };
+
+/** Each has `name`, `kind`, `span`, and `pages(cursor)` of `{ workouts?, readings?, deletions?, cursor }`. */
+async function feedsOf(healthStore, { lastSyncAt }, { now, heldIn }) {
+  const readers = await healthStore.readers();
+  return Object.entries(FEEDS).flatMap(([list, feedOf]) =>
+    readers[list].map((reader) => {
+      const { name, kind = 'workout' } = reader;
+      const server = { syncedAt: lastSyncAt, heldIn: (part) => heldIn({ kind, ...part }) };
+      const span = {
+        since: new Date(new Date(lastSyncAt ?? now) - HISTORY_DAYS[list] * DAY_MS),
+        now,
+        timeZone: phoneTimeZone(),
+        findDeleted: (present) => findDeleted(present, server),
+      };
+      return { name, kind, span, ...feedOf(reader, span) };
+    }),
+  );
 }
 
 function* batchesOf(page) {
@@ -35,44 +46,47 @@ function* batchesOf(page) {
   }
 }
 
-// A store doesn't say how much it holds, but it gives the oldest first.
-function shareReached({ workouts, readings }, { since, now }) {
-  const reached = workouts?.at(-1).startAt ?? readings?.at(-1).at ?? since;
-  return clamp((new Date(reached) - since) / (now - since), 0, 1);
+/** Null for a batch of deletions. */
+function latestIn({ workouts = [], readings = [] }) {
+  const times = [...workouts.map(({ startAt }) => startAt), ...readings.map(({ at }) => at)];
+  return times.length > 0 ? new Date(Math.max(...times.map(Date.parse))) : null;
 }
+
+// A store doesn't say how much it holds, but it gives the oldest first.
+const shareReached = (reached, { since, now }) => clamp((reached - since) / (now - since), 0, 1);
 
 const stopsEveryFeed = (error) =>
   error instanceof ApiError && !REFUSED_FOR_ITS_CONTENT.includes(error.status);
 
 /**
- * Resolves to whether every feed was copied. One that fails keeps its cursor and lets the others
- * go on. It throws when the server can take nothing, and stops early once `isWanted()` is false.
+ * Resolves to the kinds that were `read`, and those that `failed`. One that fails keeps its cursor
+ * and lets the others go on. It throws when the server can take nothing, and stops early once
+ * `isWanted()` is false.
  */
-export async function copyChanges(
-  healthStore,
-  link,
-  { now, isWanted, send, onCursor, onProgress },
-) {
-  const since = new Date(new Date(link.lastSyncAt ?? now) - HISTORY_DAYS * DAY_MS);
-  const span = { since, now, timeZone: phoneTimeZone() };
-  const feeds = await feedsOf(healthStore, span);
-  let isComplete = true;
+export async function copyChanges(healthStore, link, pass) {
+  const { isWanted, send, onCursor, onRecords, onProgress } = pass;
+  const feeds = await feedsOf(healthStore, link, pass);
+  const kinds = { read: [], failed: [] };
 
   for (const [position, feed] of feeds.entries()) {
     try {
       for await (const page of feed.pages(link.cursors[feed.name])) {
         for (const batch of batchesOf(page)) {
-          if (!isWanted()) return false;
+          if (!isWanted()) return kinds;
           await send(batch);
-          onProgress((position + shareReached(batch, span)) / feeds.length);
+          const latest = latestIn(batch);
+          if (latest === null) continue;
+          onRecords(feed.kind, latest.toISOString());
+          onProgress((position + shareReached(latest, feed.span)) / feeds.length);
         }
         onCursor(feed.name, page.cursor);
       }
+      kinds.read.push(feed.kind);
     } catch (error) {
       if (stopsEveryFeed(error)) throw error;
-      isComplete = false;
+      kinds.failed.push(feed.kind);
     }
     onProgress((position + 1) / feeds.length);
   }
-  return isComplete;
+  return kinds;
 }

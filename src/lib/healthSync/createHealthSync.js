@@ -8,25 +8,24 @@ import {
   currentLink,
   IDLE,
   linkOf,
+  NEW_LINK,
   setLink,
-  useHealthLinks,
   useSyncStatus,
 } from '../../stores/healthSync';
-import { restored } from '../../stores/persisted';
 import { useSession } from '../../stores/session';
 import { oneAtATime } from '../oneAtATime';
 import { copyChanges } from './copyChanges';
+import { stoppedKinds } from './stoppedKinds';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
-const READABLE = ['granted', 'partial'];
-const NEW_LINK = { cursors: {}, lastSyncAt: null, hasData: false, isPartial: false, skipped: null };
+const READABLE = ['granted', 'partial', 'unasked'];
 
 const summaryOf = (skipped) => ({
   count: skipped.length,
   codes: [...new Set(skipped.map(({ code }) => code))],
 });
 
-export function createHealthSync({ api, cache, clock, healthStore, session }) {
+export function createHealthSync({ api, cache, clock, healthStore }) {
   async function checkAccess() {
     const access = await healthStore.access();
     useSyncStatus.setState({ access });
@@ -35,7 +34,7 @@ export function createHealthSync({ api, cache, clock, healthStore, session }) {
 
   async function copyFor({ athleteId, token }) {
     const change = (changesTo) => changeLink(athleteId, changesTo);
-    const isWanted = () => useSession.getState().token === token && Boolean(linkOf(athleteId));
+    const isWanted = () => useSession.getState().token === token && linkOf(athleteId) !== null;
     const skipped = [];
     let hasSent = false;
 
@@ -52,16 +51,24 @@ export function createHealthSync({ api, cache, clock, healthStore, session }) {
 
     try {
       const now = clock.now();
-      const isComplete = await copyChanges(healthStore, linkOf(athleteId), {
+      const kinds = await copyChanges(healthStore, linkOf(athleteId), {
         now,
         isWanted,
         send,
+        heldIn: async (span) => (await api.get('/v1/sync/held', span, { token })).externalIds,
+        onRecords: (kind, at) =>
+          change(
+            ({ latestAt }) =>
+              at > (latestAt[kind] ?? '') && { latestAt: { ...latestAt, [kind]: at } },
+          ),
         onCursor: (name, cursor) =>
           change(({ cursors }) => ({ cursors: { ...cursors, [name]: cursor } })),
         onProgress: (share) =>
           useSyncStatus.setState(({ progress }) => ({ progress: Math.max(progress, share) })),
       });
       if (!isWanted()) return;
+      const isComplete = kinds.failed.length === 0;
+      change(({ latestAt }) => ({ stopped: stoppedKinds(latestAt, kinds, now) }));
       // A type that keeps failing must not leave the first import running for ever.
       change(({ lastSyncAt }) => (isComplete || !lastSyncAt) && { lastSyncAt: now.toISOString() });
       if (!isComplete) useSyncStatus.setState({ problem: 'store' });
@@ -72,9 +79,8 @@ export function createHealthSync({ api, cache, clock, healthStore, session }) {
 
   /** Never rejects: what went wrong is the status' `problem`. */
   const sync = oneAtATime(async () => {
-    await restored(useHealthLinks);
     const { athleteId, token } = useSession.getState();
-    if (!linkOf(athleteId)) return;
+    if (linkOf(athleteId) === null) return;
     useSyncStatus.setState({ ...IDLE, isSyncing: true });
     try {
       const access = await checkAccess();
@@ -95,7 +101,6 @@ export function createHealthSync({ api, cache, clock, healthStore, session }) {
   useSession.subscribe(({ token }, before) => token !== before.token && sync());
   onForeground(sync);
   onlineManager.subscribe((isOnline) => isOnline && sync());
-  session.onEnd(({ athleteId, reason }) => reason === 'deleted' && setLink(athleteId, undefined));
 
   return {
     sync,
@@ -110,9 +115,16 @@ export function createHealthSync({ api, cache, clock, healthStore, session }) {
       return true;
     },
 
-    disconnect: () => setLink(useSession.getState().athleteId, undefined),
+    disconnect: () => setLink(useSession.getState().athleteId, null),
 
     forgetSkipped: () => changeLink(useSession.getState().athleteId, () => ({ skipped: null })),
+
+    /** Those kinds are not missed again until they have come back. */
+    forgetStopped: (cause) =>
+      changeLink(useSession.getState().athleteId, ({ latestAt, stopped }) => {
+        const others = Object.entries(latestAt).filter(([kind]) => !stopped[cause].includes(kind));
+        return { latestAt: Object.fromEntries(others), stopped: { ...stopped, [cause]: [] } };
+      }),
 
     /** Resolves at once, unless a first import is under way or was cut short. */
     async whenImported() {

@@ -19,14 +19,20 @@ function totalsById(name, parts) {
   return [...totals.values()].filter(({ value }) => value > 0);
 }
 
-function readingOf(kind, { id, date, origin, value }) {
+function readingOf(measure, { id, date, origin, value }) {
   const midnight = deviceInstant(date);
   const at = midnight.toISOString();
-  return { externalId: id, origin, kind, at, value, utcOffsetMin: -midnight.getTimezoneOffset() };
+  return {
+    externalId: id,
+    origin,
+    ...measure,
+    at,
+    value,
+    utcOffsetMin: -midnight.getTimezoneOffset(),
+  };
 }
 
-export const dayTotalFeed = ({ name, kind, read }, { since, now, timeZone }) => ({
-  name,
+export const dayTotalFeed = ({ name, kind, method, read }, { since, now, timeZone }) => ({
   async *pages(cursor) {
     const from = firstDateToRead(cursor, { since, timeZone });
     if (deviceInstant(from) >= now) return;
@@ -42,7 +48,9 @@ export const dayTotalFeed = ({ name, kind, read }, { since, now, timeZone }) => 
     const [, firstDate] = [from, addDays(lastDate, -REREAD_DAYS)].sort();
 
     yield {
-      readings: totals.filter((total) => !isSent(total)).map((total) => readingOf(kind, total)),
+      readings: totals
+        .filter((total) => !isSent(total))
+        .map((total) => readingOf({ kind, method }, total)),
       deletions: sent.filter(isGone).map(({ id }) => id),
       cursor: {
         timeZone,

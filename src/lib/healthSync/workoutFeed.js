@@ -16,14 +16,13 @@ function hasGained(workout, sent) {
 }
 
 /** Its cursor holds the store's own `position`, and the figures last `sent` of each recent workout. */
-export const workoutFeed = (log, { since, now }) => ({
-  name: log.name,
+export const workoutFeed = (log, { since, now, findDeleted }) => ({
   async *pages(cursor = { sent: {} }) {
     let { position } = cursor;
     const known = { ...cursor.sent };
     const remember = (workout) => (known[workout.externalId] = figuresOf(workout));
 
-    for await (const page of log.changes(position, since)) {
+    for await (const page of log.changes(position, since, findDeleted)) {
       position = page.cursor;
       page.workouts.forEach(remember);
       yield { ...page, cursor: { ...cursor, position } };

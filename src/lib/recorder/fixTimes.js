@@ -14,7 +14,8 @@ export function createFixTimes(clock) {
     const { at } = inOrder.at(-1);
     const lagMs = clock.now() - at;
     // A remembered or delayed fix is late once. New fixes that are all equally late are on time.
-    const isSteady = at - last?.at > STEADY_MS && Math.abs(lagMs - last.lagMs) < STEADY_MS;
+    const isSteady =
+      last !== null && at - last.at > STEADY_MS && Math.abs(lagMs - last.lagMs) < STEADY_MS;
     if (lagMs < skewMs || (isSteady && lagMs - skewMs > LONGEST_DELIVERY_MS)) skewMs = lagMs;
     last = { at, lagMs };
     return inOrder.map((fix) => ({ ...fix, at: fix.at + skewMs }));

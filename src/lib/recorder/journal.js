@@ -3,32 +3,45 @@
 import { packWorkout, unpackWorkout } from '@passada/domain/workouts/packing';
 
 import { oneAtATime } from '../oneAtATime';
+import { readStored } from '../storage';
 
 const HEADER_KEY = 'recording';
-const CHUNK_PREFIX = 'recording#';
-const FORMAT = 1;
+const PART_PREFIX = 'recording#';
+// Without its header a recording has no date and no owner, so there is a spare.
+const SPARE_KEY = `${PART_PREFIX}header`;
+// Format 1 has no power, cadence or presses.
+const FORMAT = 2;
 const ENTRIES_PER_CHUNK = 120;
 
-const emptyChunk = (untilS) => ({ untilS, points: [], heartRate: [], marks: [] });
+const partKeys = async (storage) =>
+  (await storage.getAllKeys()).filter((key) => key.startsWith(PART_PREFIX));
 
-const chunkKeys = async (storage) =>
-  (await storage.getAllKeys()).filter((key) => key.startsWith(CHUNK_PREFIX));
-
-async function removeChunks(storage) {
-  const keys = await chunkKeys(storage);
+async function removeParts(storage) {
+  const keys = await partKeys(storage);
   if (keys.length) await storage.multiRemove(keys);
 }
 
-function journalOf(storage, header, chunks) {
+function journalOf(storage, header, savedChunks) {
+  const chunks = savedChunks.length ? savedChunks : [{ untilS: 0 }];
+  let isHeaderSaved = 'format' in header;
   let firstUnsaved = chunks.length - 1;
   let savedS = chunks.at(-1).untilS;
   let isErased = false;
 
-  // After a failed write the chunks wait in memory, and the next write catches up.
+  async function writeHeader() {
+    const text = JSON.stringify({ ...header, format: FORMAT });
+    await removeParts(storage);
+    await storage.setItem(SPARE_KEY, text);
+    await storage.setItem(HEADER_KEY, text);
+    isHeaderSaved = true;
+  }
+
+  // After a failed write everything waits in memory, and the next write catches up.
   const write = oneAtATime(async () => {
+    if (!isHeaderSaved && !isErased) await writeHeader();
     for (let index = firstUnsaved; index < chunks.length && !isErased; index += 1) {
       const isComplete = index < chunks.length - 1;
-      await storage.setItem(CHUNK_PREFIX + index, packWorkout(chunks[index]));
+      await storage.setItem(PART_PREFIX + index, packWorkout(chunks[index]));
       if (!isComplete) return;
       firstUnsaved = index + 1;
     }
@@ -37,16 +50,16 @@ function journalOf(storage, header, chunks) {
   return {
     header,
 
-    /** `stream` is 'points', 'heartRate' or 'marks'. */
+    /** `stream` is 'points', 'heartRate', 'power', 'cadence', 'marks' or 'presses'. */
     add(stream, entry) {
       const last = chunks.at(-1);
-      if (last[stream].length >= ENTRIES_PER_CHUNK) chunks.push(emptyChunk(last.untilS));
+      if (last[stream]?.length === ENTRIES_PER_CHUNK) chunks.push({ untilS: last.untilS });
       const chunk = chunks.at(-1);
-      chunk[stream].push(entry);
+      (chunk[stream] ??= []).push(entry);
       chunk.untilS = Math.max(chunk.untilS, entry.t);
     },
 
-    all: (stream) => chunks.flatMap((chunk) => chunk[stream]),
+    all: (stream) => chunks.flatMap((chunk) => chunk[stream] ?? []),
 
     /** The second of the last save. After a kill, nothing is known of the time since. */
     savedS: () => savedS,
@@ -58,27 +71,39 @@ function journalOf(storage, header, chunks) {
     },
 
     async erase() {
-      await storage.removeItem(HEADER_KEY);
       isErased = true;
-      // Waits for a write that is under way, which would otherwise leave its chunk behind.
+      // Waits for a write that is under way, which would otherwise leave its part behind.
       await write();
-      await removeChunks(storage);
+      await storage.removeItem(HEADER_KEY);
+      await removeParts(storage);
     },
   };
 }
 
-/** `storage` has async-storage's interface. */
-export async function beginJournal(storage, header) {
-  await removeChunks(storage);
-  await storage.setItem(HEADER_KEY, JSON.stringify({ ...header, format: FORMAT }));
-  return journalOf(storage, header, [emptyChunk(0)]);
+/** `storage` has async-storage's interface. Nothing is on disk until the first `save`. */
+export const beginJournal = (storage, header) => journalOf(storage, header, []);
+
+async function loadHeader(storage) {
+  if ((await storage.getItem(HEADER_KEY)) === null) return null;
+  // The spare is read first: the header's key, damaged or not, has to go on marking it as open.
+  return (await readStored(storage, SPARE_KEY)) ?? readStored(storage, HEADER_KEY);
+}
+
+/** A chunk that can't be read is set aside, and leaves a gap like a tunnel's. */
+async function loadChunks(storage) {
+  const numbers = (await partKeys(storage)).map((key) => Number(key.slice(PART_PREFIX.length)));
+  const length = Math.max(-1, ...numbers.filter(Number.isInteger)) + 1;
+  const read = await Promise.all(
+    Array.from({ length }, (_, index) => readStored(storage, PART_PREFIX + index, unpackWorkout)),
+  );
+  const chunks = [];
+  for (const chunk of read) chunks.push(chunk ?? { untilS: chunks.at(-1)?.untilS ?? 0 });
+  return chunks;
 }
 
 /** The journal that an earlier launch left open, or null. */
 export async function loadJournal(storage) {
-  const header = JSON.parse(await storage.getItem(HEADER_KEY));
-  if (!header) return removeChunks(storage).then(() => null);
-  const keys = await chunkKeys(storage);
-  const texts = await Promise.all(keys.map((_, index) => storage.getItem(CHUNK_PREFIX + index)));
-  return journalOf(storage, header, keys.length ? texts.map(unpackWorkout) : [emptyChunk(0)]);
+  const header = await loadHeader(storage);
+  if (header === null) return removeParts(storage).then(() => null);
+  return journalOf(storage, header, await loadChunks(storage));
 }

@@ -23,12 +23,15 @@ export function createLiveTrack({ sport, pauses }) {
     /** Whether the fix counts, which one taken during a pause doesn't. */
     add(fix) {
       [newest, reading] = [fix, null];
-      for (; pauses[pausesBegun]?.from < fix.t; pausesBegun += 1) track.endSegment();
+      for (; pausesBegun < pauses.length && pauses[pausesBegun].from < fix.t; pausesBegun += 1) {
+        track.endSegment();
+      }
       const counts = !pausesBegun || fix.t >= (pauses[pausesBegun - 1].to ?? Infinity);
       if (counts) track.add(fix);
       return counts;
     },
 
+    distanceM: () => track.distanceM,
     read: () => (reading ??= measure()),
   };
 }

@@ -1,30 +1,37 @@
 // Takes a recording from Start to the upload queue, through pauses, kills and a full disk.
-// It needs no screen and no timer: each fix and each heart rate moves it on.
-import { MAX_DURATION_S } from '@passada/domain/workouts/copy';
+// It needs no screen and no timer: each fix and each sensor's reading moves it on.
+import { isRest } from '@passada/domain/guide/aim';
+import { MAX_DURATION_S } from '@passada/domain/workouts/metrics';
+import pLimit from 'p-limit';
 
 import { beginJournal, loadJournal } from './journal';
 import { createRecording } from './recording';
 
 const SAVE_EVERY_S = 2;
 // After longer than this the athlete has probably gone home, so the recording waits for them.
-const RESUMES_WITHIN_S = 30 * 60;
+// Indoors nothing keeps the app alive behind another, so it may be gone for a whole session.
+const RESUMES_WITHIN_S = { outdoors: 30 * 60, indoors: 3 * 3600 };
 const RECOVERY_NOTICE_S = 20;
+// A tap this soon after the start of a recording or a lap is the second half of a double tap.
+const DOUBLE_TAP_S = 0.8;
 
 const ignore = () => {};
 
 /** `onChange(live)` gets the recording as it stands, or null when none is open. */
-export function createRecorder({ storage, clock, uploads, isAutoPauseOn, onChange }) {
+export function createRecorder({ storage, clock, uploads, newId, isAutoPauseOn, onChange }) {
+  const line = pLimit(1);
   let open = null;
   let isRestored = false;
-  let lastCommand = Promise.resolve();
 
   const hasStatus = (...statuses) => statuses.includes(open?.recording.status());
   const isUnderWay = () => hasStatus('recording', 'paused', 'autoPaused');
+  const isRunning = () => hasStatus('recording', 'autoPaused');
+  const hasJustBegun = () => open.recording.read().nowS < DOUBLE_TAP_S;
 
-  function publish() {
-    const live = open?.recording.read();
-    const isJustRecovered = live?.nowS - open?.recoveredS < RECOVERY_NOTICE_S;
-    onChange(open && { ...live, isJustRecovered, isUnsaved: open.isUnsaved });
+  function publish(live = open.recording.read()) {
+    const { isUnsaved, isRecovered, recording } = open;
+    const isJustRecovered = isRecovered && live.nowS - recording.openedS < RECOVERY_NOTICE_S;
+    onChange({ ...live, isJustRecovered, isUnsaved });
     return live;
   }
 
@@ -37,94 +44,146 @@ export function createRecorder({ storage, clock, uploads, isAutoPauseOn, onChang
   }
 
   function setStatus(status) {
-    open.recording.mark(status);
+    open.recording.mark({ status });
     return save(publish());
   }
 
+  async function press(action) {
+    if (!isRunning() || open.recording.read().lap.doneS < DOUBLE_TAP_S) return;
+    open.recording.press(action);
+    await save(publish());
+  }
+
+  // A race's clock never stops, and a recovery spent standing has to run out.
+  const shouldAutoPause = ({ isRace, step }) =>
+    isAutoPauseOn() && !isRace && !(step && isRest(step)) && open.recording.isStill();
+
   async function tick() {
     if (!isUnderWay()) return;
-    const wanted = isAutoPauseOn() && open.recording.isStill() ? 'autoPaused' : 'recording';
+    const live = open.recording.read();
+    const wanted = shouldAutoPause(live) ? 'autoPaused' : 'recording';
     if (!hasStatus('paused', wanted)) return setStatus(wanted);
-    const live = publish();
+    publish(live);
     if (live.nowS >= MAX_DURATION_S) return inTurn(finish).catch(ignore);
     const hasNews = hasStatus('recording') || open.isUnsaved;
     if (hasNews && live.nowS - open.journal.savedS() >= SAVE_EVERY_S) await save(live);
   }
 
-  function adopt(journal) {
-    open = { journal, recording: createRecording(journal, clock), isUnsaved: false };
+  function adopt(journal, { isRecovered }) {
+    open = { journal, recording: createRecording(journal, clock), isUnsaved: false, isRecovered };
   }
 
-  async function close() {
-    await open?.journal.erase();
+  function begin(details, startAt = clock.now()) {
+    const header = { ...details, clientId: newId(), startAt: startAt.toISOString() };
+    adopt(beginJournal(storage, header), { isRecovered: false });
+    return save(publish());
+  }
+
+  function close() {
     open = null;
-    publish();
+    onChange(null);
   }
 
   // The mark comes first: killed after it, the next launch hands over the very same workout.
-  async function finish() {
-    if (!open) return null;
-    const { athleteId, clientId } = open.journal.header;
-    if (isUnderWay()) await setStatus('finished');
-    await uploads.addWorkout(open.recording.toWorkout(), athleteId);
-    await close();
+  async function handOver(typed) {
+    const { recording, journal } = open;
+    if (isUnderWay()) {
+      recording.mark({ ...typed, status: 'finished' });
+      await save(recording.read());
+    }
+    try {
+      await uploads.addWorkout(recording.toWorkout(), recording.header.athleteId);
+    } catch (error) {
+      publish();
+      throw error;
+    }
+    // The workout is safe. A journal that stays is handed over again, and stored once.
+    await journal.erase().catch(ignore);
+    return recording.header.clientId;
+  }
+
+  async function finish(typed) {
+    const clientId = open && (await handOver(typed));
+    close();
     return clientId;
   }
 
-  /** The time that the app was dead becomes a pause. */
+  async function nextLeg(typed) {
+    if (open === null || open.recording.header.legsAfter.length === 0 || hasJustBegun()) return;
+    const tappedAt = clock.now();
+    const { athleteId, zones, legsAfter, earlierS, activeS } = open.recording.read();
+    const [leg, ...later] = legsAfter;
+    await handOver(typed);
+    await begin(
+      { athleteId, zones, ...leg, legsAfter: later, earlierS: earlierS + activeS },
+      tappedAt,
+    );
+  }
+
+  /** Outdoors the time that the app was dead becomes a pause. A treadmill goes on without it. */
   function recover() {
     const { recording, journal } = open;
+    const { isIndoor } = recording.header;
     const status = recording.status();
-    open.recoveredS = recording.openedS;
-    recording.mark('paused', journal.savedS());
-    if (recording.openedS - journal.savedS() <= RESUMES_WITHIN_S) recording.mark(status);
+    const deadS = recording.openedS - journal.savedS();
+    const resumes = deadS <= RESUMES_WITHIN_S[isIndoor ? 'indoors' : 'outdoors'];
+    if (!(isIndoor && resumes)) recording.mark({ status: 'paused', t: journal.savedS() });
+    if (resumes) recording.mark({ status });
+    return save(publish());
   }
 
   async function restore() {
     if (isRestored) return;
     const journal = await loadJournal(storage);
-    if (journal) adopt(journal);
+    if (journal) adopt(journal, { isRecovered: true });
     isRestored = true;
-    if (isUnderWay()) recover();
+    if (isUnderWay()) await recover();
     else await finish().catch(ignore);
-    publish();
   }
 
   /** Commands run one at a time, and only once any earlier recording has been read back. */
-  function inTurn(command) {
-    const done = lastCommand.then(restore).then(command);
-    lastCommand = done.catch(ignore);
-    return done;
-  }
+  const inTurn = (command, input) => line(() => restore().then(() => command(input)));
 
   return {
     tick,
     restore: () => inTurn(ignore),
 
-    /** Takes `{ clientId, athleteId, sport, zones, session? }`. Rejects if the disk is full. */
+    /** Takes a journal's header, as in recording.js, less its `clientId` and `startAt`. */
     start: (details) =>
       inTurn(async () => {
         if (isUnderWay()) return;
         await finish();
-        adopt(await beginJournal(storage, { ...details, startAt: clock.now().toISOString() }));
-        publish();
+        await begin(details);
       }),
 
-    pause: async () => hasStatus('recording', 'autoPaused') && setStatus('paused'),
+    pause: async () => isRunning() && !hasJustBegun() && setStatus('paused'),
     resume: async () => hasStatus('paused') && setStatus('recording'),
+    lap: () => press('lap'),
+    extend: () => press('extend'),
 
-    /** Resolves to the workout's client id. If it rejects, the recording stays for another try. */
-    finish: () => inTurn(finish),
-    discard: () => inTurn(close),
+    /**
+     * Takes what was typed indoors, as `{ distanceM }`, and resolves to the workout's client id.
+     * If it rejects, the recording stays for another try.
+     */
+    finish: (typed) => inTurn(finish, typed),
+
+    /** Like `finish`, but the next leg starts at once, with the GPS and the sensors still on. */
+    nextLeg: (typed) => inTurn(nextLeg, typed),
+
+    discard: () =>
+      inTurn(async () => {
+        await open?.journal.erase();
+        close();
+      }),
 
     async addFixes(fixes) {
       if (!isRestored) await inTurn(ignore);
-      if (isUnderWay()) open.recording.addFixes(fixes);
+      if (isUnderWay() && !open.recording.header.isIndoor) open.recording.addFixes(fixes);
       return tick();
     },
 
-    addBeat(bpm) {
-      if (isUnderWay()) open.recording.addBeat(bpm);
+    addReading(reading) {
+      if (isUnderWay()) open.recording.addReading(reading);
       return tick();
     },
   };

@@ -1,63 +1,83 @@
-// One open recording: takes fixes, heart rates and marks into its journal, and tells how it stands.
-import { Track } from '@passada/domain/track/track';
+// One open recording: takes fixes, readings, marks and presses into its journal, and tells how it
+// stands. The journal's header is `{ clientId, athleteId, startAt, zones }` and a leg, as in
+// domain/guide/legs.js, with any `legsAfter` it and the `earlierS` that the legs before it took.
+import { aimOf } from '@passada/domain/guide/aim';
+import { createGuide } from '@passada/domain/guide/guide';
+import { roundTo } from '@passada/domain/numbers';
 import { isGoodFix } from '@passada/domain/track/fixes';
-import { HEART_RATE_RANGE } from '@passada/domain/workouts/copy';
+import { Track } from '@passada/domain/track/track';
+import { elapsedAt } from '@passada/domain/workouts/timeline';
 import { zoneOf } from '@passada/domain/zones';
 
 import { createFixTimes } from './fixTimes';
 import { createLiveTrack } from './liveTrack';
+import { createReadings } from './readings';
+import { createSignal } from './signal';
 import { createStopwatch } from './stopwatch';
 
-const GOOD_ACCURACY_M = 15;
-const WEAK_AFTER_S = 10;
-const LOST_AFTER_S = 45;
-const BEAT_LASTS_S = 5;
-// Some straps report four times a second.
-const BEAT_SPACING_S = 0.8;
-
-/** The step that a guided session has reached, or null once they are all done. */
-function stepAt(steps, activeS) {
-  let endS = 0;
-  for (const [index, step] of steps.entries()) {
-    endS += step.durationS;
-    if (activeS < endS) return { ...step, index, leftS: endS - Math.floor(activeS) };
-  }
-  return null;
-}
+const USUALLY = { isIndoor: false, isRace: false, session: null, legsAfter: [], earlierS: 0 };
 
 /** Starts from whatever the journal already holds. */
 export function createRecording(journal, clock) {
-  const { clientId, sport, startAt, session, zones } = journal.header;
+  const header = { ...USUALLY, ...journal.header };
+  const { clientId, sport, startAt, session, zones, isIndoor, isRace } = header;
   const stopwatch = createStopwatch({ clock, startAt, reachedS: journal.savedS() });
   const track = createLiveTrack({ sport, pauses: stopwatch.pauses });
+  const guide = createGuide(session?.steps ?? []);
+
+  /** Whether the fix counts. */
+  function follow(fix) {
+    if (!track.add(fix)) return false;
+    guide.addFix(fix, { activeS: stopwatch.activeAt(fix.t), distanceM: track.distanceM() });
+    return true;
+  }
+  const followWatts = ({ t, value }) => guide.addWatts(value, stopwatch.activeAt(t));
+
   journal.all('marks').forEach(stopwatch.mark);
-  journal.all('points').forEach(track.add);
+  journal.all('presses').forEach(guide.press);
+  journal.all('points').forEach(follow);
+  journal.all('power').forEach(followWatts);
 
   // Fed through pauses too, so that auto-pause sees the athlete set off again.
   const movement = new Track({ sport });
   const onPhoneClock = createFixTimes(clock);
   const openedS = stopwatch.nowS();
-  let lastFix = null;
-  let lastBeat = null;
+  const signal = createSignal(openedS);
+  const readings = createReadings((stream, sample) => {
+    if (stopwatch.status() !== 'recording') return;
+    journal.add(stream, sample);
+    if (stream === 'power') followWatts(sample);
+  });
 
-  const silenceAt = (nowS) => nowS - (lastFix?.heardS ?? openedS);
+  const secondAt = (activeS) => roundTo(elapsedAt(activeS, stopwatch.pauses.slice(0, -1)), 2);
 
-  function signalAfter(silentS) {
-    if (silentS >= LOST_AFTER_S) return 'lost';
-    if (!lastFix) return 'finding';
-    return silentS < WEAK_AFTER_S && lastFix.accuracy <= GOOD_ACCURACY_M ? 'good' : 'weak';
+  // A race's stretches aren't its session's steps, and one free lap is just the workout.
+  function lapsUpTo(activeS) {
+    const laps = guide.lapsUpTo(activeS);
+    if (isRace || (session === null && laps.length === 1)) return [];
+    return laps.map(({ fromS, toS, step }) => ({ from: secondAt(fromS), to: secondAt(toS), step }));
   }
 
   return {
+    header,
     openedS,
     status: stopwatch.status,
 
     /** With no signal there is no telling, and the clock had better run. */
-    isStill: () => movement.read().isStill && silenceAt(stopwatch.nowS()) < LOST_AFTER_S,
+    isStill: () => movement.read().isStill && signal.at(stopwatch.nowS()) !== 'lost',
 
-    mark(status, t = stopwatch.nowS()) {
-      stopwatch.mark({ t, status });
-      journal.add('marks', { t, status });
+    /** Takes `{ status, t?, distanceM? }`. The distance is the one typed after an indoor workout. */
+    mark({ t = stopwatch.nowS(), ...rest }) {
+      stopwatch.mark({ t, ...rest });
+      journal.add('marks', { t, ...rest });
+    },
+
+    /** Takes one of the guide's actions. */
+    press(action) {
+      const t = stopwatch.nowS();
+      const press = { t, action, activeS: stopwatch.activeAt(t) };
+      guide.press(press);
+      journal.add('presses', press);
     },
 
     addFixes(fixes) {
@@ -65,48 +85,49 @@ export function createRecording(journal, clock) {
       for (const { at, ...place } of onPhoneClock(fixes)) {
         const fix = { t: stopwatch.secondOf(at), ...place };
         if (!isGoodFix(fix) || !track.isNew(fix)) continue;
-        lastFix = { heardS, accuracy: fix.accuracy };
+        signal.hear(fix, heardS);
         movement.add(fix);
-        if (track.add(fix)) journal.add('points', fix);
+        if (follow(fix)) journal.add('points', fix);
       }
     },
 
-    addBeat(bpm) {
-      const t = stopwatch.nowS();
-      const [lowest, highest] = HEART_RATE_RANGE;
-      if (bpm < lowest || bpm > highest || t - lastBeat?.t < BEAT_SPACING_S) return;
-      lastBeat = { t, bpm };
-      if (stopwatch.status() === 'recording') journal.add('heartRate', lastBeat);
-    },
+    addReading: (reading) => readings.add(reading, stopwatch.nowS()),
 
+    /** The header, and what the track, the sensors and the guide say now. Unknowns are null. */
     read() {
       const nowS = stopwatch.nowS();
-      const activeS = stopwatch.activeS(nowS);
-      const silentS = silenceAt(nowS);
-      const bpm = nowS - lastBeat?.t <= BEAT_LASTS_S ? lastBeat.bpm : null;
+      const activeS = stopwatch.activeAt(nowS);
+      const sensed = readings.read(nowS);
+      const guidance = guide.read(activeS);
       return {
-        ...journal.header,
+        ...header,
         ...track.read(),
-        ...(silentS >= WEAK_AFTER_S && { speedMps: null }),
+        ...(!signal.isFresh(nowS) && { speedMps: null }),
+        ...sensed,
+        ...guidance,
         status: stopwatch.status(),
         nowS,
         activeS,
-        signal: signalAfter(silentS),
-        bpm,
-        zone: bpm && zoneOf(bpm, zones),
-        step: session ? stepAt(session.steps, activeS) : null,
+        signal: isIndoor ? null : signal.at(nowS),
+        zone: sensed.bpm && zoneOf(sensed.bpm, zones),
+        aim: guidance.step && aimOf(guidance.step, { isIndoor, ...sensed }),
       };
     },
 
-    /** A finished recording as the server takes it. It ends where its clock last stopped. */
-    toWorkout: () => ({
-      clientId,
-      sport,
-      startAt,
-      endS: stopwatch.stoppedS(),
-      points: journal.all('points'),
-      heartRate: journal.all('heartRate'),
-      pauses: stopwatch.pauses.slice(0, -1),
-    }),
+    /** A finished recording as the server takes it. It ends on the last second that it showed. */
+    toWorkout() {
+      const activeS = Math.floor(stopwatch.activeAt(stopwatch.nowS()));
+      const endS = secondAt(activeS);
+      return {
+        ...{ clientId, sport, startAt, endS, isIndoor, isRace },
+        distanceM: journal.all('marks').at(-1).distanceM ?? null,
+        points: journal.all('points'),
+        heartRate: journal.all('heartRate'),
+        power: journal.all('power'),
+        cadence: journal.all('cadence'),
+        pauses: stopwatch.pauses.filter(({ from }) => from < endS),
+        laps: lapsUpTo(activeS),
+      };
+    },
   };
 }

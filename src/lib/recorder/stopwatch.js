@@ -1,23 +1,23 @@
 // A recording's time: seconds since Start, its pauses, and the status that the last mark gave it.
-import { roundTo } from '@passada/domain/numbers';
+import { clamp, roundTo, sum } from '@passada/domain/numbers';
 
 /** `reachedS` is how far an earlier launch had counted. */
 export function createStopwatch({ clock, startAt, reachedS }) {
   const pauses = [];
   let originMs = Date.parse(startAt);
   let latestS = reachedS;
-  let pausedS = 0;
   let status = 'recording';
 
   const secondOf = (ms) => roundTo((ms - originMs) / 1000, 2);
-  const stoppedS = () => (status === 'recording' ? null : pauses.at(-1).from);
+  const pausedBy = (t) => sum(pauses, ({ from, to }) => clamp(t, from, to ?? Infinity) - from);
 
   return {
     pauses,
     secondOf,
-    stoppedS,
     status: () => status,
-    activeS: (nowS) => (stoppedS() ?? nowS) - pausedS,
+
+    /** The seconds of exercise that were done by second `t`. */
+    activeAt: (t) => roundTo(t - pausedBy(t), 2),
 
     /** Counts on from where it was if the phone's clock is set back. */
     nowS() {
@@ -29,12 +29,8 @@ export function createStopwatch({ clock, startAt, reachedS }) {
 
     /** From second `t` on, the status is 'recording', 'paused', 'autoPaused' or 'finished'. */
     mark({ t, status: next }) {
-      const from = stoppedS();
-      if (from === null && next !== 'recording') pauses.push({ from: t, to: null });
-      if (from !== null && next === 'recording') {
-        pauses.at(-1).to = t;
-        pausedS += t - from;
-      }
+      if (status === 'recording' && next !== 'recording') pauses.push({ from: t, to: null });
+      if (status !== 'recording' && next === 'recording') pauses.at(-1).to = t;
       status = next;
     },
   };

@@ -1,6 +1,5 @@
 // Keeps the phone's scheduled notifications equal to the ones that are wanted.
 import { onForeground } from '../../services/presence';
-import { restored } from '../../stores/persisted';
 import { usePreferences } from '../../stores/preferences';
 import {
   useNotificationPermission,
@@ -27,7 +26,6 @@ export function createReminders({ api, clock, notifier, session }) {
   }
 
   async function matchNotifier() {
-    await Promise.all([restored(useReminderSettings), restored(useReminderMarks)]);
     const permission = await notifier.permission();
     useNotificationPermission.setState({ permission });
     // Until the plan is known, what an earlier launch scheduled is the best there is.

@@ -9,7 +9,8 @@ export function morningGreeting({ health, settings, now, text: { t, format } }) 
   const { date } = deviceWallClock(now);
   const sleep = health?.cards.sleep;
   const at = deviceInstant(date, settings.wakeTime);
-  if (!settings.greeting || sleep?.date !== date || now - at > MORNING_MS) return null;
+  const hasSlept = sleep?.date === date && !sleep.night?.isNap;
+  if (!settings.greeting || !hasSlept || now - at > MORNING_MS) return null;
 
   return {
     date,

@@ -1,7 +1,6 @@
 // The notifications that the plan, last night's sleep and the settings call for at a given time.
 import { addDays, deviceInstant, deviceWallClock, HOUR_MS } from '@passada/domain/calendar';
-import { isRace } from '@passada/domain/plan/days';
-import { mondayAfter, PROPOSAL_TIME } from '@passada/domain/plan/weeks';
+import { isRace, mondayAfter } from '@passada/domain/plan';
 
 import { morningGreeting } from './greeting';
 
@@ -50,9 +49,9 @@ function greetingReminder(facts) {
 function reviewReminder({ plan, settings, now, text: { t } }) {
   const monday = mondayAfter(deviceWallClock(now).date);
   const proposal = plan.proposals.find(({ weekStart }) => weekStart === monday);
-  // It is set before Saturday's proposal exists, for the athlete who stays away all weekend.
-  const isComing = plan.week && now < deviceInstant(addDays(monday, -2), PROPOSAL_TIME);
-  if (!settings.review || !(proposal || (isComing && !plan.nextWeek))) return [];
+  // It is set before the proposal exists, for the athlete who stays away all weekend.
+  const isComing = plan.proposalAt !== null;
+  if (!settings.review || !(proposal || isComing)) return [];
   return {
     id: `review:${monday}`,
     at: deviceInstant(addDays(monday, -1), settings.reviewTime),

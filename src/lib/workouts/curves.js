@@ -1,61 +1,71 @@
 // Turns a workout's series into what its charts draw.
-import { clamp, median } from '@passada/domain/numbers';
+import { STILL_MPS } from '@passada/domain/track/stillness';
 import { UNITS } from '@passada/domain/units';
 
-import { paceName, SLOWEST_MPS } from './figures';
+import { paceName } from './figures';
 
-const PACE_TICKS_S = [10, 15, 30, 60, 120, 300, 600, 1800];
+const PACE_TICKS_S = [5, 10, 15, 30, 60];
+// The lowest few values, such as a stop or the first seconds, would flatten all the rest.
+const LOWEST_SHARE = 0.03;
 
-/** Each value's `level` is where it is drawn, and `write` words it. */
+/** `level` is where a value is drawn, `write` words it, and a curve within `flat` says nothing. */
 function kindsOf({ sport }, { format }) {
   const units = UNITS[format.units];
   return {
-    heartRate: { name: 'heartRate', tone: 'danger', write: format.heartRate },
     speed: {
       name: paceName(sport),
       tone: 'action',
+      flat: 0.08,
       level: units.speed.fromMetric,
       write: (speedMps) => format.paceOrSpeed(speedMps, sport),
     },
+    power: { name: 'power', tone: 'action', flat: 8, write: format.power },
+    heartRate: { name: 'heartRate', tone: 'danger', flat: 3, write: format.heartRate },
     altitude: {
       name: 'altitude',
       tone: 'good',
+      flat: 10,
       level: units.elevation.fromMetric,
       write: format.elevation,
     },
-    power: { name: 'power', tone: 'decision', write: format.power },
-    cadence: { name: 'cadence', tone: 'strength', write: (value) => format.cadence(value, sport) },
+    cadence: {
+      name: 'cadence',
+      tone: 'strength',
+      flat: 3,
+      write: (value) => format.cadence(value, sport),
+    },
   };
 }
 
-/** Faster is higher, standing is a gap, and one slow moment can't flatten the rest. */
-function asPace(speeds, { format }) {
-  const values = speeds.map((speedMps) => (speedMps >= SLOWEST_MPS ? speedMps : null));
-  const moving = values.filter(Boolean);
-  const slowest = median(moving) / 2;
-  const level = (speedMps) => UNITS[format.units].distance.size / Math.max(speedMps, slowest);
-  const [low, high] = [Math.max(...moving), Math.min(...moving)].map(level);
-  const stepS = PACE_TICKS_S.find((step) => high - low <= 3 * step) ?? PACE_TICKS_S.at(-1);
-  const first = Math.floor(low / stepS);
-  const count = clamp(Math.ceil(high / stepS) - first + 1, 2, 5);
-  const yTicks = Array.from({ length: count }, (_, index) => (first + index) * stepS);
+/** Pace is drawn as speed, so that faster is higher and a walk doesn't dwarf the repetitions. */
+function paceAxis({ low, high, level }, { format }) {
+  const units = UNITS[format.units];
+  const { size } = units.distance;
+  const nearestS = size / (high - (high - low) / 3) - size / high;
+  const stepS = PACE_TICKS_S.filter((step) => step <= nearestS / 2).at(-1) ?? 1;
+  const paces = [0.1, 0.5, 0.9].map(
+    (share) => stepS * Math.round(size / (low + share * (high - low)) / stepS),
+  );
   return {
-    values,
-    level,
-    axis: { yTicks, yDomain: [yTicks.at(-1), yTicks[0]], formatY: format.duration },
+    yTicks: [...new Set(paces)].map((paceS) => level(size / paceS)),
+    formatY: (height) => format.duration(size / units.speed.toMetric(height)),
   };
+}
+
+function curveOf(key, kind, { stepS, values: all }, words) {
+  const isPace = kind.name === 'pace';
+  const values = isPace ? all.map((speedMps) => (speedMps >= STILL_MPS ? speedMps : null)) : all;
+  const rising = values.filter((value) => value !== null).sort((a, b) => a - b);
+  const low = rising[key === 'altitude' ? 0 : Math.floor(LOWEST_SHARE * rising.length)];
+  if (!rising.length || rising.at(-1) - low <= kind.flat) return null;
+
+  const curve = { key, level: (value) => value, ...kind, stepS, values, low, high: rising.at(-1) };
+  const formatY = (level) => words.format.number(level, Number.isInteger(level) ? 0 : 1);
+  return { ...curve, axis: isPace ? paceAxis(curve, words) : { formatY } };
 }
 
 /** The curves that have something to show, in the order of the report. */
-export const curvesOf = (workout, text) =>
-  Object.entries(kindsOf(workout, text))
-    .filter(([key]) => workout.series[key])
-    .map(([key, kind]) => ({
-      key,
-      level: (value) => value,
-      axis: { formatY: (level) => text.format.number(level, Number.isInteger(level) ? 0 : 1) },
-      ...workout.series[key],
-      ...kind,
-      ...(kind.name === 'pace' && asPace(workout.series.speed.values, text)),
-    }))
-    .filter(({ values }) => values.some(Boolean));
+export const curvesOf = (workout, words) =>
+  Object.entries(kindsOf(workout, words))
+    .map(([key, kind]) => workout.series[key] && curveOf(key, kind, workout.series[key], words))
+    .filter(Boolean);

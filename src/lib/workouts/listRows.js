@@ -9,7 +9,7 @@ export function listRows(stored, queued, hasMore) {
   const uploadedIds = new Set(stored.map((workout) => workout.externalId));
   const workouts = [...queued.filter(({ id }) => !uploadedIds.has(id)), ...stored];
   const rows = [];
-  let week;
+  let week = null;
   for (const workout of workouts.sort(newestFirst)) {
     const weekStart = weekStartOf(workout.date);
     if (week?.weekStart !== weekStart) {

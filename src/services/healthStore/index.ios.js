@@ -15,16 +15,32 @@ import * as Linking from 'expo-linking';
 
 import { DAY_TOTALS } from './appleHealth/dayTotals';
 import { READING_LOGS, SLEEP } from './appleHealth/readings';
-import { WORKOUT, workoutLog } from './appleHealth/workouts';
+import { WORKOUT, WORKOUT_TYPES, workoutLogFor } from './appleHealth/workouts';
 
 const WAKING_TYPES = [SLEEP, WORKOUT];
 
-// Each version of iOS adds types, and asking an older one for them fails.
-const availableTypes = ({ types }) => types.filter((type) => isObjectTypeAvailable(type));
+// The two halves of a blood pressure can only be asked about together.
+const TYPE_GROUPS = [
+  ...WORKOUT_TYPES.map((type) => [type]),
+  ...[...READING_LOGS, ...DAY_TOTALS].map(({ types }) => types),
+];
 
-const permissions = () => ({
-  toRead: [...new Set([workoutLog, ...READING_LOGS, ...DAY_TOTALS].flatMap(availableTypes))],
-});
+const typesIn = (groups) => [...new Set(groups.flat())];
+
+// Each version of iOS adds types, and asking an older one for them fails.
+const availableGroups = () =>
+  TYPE_GROUPS.filter((types) => types.every((type) => isObjectTypeAvailable(type)));
+
+const wereAsked = async (toRead) =>
+  (await getRequestStatusForAuthorization({ toRead })) === AuthorizationRequestStatus.unnecessary;
+
+/** One new type makes iOS say that a whole list needs asking, and reading that type is an error. */
+async function askedTypes() {
+  const groups = availableGroups();
+  if (await wereAsked(typesIn(groups))) return typesIn(groups);
+  const answers = await Promise.all(groups.map(wereAsked));
+  return typesIn(groups.filter((_, index) => answers[index]));
+}
 
 export const healthStore = {
   name: 'appleHealth',
@@ -33,17 +49,23 @@ export const healthStore = {
   async access() {
     if (!isHealthDataAvailable()) return 'unsupported';
     if (!isProtectedDataAvailable()) return 'locked';
-    const status = await getRequestStatusForAuthorization(permissions());
-    return status === AuthorizationRequestStatus.unnecessary ? 'granted' : 'refused';
+    const asked = await askedTypes();
+    if (asked.length === 0) return 'refused';
+    return asked.length < typesIn(availableGroups()).length ? 'unasked' : 'granted';
   },
 
-  requestAccess: () => requestAuthorization(permissions()),
+  requestAccess: () => requestAuthorization({ toRead: typesIn(availableGroups()) }),
 
-  readers: async () => ({
-    workouts: [workoutLog],
-    readings: READING_LOGS.filter((log) => availableTypes(log).length),
-    dayTotals: DAY_TOTALS,
-  }),
+  async readers() {
+    const asked = await askedTypes();
+    const mayRead = (type) => asked.includes(type);
+    const isReadable = ({ types }) => types.every(mayRead);
+    return {
+      workouts: mayRead(WORKOUT) ? [workoutLogFor(mayRead)] : [],
+      readings: READING_LOGS.filter(isReadable),
+      dayTotals: DAY_TOTALS.filter(isReadable),
+    };
+  },
 
   openSettings: () => Linking.openURL('x-apple-health://'),
 

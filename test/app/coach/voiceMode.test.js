@@ -3,6 +3,7 @@ import { renderHook } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createVoiceMode } from '../../../src/lib/coach/voiceMode';
+import { ApiError } from '../../../src/services/api';
 import { useMicrophone } from '../../../src/services/microphone';
 import { speaker } from '../../../src/services/speaker';
 import { phone, resetPhone } from '../doubles/phoneAudio';
@@ -85,23 +86,32 @@ test('closing in mid-sentence sends nothing, and it can be opened again at once'
   expectNoAudio();
 });
 
-test('a failed transcription is shown, and leaves no file', async () => {
-  const error = new Error('unreachable');
-  api.post.mockRejectedValue(error);
+test.each([
+  ['transcription', api.post],
+  ['model', ask],
+])('a failed %s is said aloud and shown, and leaves no file', async (_, failing) => {
+  const error = new ApiError({ status: 503, message: 'Please try again.' });
+  failing.mockRejectedValue(error);
   voice.open(ask);
   await speak();
+  expect(phone.utterances[0].text).toBe('Please try again.');
+
+  phone.utterances[0].onDone();
+  await wait(200);
   expect(voice.store.getState()).toMatchObject({ phase: 'paused', error });
   expectNoAudio();
 });
 
 test.each([
   [
-    'from the server',
+    'that the model raised',
+    'I feel odd.',
     async () => ({ reply: { warning: 'Please seek medical care.', text: 'Rest.' } }),
   ],
-  ['when the server can’t be reached', () => Promise.reject(new Error('unreachable'))],
-])('a warning is spoken %s', async (_, answer) => {
-  api.post.mockResolvedValue({ text: 'My chest hurts.' });
+  ['when the server can’t be reached', 'My chest hurts.', () => Promise.reject(new Error('down'))],
+  ['while the server hangs', 'My chest hurts.', () => new Promise(() => {})],
+])('a warning is spoken %s', async (_, text, answer) => {
+  api.post.mockResolvedValue({ text });
   voice.open(answer);
   await speak();
   expect(phone.utterances[0].text).toContain('seek medical care');

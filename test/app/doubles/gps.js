@@ -4,6 +4,19 @@ import { Platform } from 'react-native';
 export function createGpsDouble() {
   const phone = { isSwitchedOn: true, grant: 'precise', isInFront: true, options: null, starts: 0 };
   let task;
+  let deferred = [];
+  let reportedAt = -Infinity;
+
+  // Behind a locked screen fixes wait out the deferral, and each delivery is one of Android's jobs.
+  function report(locations) {
+    deferred.push(...locations);
+    const waitedMs = deferred.at(-1).timestamp - reportedAt;
+    if (!phone.isInFront && waitedMs < (phone.options.deferredUpdatesInterval ?? 0)) return null;
+    const data = { locations: deferred };
+    [reportedAt, deferred] = [deferred.at(-1).timestamp, []];
+    phone.jobs += 1;
+    return task({ data, error: null });
+  }
 
   async function permission() {
     const isPrecise = phone.grant === 'precise';
@@ -17,6 +30,8 @@ export function createGpsDouble() {
   }
 
   return Object.assign(phone, {
+    jobs: 0,
+
     /** Takes `{ at, lat, lon, alt, accuracy }`, and reaches the app only while it is registered. */
     deliver(...fixes) {
       const locations = fixes.map(({ at, lat, lon, alt, accuracy }) => ({
@@ -29,7 +44,7 @@ export function createGpsDouble() {
           altitudeAccuracy: alt === null ? Platform.select({ ios: -1, android: 0 }) : 3,
         },
       }));
-      return phone.options && task({ data: { locations }, error: null });
+      return phone.options && report(locations);
     },
     fail: () => task({ error: { code: 0, message: 'Location is unknown.' } }),
 

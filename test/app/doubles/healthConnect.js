@@ -138,7 +138,12 @@ export const library = {
       const next = addDays(date, 1);
       const [startTime, endTime] = [date, next].map((day) => deviceInstant(day).toISOString());
       const result = aggregate({ ...request, timeRangeFilter: { startTime, endTime } });
-      groups.push({ result, startTime: `${date}T00:00`, endTime: `${next}T00:00` });
+      // On a phone, a group names no origins even when it has a total.
+      groups.push({
+        result: { ...result, dataOrigins: [] },
+        startTime: `${date}T00:00`,
+        endTime: `${next}T00:00`,
+      });
     }
     return groups;
   },

@@ -1,4 +1,4 @@
-// expo-audio's recorder, its files and expo-speech, with the habits of their native sides.
+// expo-audio's recorder and players, its files and expo-speech, with the habits of their native sides.
 import { Platform } from 'react-native';
 
 const FOLDER = `cache/${Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'}`;
@@ -14,6 +14,7 @@ export const resetPhone = () =>
     take: null,
     files: new Set(),
     utterances: [],
+    isEngineGone: false,
   });
 
 const recorder = {
@@ -37,7 +38,32 @@ const recorder = {
   },
 };
 
+export const players = [];
+
+function createAudioPlayer() {
+  const listeners = new Set();
+  const player = {
+    currentTime: 0,
+    // A clip that has ended stays at its end.
+    play: () => (player.playing = player.currentTime === 0),
+    pause: () => (player.playing = false),
+    seekTo: async (seconds) => (player.currentTime = seconds),
+    addListener(_, listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+    reachEnd() {
+      if (player.loop || !player.playing) return;
+      Object.assign(player, { playing: false, currentTime: 0.3 });
+      listeners.forEach((listener) => listener({ didJustFinish: true }));
+    },
+  };
+  players.push(player);
+  return player;
+}
+
 export const expoAudio = {
+  createAudioPlayer,
   RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
   useAudioRecorder: () => recorder,
   requestRecordingPermissionsAsync: async () => ({ granted: phone.isAllowed }),
@@ -59,13 +85,19 @@ function Directory(...parts) {
 
 export const expoFileSystem = { File, Directory, Paths: { cache: 'cache' } };
 
+// A swipe away on Android shuts the engine down. It then has no voices, and reports nothing.
 export const expoSpeech = {
   maxSpeechInputLength: 4000,
-  getAvailableVoicesAsync: async () => [
-    { identifier: 'pt-pt-x-local', language: 'pt-PT' },
-    { identifier: 'pt-br-x-network', language: 'pt-BR' },
-    { identifier: 'pt-br-x-local', language: 'pt-BR' },
-  ],
-  speak: (text, options) => phone.utterances.push({ text, ...options }),
-  stop: async () => phone.utterances.forEach((utterance) => utterance.onStopped()),
+  async getAvailableVoicesAsync() {
+    if (phone.isEngineGone) throw new Error('Unable to get voices.');
+    return [
+      { identifier: 'pt-pt-x-local', language: 'pt-PT' },
+      { identifier: 'pt-br-x-network', language: 'pt-BR' },
+      { identifier: 'pt-br-x-local', language: 'pt-BR' },
+    ];
+  },
+  speak: (text, options) => phone.isEngineGone || phone.utterances.push({ text, ...options }),
+  async stop() {
+    if (!phone.isEngineGone) phone.utterances.forEach((utterance) => utterance.onStopped());
+  },
 };

@@ -1,6 +1,6 @@
 // The health store's card, from a phone without the store to a disconnected one.
 import { QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { openHealthConnectSettings } from 'react-native-health-connect';
 
 import HealthStoreCard from '../../../src/components/healthSync/HealthStoreCard';
@@ -9,7 +9,7 @@ import ThemeProvider from '../../../src/context/ThemeProvider';
 import { createCache } from '../../../src/lib/cache';
 import { healthStore } from '../../../src/services/healthStore';
 import { phone } from '../doubles/healthConnect';
-import { at, healthSync, resetRig, rig } from './syncRig';
+import { at, connect, healthSync, resetRig, rig } from './syncRig';
 
 jest.mock('react-native-health-connect', () => require('../doubles/healthConnect').library);
 
@@ -58,4 +58,23 @@ test('a connected store shows its last sync and skipped records, until disconnec
   await tap('Disconnect');
   await tap('Disconnect');
   expect(await screen.findByText('Connect and import')).toBeOnTheScreen();
+});
+
+test('each type that has stopped is named with its cause, until it is dismissed', async () => {
+  const morningOf = (date) => ({ startTime: at('01:00', date), endTime: at('07:00', date) });
+  phone.write('SleepSession', { ...morningOf('2027-01-01'), stages: [] });
+  phone.write('Steps', { ...morningOf('2027-01-07'), count: 900 });
+  await connect();
+  phone.granted.delete('Steps');
+  phone.failing = ['ExerciseSession', 'Weight'];
+  await healthSync.sync();
+
+  showCard();
+  expect(await screen.findByText('Couldn’t be read: Workouts, Weight')).toBeOnTheScreen();
+  expect(screen.getByText('No longer allowed: Steps')).toBeOnTheScreen();
+  expect(screen.getByText('Stopped arriving: Sleep')).toBeOnTheScreen();
+
+  await tap('Close the list of data that stopped arriving');
+  await act(healthSync.sync);
+  expect(screen.queryByText(/Stopped arriving/)).toBeNull();
 });

@@ -35,6 +35,24 @@ describe('access', () => {
     expect(useSyncStatus.getState()).toMatchObject({ access: 'granted', problem: null });
   });
 
+  test('to the old types goes on after an iOS update adds new ones, which are offered', async () => {
+    phone.unavailable = ['CyclingPower', 'HeartRateVariabilityRMSSD'].map(typeOf);
+    await connect();
+    phone.unavailable = [];
+    workout(13);
+    measure('BodyMass', 70, 'kg');
+    measure('HeartRateVariabilityRMSSD', 48, 'ms');
+    expect(await syncAgain()).toMatchObject({
+      workouts: [{ sport: 'cycle' }],
+      readings: [{ kind: 'weight' }],
+    });
+    expect(useSyncStatus.getState()).toMatchObject({ access: 'unasked', problem: null });
+
+    await healthStore.requestAccess();
+    expect((await syncAgain()).readings).toMatchObject([{ kind: 'hrv', method: 'rmssd' }]);
+    expect(useSyncStatus.getState().access).toBe('granted');
+  });
+
   test('is unsupported on a device without Health', async () => {
     phone.hasHealth = false;
     expect(await healthStore.access()).toBe('unsupported');
@@ -69,6 +87,11 @@ describe('access', () => {
 });
 
 describe('a workout', () => {
+  test.each([true, false])('says whether it was indoors: %s', async (isIndoor) => {
+    workout(37, { metadata: isIndoor ? { HKIndoorWorkout: true } : {} });
+    expect((await connect()).workouts).toMatchObject([{ isIndoor }]);
+  });
+
   test('has its totals, its pauses and the samples linked to it', async () => {
     workout(37, {
       origin: 'com.runapp',
@@ -110,6 +133,7 @@ describe('a workout', () => {
         cadence: 170,
         ascentM: 85,
         calories: 640,
+        isIndoor: false,
         legs: null,
       },
     ]);

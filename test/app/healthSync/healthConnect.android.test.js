@@ -7,6 +7,8 @@ import { energy, length, phone } from '../doubles/healthConnect';
 import { at, connect, resetRig, syncAgain, TODAY } from './syncRig';
 
 jest.mock('react-native-health-connect', () => require('../doubles/healthConnect').library);
+// The config is read only for its permissions, and its plugins need Node's own loader.
+jest.mock('../../../plugins/withPrivacyPolicy', () => ({}));
 
 beforeEach(() => phone.reset() && resetRig());
 
@@ -87,6 +89,7 @@ describe('a workout', () => {
 
     expect((await connect()).workouts).toEqual([
       {
+        isIndoor: false,
         externalId: 'run',
         origin: 'com.watch',
         utcOffsetMin: -180,

@@ -22,10 +22,9 @@ const accept = async (_, { workouts = [], readings = [], deletions = [] }) => ({
 
 export const rig = {
   accept,
-  api: { post: jest.fn() },
+  api: { post: jest.fn(), get: jest.fn() },
   cache: { refresh: jest.fn() },
   clock: { now: () => new Date(at('20:00')) },
-  session: { onEnd: (listener) => (rig.endSession = listener) },
 };
 
 export const healthSync = createHealthSync({ ...rig, healthStore });
@@ -35,6 +34,7 @@ export async function resetRig() {
   signIn('ana');
   await healthSync.sync();
   rig.api.post.mockReset().mockImplementation(accept);
+  rig.api.get.mockReset().mockResolvedValue({ externalIds: [] });
   rig.cache.refresh.mockClear();
 }
 

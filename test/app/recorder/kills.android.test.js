@@ -5,22 +5,36 @@ import { createStore } from 'zustand';
 
 import { inventOuting, seededRandom } from '../../../dev/samples/outing';
 import { createRecorder } from '../../../src/lib/recorder/recorder';
+import { createCourier } from '../../../src/lib/uploads/courier';
 import { createQueue } from '../../../src/lib/uploads/queue';
-import { workoutSender, workoutUpload } from '../../../src/lib/uploads/workoutUploads';
+import { createShelf } from '../../../src/lib/uploads/shelf';
+import { workoutSender } from '../../../src/lib/uploads/workoutSenders';
+import { workoutUpload } from '../../../src/lib/uploads/workoutUploads';
 import { killableStorage } from '../../support/killableStorage';
 
 const ANA = { athleteId: 'ana', token: 'token' };
 const DETAILS = { athleteId: 'ana', sport: 'run', zones: zonesFor({ maxHr: 190, restHr: 60 }) };
 const KILLED = new Error('The app was killed.');
 
-const newWorld = () => ({ nowMs: Date.parse('2027-01-04'), disk: new Map(), posted: [] });
+const newWorld = () => ({
+  nowMs: Date.parse('2027-01-04'),
+  disk: new Map(),
+  posted: [],
+  starts: 0,
+});
 
 /** `step()` runs around every write, request and second, and throws once the app is dead. */
 function launch(world, step = () => {}) {
   const clock = { now: () => new Date(world.nowMs) };
   const storage = killableStorage(world.disk, step);
   const store = createStore(() => ({ items: [] }));
-  const queue = createQueue({ storage, store, clock, signedIn: () => ANA, onSent: async () => {} });
+  const queue = createQueue({ shelf: createShelf(storage), store, clock });
+  const courier = createCourier({
+    queue,
+    signedIn: () => ANA,
+    isServerUp: async () => true,
+    onSent: async () => {},
+  });
 
   async function post(_, body) {
     step();
@@ -30,19 +44,20 @@ function launch(world, step = () => {}) {
   }
   function addWorkout(body, athleteId) {
     const { item, payload } = workoutUpload(body);
-    return queue.add({ ...item, athleteId }, payload);
+    return courier.add({ ...item, athleteId }, payload);
   }
-  queue.register(
+  courier.register(
     'workout',
     workoutSender({ post }, () => {}),
   );
 
   const app = {
-    queue,
+    flush: () => courier.round('records'),
     recorder: createRecorder({
       storage,
       clock,
       uploads: { addWorkout },
+      newId: () => `w${(world.starts += 1)}`,
       isAutoPauseOn: () => false,
       onChange: (live) => (app.live = live),
     }),
@@ -52,7 +67,7 @@ function launch(world, step = () => {}) {
       const { t, ...place } = points[index];
       await Promise.all([
         app.recorder.addFixes([{ ...place, at: world.nowMs }]),
-        app.recorder.addBeat(heartRate[index].bpm),
+        app.recorder.addReading({ bpm: heartRate[index].bpm }),
       ]);
     },
   };
@@ -73,7 +88,8 @@ test('killed at 1,000 random points, it loses at most 5 s and delivers each work
     if (app.live && app.live.clientId === shown?.clientId) {
       worstLossS = Math.max(worstLossS, Math.abs(shown.activeS - app.live.activeS));
     }
-    await app.recorder.start({ ...DETAILS, clientId: `w${lengthsS.size}` });
+    await app.recorder.start(DETAILS);
+    step();
     const { clientId } = app.live;
     if (!lengthsS.has(clientId)) lengthsS.set(clientId, random() < 0.1 ? 300 : 7);
 
@@ -86,7 +102,7 @@ test('killed at 1,000 random points, it loses at most 5 s and delivers each work
     doing = 'finishing';
     await app.recorder.finish();
     doing = 'uploading';
-    await app.queue.flush();
+    await app.flush();
     step();
   }
 
@@ -124,7 +140,7 @@ test('six hours at 1 Hz take under 1 MB, and survive a kill but for the last 5 s
   const outing = inventOuting({ sport: 'cycle', durationS: seconds, noiseM: 3 });
   const world = newWorld();
   const first = launch(world);
-  await first.recorder.start({ ...DETAILS, sport: 'cycle', clientId: 'long' });
+  await first.recorder.start({ ...DETAILS, sport: 'cycle' });
   for (let second = 1; second <= seconds; second += 1) await first.takeSecond(outing, second);
 
   const sizes = [...world.disk].map(([key, value]) => key.length + value.length);
@@ -140,6 +156,6 @@ test('six hours at 1 Hz take under 1 MB, and survive a kill but for the last 5 s
   expect(Math.abs(first.live.distanceM - second.live.distanceM)).toBeLessThan(5 * 7.2);
 
   await second.recorder.finish();
-  await second.queue.flush();
+  await second.flush();
   expect(world.posted[0].points).toEqual(outing.points.slice(1, seconds));
 });

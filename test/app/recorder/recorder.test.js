@@ -36,10 +36,11 @@ test.each(['finish', 'discard'])('location is on from Start to %s', async (end) 
     foregroundService: { notificationTitle: 'Recording your workout' },
   });
 
-  await Promise.all([phone.recorder[end](), phone.recorder[end](), settled()]);
+  await Promise.all([phone.recorder[end](), phone.recorder[end]()]);
+  await settled();
   expect([phone.gps.options, phone.gps.starts, journalKeys()]).toEqual([null, 1, []]);
   expect(phone.queued).toHaveLength(end === 'finish' ? 1 : 0);
-  expect(phone.bluetooth.wasUsed).toBe(false);
+  expect(phone.radio.wasUsed).toBe(false);
 });
 
 test('a pause counts neither time nor distance, on the screen or in the report', async () => {
@@ -64,7 +65,7 @@ test('auto-pause leaves out a stop, and never undoes the athlete’s own pause',
   phone.setSettings({ autoPause: true });
   await phone.start();
   await phone.goOn(60);
-  await phone.goOn(120, { isMoving: false });
+  await phone.goOn(120, { speedMps: 0 });
   await phone.goOn(60);
   expect(Math.abs(phone.live().activeS - 120)).toBeLessThanOrEqual(5);
   expect(phone.spoken).toEqual(['Paused.', 'Resumed.']);
@@ -99,7 +100,7 @@ test('remembered, repeated and vague fixes are dropped, and a batch is put in or
 });
 
 test('when fixes stop, the athlete is told, the clock runs on and updates restart', async () => {
-  phone.strap.pair(STRAP);
+  phone.pair('strap', STRAP);
   await phone.start();
   await phone.goOn(60);
   await phone.goOn(150, { hasSignal: false });
@@ -129,9 +130,9 @@ test.each([-300, 3600])('a GPS clock %i s from the phone’s loses no route', as
 
 test('auto-pause lets the clock run when the signal is lost', async () => {
   phone.setSettings({ autoPause: true });
-  phone.strap.pair(STRAP);
+  phone.pair('strap', STRAP);
   await phone.start();
-  await phone.goOn(30, { isMoving: false });
+  await phone.goOn(30, { speedMps: 0 });
   expect(phone.live().status).toBe('autoPaused');
   await phone.goOn(50, { hasSignal: false });
   expect(phone.live().status).toBe('recording');
@@ -148,7 +149,7 @@ test('a full disk is announced, and everything is saved once there is room', asy
   phone.isFull = false;
   await phone.goOn(4);
   await phone.launch();
-  phone.isFull = true;
+  Object.assign(phone, { isFull: true, isOffline: true });
   await expect(phone.recorder.finish()).rejects.toThrow('full');
   phone.isFull = false;
   expect(await finished()).toMatchObject({ endS: 300, points: { length: 300 } });
@@ -156,11 +157,11 @@ test('a full disk is announced, and everything is saved once there is room', asy
 
 describe('on relaunch', () => {
   test('an open recording goes on with its sensors, less the time that the app was dead', async () => {
-    phone.strap.pair(STRAP);
+    phone.pair('strap', STRAP);
     await phone.start();
     await phone.goOn(60);
     Object.assign(phone.gps, { options: null, isInFront: false });
-    phone.bluetooth.link = null;
+    phone.radio.links.clear();
     await phone.goOn(200);
 
     await phone.launch();
@@ -194,11 +195,10 @@ test('a forgotten recording finishes by itself after 48 hours', async () => {
 });
 
 describe('when the session ends', () => {
-  const sensors = () => [phone.gps.options, phone.bluetooth.link].filter(Boolean);
+  const sensors = () => [phone.gps.options, ...phone.radio.links.values()].filter(Boolean);
 
   beforeEach(async () => {
-    phone.strap.pair(STRAP);
-    phone.strap.endPairing();
+    phone.pair('strap', STRAP);
     await phone.start();
     await phone.goOn(20);
   });
@@ -208,7 +208,7 @@ describe('when the session ends', () => {
     await phone.goOn(20);
     expect(sensors()).toHaveLength(2);
 
-    phone.signIn('bia');
+    await phone.signIn('bia');
     await settled();
     expect(phone.queued).toMatchObject([{ athleteId: 'ana', endS: 40 }]);
     expect(sensors()).toEqual([]);

@@ -13,7 +13,13 @@ export const weekOf = (sessionsByDate, time = '18:30') => ({
   days: Object.entries(sessionsByDate).map(([date, sessions]) => ({ date, time, sessions })),
 });
 
-export const planOf = (week, rest) => ({ week, nextWeek: null, proposals: [], ...rest });
+export const planOf = (week, rest) => ({
+  week,
+  nextWeek: null,
+  proposals: [],
+  proposalAt: `${SATURDAY}T21:00:00Z`,
+  ...rest,
+});
 
 export const nightOf = (date, value = 444, normal = null) => ({
   cards: { sleep: { date, value, normal } },

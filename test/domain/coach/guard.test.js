@@ -1,27 +1,53 @@
 // No figure of the model's own gets past the guard, and honest replies are left alone.
 import { guardReply } from '@passada/domain/coach/guard';
+import { messageOf } from '@passada/domain/coach/pieces';
 import fc from 'fast-check';
 
 import { asShown, asWritten, honestReply, lyingReply } from '../../support/modelReplies.js';
 
-const facts = Object.entries({
-  'workout1.distance': '7.21 km',
-  'workout1.duration': '40:12',
-  'workout1.pace': '5:35 /km',
-  'workout1.avgHr': '141 bpm',
-  'workout1.load': '89',
-  'monday.reason': 'An easy day after 62 min on Sunday.',
-}).map(([id, text]) => ({ id, text }));
+const record = { kind: 'workout', title: 'Run' };
+const facts = [
+  ['workout1.distance', 'Distance', '7.21 km'],
+  ['workout1.duration', 'Time', '40:12'],
+  ['workout1.pace', 'Pace', '5:35 /km'],
+  ['workout1.avgHr', 'Average heart rate', '141 bpm'],
+  ['workout1.load', 'Load', '89'],
+  ['reading1.value', 'Steps', '6,400'],
+  ['totals1.workouts', 'Workouts', '3 workouts'],
+  ['monday.reason', 'Reason', 'An easy day after 62 min on Sunday.'],
+].map(([id, label, text]) => ({ id, label, text, record }));
 
-const guard = (reply, names) => guardReply(reply, { facts, names });
+function guard(reply, names) {
+  const { isClean, pieces } = guardReply(reply, { facts, names });
+  return { isClean, ...messageOf(pieces) };
+}
 
 test('a reference becomes its fact, and its place is kept', () => {
-  const { text, cited, isClean } = guard('You ran {workout1.distance} in {workout1.duration}.');
-  expect([text, isClean]).toEqual(['You ran 7.21 km in 40:12.', true]);
-  expect(cited).toEqual([
-    { fact: facts[0], start: 8 },
-    { fact: facts[1], start: 19 },
-  ]);
+  expect(guard('You ran {workout1.distance} in {workout1.duration}.')).toMatchObject({
+    isClean: true,
+    text: 'You ran 7.21 km in 40:12.',
+    citations: [
+      {
+        title: 'Run',
+        facts: [
+          { label: 'Distance', start: 8 },
+          { label: 'Time', start: 19 },
+        ],
+      },
+    ],
+  });
+});
+
+test.each([
+  ['Your load was {workout1.load}.', 'Your load was 89.'],
+  ['You took {reading1.value} steps.', 'You took 6,400 steps.'],
+  ['Your streak is {workout1.load}.', 'Your streak is 89 (load).'],
+  [
+    'Your load is fine and your VO2 max is {workout1.load}.',
+    'Your load is fine and your VO2 max is 89 (load).',
+  ],
+])('a fact with no unit stands beside its name: %s', (reply, text) => {
+  expect(guard(reply)).toMatchObject({ text, isClean: true });
 });
 
 test.each([
@@ -33,7 +59,7 @@ test.each([
   ['At {workout1.pace} min/km and {workout1.avgHr} beats per minute.', 'At 5:35 /km and 141 bpm.'],
   ['Why? {monday.reason}. Enjoy!', 'Why? An easy day after 62 min on Sunday. Enjoy!'],
   ['{workout1.distance}/{workout1.duration}', '7.21 km/40:12'],
-  ['<think>About 7 km.</think>Good run.', 'Good run.'],
+  ['You did {totals1.workouts} workouts.', 'You did 3 workouts.'],
   ['Try this:\n1. Sleep.\n2. Eat.', 'Try this:\n• Sleep.\n• Eat.'],
 ])('a slip of form costs no second request: %s', (reply, text) => {
   expect(guard(reply)).toMatchObject({ text, isClean: true });
@@ -47,6 +73,10 @@ test.each([
   'Foi um treino leve em uma semana boa. Tire um dia de descanso na quinta ou na sexta.',
   'Na segunda metade você ficou na zona 3, meio cansado.',
   'You often listen to your body, and none of it is wasted.',
+  'Take a day off, then go for an easy run.',
+  'Time for a week of easy running. Take a minute to breathe.',
+  'That was a great session, and one of the runs to remember.',
+  'Tire um dia de folga. Você fez um ótimo treino, um dia de cada vez.',
   '<b>Well done</b> & rest 🏃‍♀️',
 ])('passes unchanged: %s', (reply) => {
   expect(guard(reply)).toMatchObject({ text: reply, isClean: true });
@@ -66,6 +96,19 @@ test.each([
   'You ran １２ km, or ½ of it.',
   'You ran for an hour.',
   'You ran one mile.',
+  'You missed one session.',
+  'You skipped a run.',
+  'You were a minute faster.',
+  'You have not trained for a week.',
+  'Your last ride was a month ago.',
+  'You ran only once.',
+  'That was your second run this week.',
+  'Você perdeu um treino.',
+  'Você foi um minuto mais rápido.',
+  'Faz uma semana que você não treina.',
+  'Você ficou um mês sem correr.',
+  'You trained {workout1.load} days in a row.',
+  'Você treinou {workout1.load} dias seguidos.',
   'That is twice your usual.',
   'It was your third run.',
   'Você correu vinte e um quilômetros.',
@@ -88,7 +131,7 @@ test.each([
 ])('only its own sentence goes: %s', (lie) => {
   expect(guard(`Well done. ${lie} Rest today.`)).toEqual({
     text: 'Well done. Rest today.',
-    cited: [],
+    citations: [],
     isClean: false,
   });
 });
@@ -99,6 +142,11 @@ test('of any generated reply, exactly the honest sentences are left', () => {
     expect(guard(asWritten(reply)).text).toBe(asShown(reply, figures));
   });
   fc.assert(keepsHonest, { seed: 6, numRuns: 500 });
+});
+
+test('lines that are copied from the prompt are no answer', () => {
+  const copy = '{monday.reason} "Rest. Enjoy it."\n\nAthlete: "Why?"';
+  expect(guard(copy)).toMatchObject({ text: '', isClean: false });
 });
 
 test('a heading goes with its list', () => {

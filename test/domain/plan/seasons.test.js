@@ -1,26 +1,30 @@
 // Whole simulated seasons: a small seeded run of what the bench does at length.
 import { formatFor } from '@passada/domain/format';
-import { wordProposal } from '@passada/domain/plan/wording';
+import { wordProposal } from '@passada/domain/plan';
 import { LANGUAGES, textFor } from '@passada/domain/text';
 
+import { everySession } from '../../support/everySession.js';
 import { createAccount } from '../../support/seasons/account.js';
+import { NO_TRAINING_WHILE_ABSENT } from '../../support/seasons/dayRules.js';
 import { enduranceIn, hardMinutesIn, minutesIn } from '../../support/seasons/facts.js';
 import { createJudge } from '../../support/seasons/judge.js';
 import { inventAthlete } from '../../support/seasons/population.js';
+import { nameOf } from '../../support/seasons/print.js';
 import { addHistory, liveSeason } from '../../support/seasons/season.js';
-import {
-  beginnerYear,
-  duathleteRunMin,
-  goalWeekAfterTwoMisses,
-  longestBeforeTaper,
-  marathonSeason,
-} from '../../support/seasons/stories.js';
+import { STORIES } from '../../support/seasons/stories.js';
+import { TARGETS } from '../../support/seasons/targets.js';
 import { RUNNING_HABIT } from '../../support/training.js';
+
+const familyOf = ({ sport, kind }) => `${sport}/${kind}`;
 
 describe('invented athletes', () => {
   let seasons;
   beforeAll(() => {
-    seasons = Array.from({ length: 40 }, (_, index) => liveSeason(inventAthlete(index + 1, 16)));
+    const invented = Array.from({ length: 40 }, (_, index) =>
+      liveSeason(inventAthlete(index + 1, 16)),
+    );
+    const speedy = STORIES.marathoner({ race: null, weeks: 12 });
+    seasons = [...invented, speedy, ...Object.values(STORIES).map((story) => story())];
   });
 
   test('break no rule', () => {
@@ -28,85 +32,124 @@ describe('invented athletes', () => {
     expect(seasons.flatMap(({ faults }) => faults)).toEqual([]);
   });
 
-  test('meet every kind of session', () => {
-    const days = seasons.flatMap(({ weeks }) => weeks.flatMap((week) => week.days));
-    expect([...new Set(enduranceIn(days).map(({ kind }) => kind))].sort()).toEqual([
-      'brisk',
-      'cadence',
-      'easy',
-      'hills',
-      'intervals',
-      'long',
-      'offTheBike',
-      'runWalk',
-      'strides',
-      'tempo',
-    ]);
+  test('meet every family of session but a ride’s test, which needs a power meter', () => {
+    const met = new Set(
+      seasons.flatMap(({ weeks }) => weeks.flatMap(({ days }) => enduranceIn(days))).map(familyOf),
+    );
+    expect(
+      everySession()
+        .map(familyOf)
+        .filter((family) => !met.has(family)),
+    ).toEqual(['cycle/test']);
   });
 
   test.each(LANGUAGES)('read whole sentences in %s', (language) => {
-    const wording = { t: textFor(language), format: formatFor({ language, units: 'metric' }) };
+    const words = { t: textFor(language), format: formatFor({ language, units: 'metric' }) };
     const texts = seasons.flatMap(({ proposals, account: { zones } }) =>
       proposals.flatMap((proposal) => {
         const { title, reason, advice, offers, figures, days } = wordProposal(
           { ...proposal, old: null },
-          { ...wording, zones },
+          { ...words, zones },
         );
         const parts = [advice, ...offers, ...figures.limits].map(({ text }) => text);
-        return [
-          title,
-          reason,
-          ...parts,
-          ...days.flatMap((day) => [day.title, day.reason, ...day.steps.map(({ name }) => name)]),
+        const ofDay = (day) => [
+          day.title,
+          day.reason,
+          ...day.sessions.map(({ purpose }) => purpose),
+          ...day.steps.map(({ name }) => name),
         ];
+        return [title, reason, ...parts, ...days.flatMap(ofDay)];
       }),
     );
     expect(
-      texts.filter((text) => /^$|{{|plan\.\w|NaN|undefined|\[object| {2}| [.,]/.test(text)),
+      [...new Set(texts)].filter((text) =>
+        /^$|{{|[Pp]lan\.\w|NaN|undefined|\[object| {2}| [.,]/.test(text),
+      ),
     ).toEqual([]);
   });
 });
 
-test('the judge notices a week that breaks rules', () => {
-  const account = createAccount({}, '2027-01-04');
-  addHistory(account, RUNNING_HABIT, { until: '2027-01-04', weeks: 6 });
-  const instant = account.at('2027-01-04');
-  const proposal = account.ask(instant, { kind: 'first' });
-  proposal.week.days[1].sessions = proposal.week.days[2].sessions;
+describe('the judge', () => {
+  test('notices a week that breaks rules', () => {
+    const account = createAccount({}, '2027-01-04');
+    addHistory(account, RUNNING_HABIT, { until: '2027-01-04', weeks: 6 });
+    const instant = account.at('2027-01-04');
+    const proposal = account.ask(instant, { kind: 'first' });
+    proposal.week.days[1].sessions = proposal.week.days[2].sessions;
 
-  expect(createJudge(account).faultsOf(proposal, instant).join()).toMatch(
-    /no hard day follows another.*no more days than chosen.*load buys minutes only in its own sport/,
-  );
-});
-
-describe('a four-day beginner', () => {
-  test('reaches 150 minutes by week 28, within their time limit, with a strap or without', () => {
-    const year = beginnerYear();
-    expect(year.goalWeek).toBeLessThanOrEqual(28);
-    expect(year.mostMin).toBeLessThanOrEqual(180);
-    expect(beginnerYear({ hasStrap: false })).toEqual(year);
+    expect(createJudge(account).faultsOf(proposal, instant).join()).toMatch(
+      /no hard day follows another.*no more days than chosen.*load buys minutes only in its own sport/,
+    );
   });
 
-  test('loses at most three weeks to two missed runs in the first', () => {
-    expect(goalWeekAfterTwoMisses() - beginnerYear().goalWeek).toBeLessThanOrEqual(3);
-  });
-
-  test.each([1, 2])('never falls below the starter week at 70%% completion (seed %i)', (seed) => {
-    expect(beginnerYear({ seed, completion: 0.7 }).leastMin).toBe(60);
+  test('notices a plan that forgets an approved illness', () => {
+    const forgetful = (...answers) => {
+      const account = createAccount(...answers);
+      return {
+        ...account,
+        approve: ({ effects }) => account.approve({ effects: { ...effects, absences: null } }),
+      };
+    };
+    const requestOn = (date) => date === '2027-01-09' && { kind: 'ill', days: 7 };
+    expect(liveSeason({ weeks: 2, requestOn }, forgetful).faults).toContain(
+      `${NO_TRAINING_WHILE_ABSENT} (in force, 2027-01-11)`,
+    );
   });
 });
 
-test('a duathlete’s riding buys no running', () => {
-  expect(duathleteRunMin()).toBe(66);
+describe.each([true, false])('with a strap: %s', (hasStrap) => {
+  test.each(Object.keys(TARGETS))('%s', (story) => {
+    const missed = TARGETS[story]({ hasStrap }).filter(
+      ([, figure, { atLeast = -Infinity, atMost = Infinity }]) =>
+        !(figure >= atLeast && figure <= atMost),
+    );
+    expect(missed).toEqual([]);
+  });
 });
 
-test('a marathoner builds the long run, tapers with a little intensity, races and recovers', () => {
-  const season = marathonSeason();
-  const [taper, race, after] = season.weeks.slice(-3);
-  expect(season.faults).toEqual([]);
-  expect(longestBeforeTaper(season)).toBeGreaterThanOrEqual(170);
+test('a marathoner tapers to about half with a little intensity, races and recovers', () => {
+  const [peak, taper, race, after] = STORIES.marathoner().weeks.slice(-5);
   expect([taper.kind, race.kind, after.kind]).toEqual(['taper', 'race', 'recovery']);
-  expect(minutesIn(race.days) / minutesIn(taper.days)).toBeCloseTo(50 / 75, 1);
-  expect(hardMinutesIn(race.days)).toBeGreaterThan(0);
+  expect(minutesIn(race.days) / minutesIn(peak.days)).toBeCloseTo(0.45, 1);
+  expect(hardMinutesIn(race.days)).toBeGreaterThan(8);
   expect(race.days.map(({ sessions }) => sessions[0]?.kind).slice(5)).toEqual([undefined, 'race']);
+});
+
+test.each([
+  [
+    'asPlanned',
+    [
+      'Brisk walk 3 × 2',
+      'Brisk walk 4 × 2',
+      'Brisk walk 4 × 3',
+      'Brisk walk 4 × 4',
+      'Brisk walk 4 × 5',
+    ],
+  ],
+  [
+    'partial',
+    [
+      'Brisk walk 3 × 2',
+      'Brisk walk 4 × 2',
+      'Brisk walk 4 × 3',
+      'Brisk walk 4 × 3',
+      'Brisk walk 4 × 2',
+    ],
+  ],
+])('a dose follows its verdicts: %s from the third week', (verdict, names) => {
+  const fieldsOf = (_, date) => ({
+    review: { verdict: date < '2027-01-18' ? 'asPlanned' : verdict, efforts: [] },
+  });
+  const { weeks } = STORIES.walker({ weeks: 5, hasStrap: false, fieldsOf });
+  expect(
+    weeks.map(({ days }) => nameOf(enduranceIn(days).find(({ kind }) => kind === 'brisk'))),
+  ).toEqual(names);
+});
+
+test.each([
+  ['a new runner who starts again after missing runs', 48],
+  ['a runner whose very long run was shorter than planned', 56],
+  ['a duathlete with one day for running', 673],
+])('no rule breaks in forty weeks for %s', (_, seed) => {
+  expect(liveSeason(inventAthlete(seed, 40)).faults).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { goOnFor, startRecording } from '../../support/recording.js';
+import { finishRecording, goOnFor, startRecording } from '../../support/recording.js';
 import { expect, test } from '../fixtures.js';
 
 test('without a strap, the report has distance and pace but no heart rate', async ({
@@ -9,7 +9,7 @@ test('without a strap, the report has distance and pace but no heart rate', asyn
   await app.openTab('Record');
   await startRecording(app);
   await goOnFor(page, 750);
-  await app.tap('Finish');
+  await finishRecording(app);
 
   await expect(app.role('heading', 'Morning run')).toBeVisible();
   await expect(app.text(/^2\.\d\d kmDistance$/)).toBeVisible();

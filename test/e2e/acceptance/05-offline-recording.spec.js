@@ -1,4 +1,4 @@
-import { goOnFor, startRecording } from '../../support/recording.js';
+import { finishRecording, goOnFor, startRecording } from '../../support/recording.js';
 import { expect, test } from '../fixtures.js';
 
 test('a recording finished offline is pending, then uploads once', async ({
@@ -12,7 +12,7 @@ test('a recording finished offline is pending, then uploads once', async ({
   await startRecording(app);
   await context.setOffline(true);
   await goOnFor(page, 450);
-  await app.tap('Finish');
+  await finishRecording(app);
   await expect(app.role('heading', 'Morning run')).toBeVisible();
   await expect(app.text(/^1\.\d\d kmDistance$/)).toBeVisible();
 

@@ -34,9 +34,9 @@ test('7. missed sessions are dropped, and the plan changes only on Approve', asy
   expect((await athlete.get('/v1/plan')).body).toMatchObject({ week: before.week, nextWeek: null });
 
   await app.tap('Approve');
-  await app.choose('Next week');
+  await app.tap('Later week');
   await app.travelTo('2027-01-11T12:00:00Z');
-  await expect(app.text('Load this week')).toBeVisible();
+  await expect(app.role('heading', '11–17 Jan')).toBeVisible();
   for (const [weekday, day] of proposal.days.entries()) {
     await expect(app.role('listitem').nth(weekday)).toContainText(day.reason);
   }

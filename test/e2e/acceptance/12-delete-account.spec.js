@@ -22,6 +22,7 @@ test('12. typing DELETE signs out, and signing in again starts empty onboarding'
   await expect.poll(onPhone).not.toMatch(new RegExp(`${athlete.id}|${athlete.email}`));
 
   await app.signIn(athlete.email);
-  await expect(app.role('heading', 'About you')).toBeVisible();
+  await app.choose(/^Keep fit/);
+  await app.tap('Continue');
   await expect(app.field('Weight')).toHaveValue('');
 });

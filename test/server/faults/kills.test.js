@@ -1,4 +1,8 @@
-import { killDuringWrites, terminateDuringUpload } from '../../faults/kills.js';
+import {
+  killDuringWrites,
+  terminateDuringStalledExport,
+  terminateDuringUpload,
+} from '../../faults/kills.js';
 
 const SLOW_MS = 180_000;
 
@@ -15,3 +19,13 @@ test(
 test('on SIGTERM the server finishes what it has begun, and then ends', async () => {
   expect(await terminateDuringUpload()).toEqual({ status: 200, stored: 1, exitCode: 0 });
 });
+
+test(
+  'a reader who has stalled is cut off, and the server is gone within 30 seconds',
+  async () => {
+    const { tookS, ...outcome } = await terminateDuringStalledExport();
+    expect(outcome).toEqual({ isWhole: false, exitCode: 0 });
+    expect(tookS).toBeLessThan(30);
+  },
+  SLOW_MS,
+);

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY_MS } from '@passada/domain/calendar';
 
 import { watchWorkoutsBetween } from '../../../dev/samples/watchWorkouts.js';
-import { VENDOR_STAND_INS } from '../../../dev/servers/vendors/standIns.js';
+import { STAND_INS } from '../../../dev/servers/index.js';
 import { rowsMentioning } from '../../support/catalogue.js';
 import { serverForTests } from '../../support/serverForTests.js';
 import { until } from '../../support/until.js';
@@ -14,7 +16,7 @@ import {
   workoutsOf,
 } from '../../support/vendors.js';
 
-const server = serverForTests({ standIns: VENDOR_STAND_INS });
+const server = serverForTests({ standIns: STAND_INS });
 afterEach(() => resetVendors(server));
 
 const revocations = () => server.context.db('pgboss.job').whereLike('name', 'revoke-vendor%');
@@ -53,17 +55,36 @@ test('removing the data leaves other sources’ copies, and a sync in flight add
   server.clock.advance(DAY_MS);
   const endSync = await syncUpTo(/workout/, whoop, athlete);
 
-  await athlete.delete('/v1/links/vendorB', { removeData: true });
+  await athlete.delete(`/v1/links/${whoop.id}`, { removeData: true });
   await endSync();
   expect(await workoutsOf(athlete)).toMatchObject([{ sources: ['healthStore'] }]);
-  expect(JSON.stringify((await athlete.get('/v1/health')).body)).not.toContain('vendorB');
+  expect(JSON.stringify((await athlete.get('/v1/health')).body)).not.toContain(whoop.id);
+});
+
+test('after a plain disconnect the data can still be removed, from the chat too', async () => {
+  const { whoop } = server;
+  const { athlete } = await linkedAthlete(server, whoop);
+  const figures = [];
+  for (const text of ['How was my last run?', 'How did I sleep last night?']) {
+    const { reply } = (await athlete.post('/v1/messages', { clientId: randomUUID(), text })).body;
+    figures.push(reply.citations[0].facts.find(({ isFigure }) => isFigure).text);
+  }
+  await athlete.delete(`/v1/links/${whoop.id}`);
+  expect(await accountOf(athlete, whoop)).toMatchObject({ status: 'revoked', hasData: true });
+
+  await athlete.delete(`/v1/links/${whoop.id}`, { removeData: true });
+  expect((await accountOf(athlete, whoop)).hasData).toBe(false);
+  expect(await workoutsOf(athlete)).toEqual([]);
+  expect((await athlete.get('/v1/health')).body.cards).toEqual({});
+  const thread = JSON.stringify((await athlete.get('/v1/messages')).body);
+  expect(figures.filter((figure) => thread.includes(figure))).toEqual([]);
 });
 
 test('a revocation that comes late spares a link that was made again', async () => {
   const { polar } = server;
   const { athlete, member } = await linkedAthlete(server, polar);
   polar.fail('down', /^DELETE/);
-  await athlete.delete('/v1/links/vendorA');
+  await athlete.delete(`/v1/links/${polar.id}`);
   await untilRevocation('retry');
 
   polar.fail(null);

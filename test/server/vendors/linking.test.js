@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@passada/domain/calendar';
+import { VENDORS } from '@passada/domain/devices/catalogue';
 
 import { VENDOR_STAND_INS } from '../../../dev/servers/vendors/standIns.js';
 import { decrypt } from '../../../server/core/secrets.js';
@@ -17,16 +18,18 @@ test('a vendor without settings is unavailable, and one with half of them is nam
   const athlete = await server.newAthlete();
   const { accounts } = (await athlete.get('/v1/devices')).body;
   expect(accounts.map(({ isAvailable }) => isAvailable)).toEqual([true, true, false]);
-  expect((await athlete.post('/v1/links/vendorC/consent')).body.error.message).toBe(
+  expect((await athlete.post(`/v1/links/${VENDORS.suunto}/consent`)).body.error.message).toBe(
     'Suunto accounts can’t be linked at the moment.',
   );
-  expect((await server.stranger.post('/v1/vendors/vendorC/webhook', {})).status).toBe(404);
+  expect((await server.stranger.post(`/v1/vendors/${VENDORS.suunto}/webhook`, {})).status).toBe(
+    404,
+  );
   expect(() => readSettings({ WHOOP_CLIENT_ID: 'ours' })).toThrow('WHOOP_CLIENT_SECRET is missing');
 });
 
 test('a consent page that is passed to someone else links nobody', async () => {
   const [sender, receiver] = [await server.newAthlete(), await server.newAthlete()];
-  await receiver.post('/v1/links/vendorA/consent');
+  await receiver.post(`/v1/links/${VENDORS.polar}/consent`);
   const ticket = await giveConsent(sender, server.polar);
 
   expect(await finish(receiver, ticket)).toBe('linkLapsed');

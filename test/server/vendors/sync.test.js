@@ -100,11 +100,13 @@ test('the same runs from all three vendors are listed once', async () => {
   await settle(server, athlete);
   const workouts = await workoutsOf(athlete);
   expect(workouts).toHaveLength(39);
-  expect(workouts[0].sources).toEqual(['vendorA', 'vendorC', 'vendorB']);
+  expect(workouts[0].sources).toEqual([server.polar.id, server.suunto.id, server.whoop.id]);
 });
 
 test('Polar’s ping, and a notice about a stranger, are accepted', async () => {
-  const ping = await server.stranger.post('/v1/vendors/vendorA/webhook', { event: 'PING' });
+  const ping = await server.stranger.post(`/v1/vendors/${server.polar.id}/webhook`, {
+    event: 'PING',
+  });
   expect(ping.status).toBe(200);
   expect(await server.polar.notify({ event: 'EXERCISE', user_id: 1 })).toBe(200);
 });
@@ -128,6 +130,13 @@ test('a WHOOP workout counts unscored, is filled in once scored, and goes when d
     calories: 350,
   });
   expect((await newestAfter('workout.deleted')).sport).toBe('run');
+});
+
+test('WHOOP’s logged weightlifting is strength', async () => {
+  const { athlete, member } = await linkedAthlete(server, server.whoop);
+  await server.whoop.notify(server.whoop.addWorkout(member, { sport: 'strength' }));
+  await settle(server, athlete);
+  expect((await workoutsOf(athlete))[0].sport).toBe('strength');
 });
 
 test('a Suunto duathlon costs one call, and becomes its legs', async () => {

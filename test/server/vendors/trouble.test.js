@@ -1,6 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { DAY_MS, MINUTE_MS } from '@passada/domain/calendar';
 
 import { VENDOR_STAND_INS } from '../../../dev/servers/vendors/standIns.js';
+import { openDatabase } from '../../../server/core/database.js';
+import { takingTurns } from '../../../server/vendors/client.js';
 import { serverForTests } from '../../support/serverForTests.js';
 import { until } from '../../support/until.js';
 import {
@@ -34,12 +38,30 @@ test('jobs that meet at a stale token refresh it once', async () => {
   });
 });
 
+test('a database that ends idle transactions doesn’t free a job’s turn', async () => {
+  const impatient = new URL(server.databaseUrl);
+  impatient.searchParams.set('options', '-c idle_in_transaction_session_timeout=500');
+  const context = { db: openDatabase(impatient.href, server.context.log) };
+  const steps = [];
+  const job = () =>
+    takingTurns(context, { vendor: server.whoop.id, vendorUserId: 'ana' }, async () => {
+      steps.push('begun');
+      await sleep(1000);
+      steps.push('ended');
+    });
+  await Promise.allSettled([job(), job()]);
+  await context.db.destroy();
+  expect(steps).toEqual(['begun', 'ended', 'begun', 'ended']);
+});
+
 describe.each(['polar', 'whoop', 'suunto'])('%s', (name) => {
   test('withdrawn access expires the link, and reconnecting mends it', async () => {
     const standIn = server[name];
     const { athlete, member } = await linkedAthlete(server, standIn);
     standIn.withdraw(member);
-    expect((await accountAfter(DAY_MS, athlete, standIn)).status).toBe('expired');
+    await accountAfter(DAY_MS, athlete, standIn);
+    const doubtedMs = name === 'suunto' ? DAY_MS / 2 : 0;
+    expect((await accountAfter(doubtedMs, athlete, standIn)).status).toBe('expired');
 
     standIn.calls.length = 0;
     await accountAfter(DAY_MS, athlete, standIn);
@@ -94,7 +116,7 @@ test.each([
     await link(athlete, whoop);
     await settle(server, athlete);
     expect((await accountAfter(MINUTE_MS, athlete, whoop)).problem).toContain(told);
-    expect((await athlete.get('/v1/health')).body.cards.sleep.source).toBe('vendorB');
+    expect((await athlete.get('/v1/health')).body.cards.sleep.source).toBe(whoop.id);
     expect((await athlete.post('/v1/plan')).status).toBe(200);
 
     whoop.fail(null);
@@ -105,7 +127,7 @@ test.each([
   },
 );
 
-test('records that make no sense are skipped, and the rest are kept', async () => {
+test('records that make no sense are told of for two weeks, and the rest are kept', async () => {
   const athlete = await server.newAthlete();
   const good = {
     id: 'a1',
@@ -124,10 +146,19 @@ test('records that make no sense are skipped, and the rest are kept', async () =
   server.polar.fail((reply) => reply.send([...bad, { ...good, distance: 'far\0' }]), /exercises$/);
   await link(athlete, server.polar);
 
-  expect((await accountAfter(0, athlete, server.polar)).problem).toBeNull();
+  expect(await accountAfter(0, athlete, server.polar)).toMatchObject({
+    problem: null,
+    unread: [{ kind: 'workouts', text: expect.stringMatching(/4 January.*import/) }],
+  });
   expect(await workoutsOf(athlete)).toMatchObject([
     { sport: 'other', date: '2027-01-02', startAt: '2027-01-03T02:30:00.000Z', durationS: 3723 },
   ]);
+
+  server.polar.fail((reply) => reply.send({ nights: [{ date: '2027-01-10' }] }), /sleep$/);
+  const kindsAfter = async (days) =>
+    (await accountAfter(days * DAY_MS, athlete, server.polar)).unread.map(({ kind }) => kind);
+  expect(await kindsAfter(7)).toEqual(['workouts', 'readings']);
+  expect(await kindsAfter(8)).toEqual(['readings']);
 });
 
 test('a vendor that hangs holds up the first week only briefly, and no webhook at all', async () => {

@@ -59,7 +59,7 @@ test('runs and rides go to the watch with a band for each step, and nothing else
 
 test('only an approved change is sent, and only the session that it touches', async () => {
   const { athlete, member } = await withFirstWeek();
-  const request = { kind: 'lessTime', minutes: 20, date: onWatch(member).at(-1).date };
+  const request = { kind: 'easier', date: onWatch(member).at(-1).date };
   const proposal = (await athlete.post('/v1/proposals', request)).body;
   await athlete.patch('/v1/me', { weightKg: 72 });
   await settle(server, athlete);

@@ -1,125 +1,168 @@
-// Follows one athlete's season with its own notes, and names the rules that a proposal breaks.
-import { dateOf, dayNumber, factsOf, hardMinutesIn, minutesIn, total } from './facts.js';
+// Follows one athlete's season with its own notes, and names the rules that a proposal, or the plan
+// in force on a day, breaks.
+import { IN_FORCE } from './dayRules.js';
+import { dateOf, dayNumber, enduranceIn, factsOf, mondayOf } from './facts.js';
 import {
-  ANY_PROPOSAL,
-  AROUND_ABSENCES,
   AMENDMENT,
+  ANY_PROPOSAL,
+  COMEBACK_WEEK,
   FORMULA_WEEK,
-  NEEDING_EVERY_DAY,
-  RESTART_IS_OFFERED,
+  UNBROKEN_FORMULA_WEEK,
+  UNBROKEN_WEEK,
   WHOLE_WEEK,
 } from './rules.js';
 
-const ENDURANCE_DAYS = { 2: 2, 3: 3, 4: 3, 5: 4, 6: 5, 7: 6 };
-const MINUTES_A_DAY = { run: 60, walk: 45, cycle: 90, duathlon: 75 };
-const STARTER = {
-  run: [20, 20, 20],
-  walk: [20, 20, 20],
-  cycle: [30, 30, 30],
-  duathlon: [20, 30, 20],
-};
+const ASKED_CHANGES = [
+  'move',
+  'skip',
+  'lessTime',
+  'swapSport',
+  'easier',
+  'harder',
+  'poorNight',
+  'ill',
+  'pain',
+  'away',
+  'back',
+];
 
-function absencesAskedFor({ kind, days, toDate }, today) {
-  if (kind === 'ill') return [{ from: today, to: today + days - 1, easyUntil: today + days + 2 }];
-  return kind === 'away'
-    ? [{ from: today, to: dayNumber(toDate), easyUntil: dayNumber(toDate) }]
-    : [];
+/** Each is rest `from` one day `to` another, and is followed by `easyDays`. */
+function absencesAfter(absences, request, today) {
+  const { kind, days = 3, date, toDate, level, place } = request;
+  const endedToday = (one) => ({
+    ...one,
+    to: today - 1,
+    easyDays: one.from < today ? one.easyDays : 0,
+  });
+  const holdsToday = ({ from, to }) => from <= today && to >= today;
+  if (kind === 'away')
+    return [
+      ...absences,
+      { kind, from: Math.max(today, dayNumber(date)), to: dayNumber(toDate), easyDays: 0 },
+    ];
+  if (kind === 'back') {
+    const [first] = absences
+      .filter((one) => one.to >= today || (one.isMild && one.to + one.easyDays >= today))
+      .sort((a, b) => a.from - b.from);
+    return absences.flatMap((one) =>
+      holdsToday(one) ? endedToday(one) : one === first ? [] : one,
+    );
+  }
+  if (kind === 'ill') {
+    const others = absences.map((one) =>
+      one.kind === kind && holdsToday(one) ? endedToday(one) : one,
+    );
+    return [...others, { kind, from: today, to: today + days - 1, easyDays: 3 }];
+  }
+  if (kind !== 'pain') return absences;
+  const isMild = level <= 3 && !request.changesGait && !request.atRest && !request.onBone;
+  const isReplaced = (one) =>
+    one.kind === kind && holdsToday(one) && (!isMild || one.place === place);
+  const told = { kind, place, from: today, to: isMild ? today - 1 : Infinity, easyDays: 3 };
+  const others = absences.map((one) => (isReplaced(one) ? endedToday(one) : one));
+  return [
+    ...others,
+    { ...told, isMild: isMild && !absences.some((one) => isReplaced(one) && one.from < today) },
+  ];
 }
 
-function rulesFor({ isAmendment, figures, absences, proposal }) {
+function rulesFor({ isAmendment, isBroken, figures, proposal, isFirst }) {
   if (isAmendment) return AMENDMENT;
-  const whole = { ...WHOLE_WEEK, ...(figures.factor !== null && FORMULA_WEEK) };
-  if (absences.length) NEEDING_EVERY_DAY.forEach((rule) => delete whole[rule]);
-  if (['ill', 'away'].includes(proposal.kind)) delete whole[RESTART_IS_OFFERED];
-  return { ...whole, ...AROUND_ABSENCES };
+  const isByFormula = figures.factor !== null;
+  return {
+    ...WHOLE_WEEK,
+    ...(!isBroken && UNBROKEN_WEEK),
+    ...(isByFormula && FORMULA_WEEK),
+    ...(isByFormula && !isBroken && UNBROKEN_FORMULA_WEEK),
+    ...(proposal.kind === 'startAgain' && !isFirst && COMEBACK_WEEK),
+  };
 }
+
+const broken = (rules, context, when) =>
+  Object.keys(rules)
+    .filter((rule) => !rules[rule](context))
+    .map((rule) => `${rule} (${when})`);
 
 export function createJudge(account) {
-  const { profile, race } = account;
+  const { profile } = account;
   const sports = profile.sport === 'duathlon' ? ['run', 'cycle'] : [profile.sport];
   const calendar = new Intl.DateTimeFormat('en-CA', { timeZone: profile.timeZone });
   const dayOf = (instant) => dayNumber(calendar.format(instant));
-  const plan = { beganOn: null, restartedOn: null, startingMin: 0 };
-  const approved = new Map();
   const workouts = [];
-  const absences = [];
+  const notes = { beganOn: null, absences: [], races: [], promised: new Map() };
 
-  function factsAt(today) {
+  function contextOf(proposal, instant, request) {
+    const { days, figures } = proposal.week;
+    const [today, monday] = [dayOf(instant), dayNumber(proposal.weekStart)];
     for (const { startAt, durationS, ...rest } of account.workouts.slice(workouts.length)) {
       workouts.push({ ...rest, day: dayOf(startAt), minutes: durationS / 60 });
     }
-    return factsOf(workouts, { ...plan, today, sports });
-  }
-
-  function startingMinWith({ kind, week }, facts) {
-    if (kind !== 'first' && kind !== 'startAgain') return plan.startingMin;
-    const usualMin = total(sports, (sport) => facts.bySport[sport]?.minutes ?? Infinity);
-    return Math.max(
-      plan.startingMin,
-      week.figures.factor ? Math.round(usualMin) : minutesIn(week.repeats),
-    );
-  }
-
-  function hardMinutesShown(monday) {
-    const planned = [7, 14, 21, 28, 35].flatMap(
-      (back) => account.weekOn(dateOf(monday - back)) ?? [],
-    );
-    const recent = workouts.filter(({ day }) => day >= monday - 35);
-    const measured = total(recent, ({ zoneSeconds: seconds, load, minutes }) =>
-      seconds ? (seconds[3] + seconds[4]) / 60 : load > 3.5 * minutes ? minutes : 0,
-    );
-    return Math.max(measured / 4, ...planned.map((week) => hardMinutesIn(week.days)));
-  }
-
-  function contextOf(proposal, instant, request) {
-    const { days, figures, beginsOn } = proposal.week;
-    const [today, monday] = [dayOf(instant), dayNumber(proposal.weekStart)];
-    const facts = factsAt(today);
-    const current = account.weekOn(calendar.format(instant));
-    const byDays = ENDURANCE_DAYS[profile.daysPerWeek] * MINUTES_A_DAY[profile.sport];
-    const limitMin =
-      profile.weeklyLimitMin ?? Math.max(1.2 * startingMinWith(proposal, facts), byDays);
-    const isAbsenceFromApproved = approved.has(monday) && ['ill', 'away'].includes(request.kind);
-    const isFull = (week) =>
-      week && !week.isRepeated && week.kind !== 'recovery' && minutesIn(week.days) >= 150;
+    const current = account.weekOn(dateOf(today));
+    const absences = absencesAfter(notes.absences, request, today);
+    const isNearRace = notes.races.some(({ day }) => day >= monday - 3 && day <= monday + 7);
     return {
-      ...{ proposal, days, figures, facts, profile, sports, race, today, limitMin },
-      absences: [...absences, ...absencesAskedFor(request, today)].filter(
-        ({ easyUntil }) => easyUntil >= monday,
-      ),
+      ...{ proposal, request, days, figures, profile, sports, today, monday, workouts, isNearRace },
+      facts: factsOf(workouts, { today, sports, beganOn: notes.beganOn }),
+      beganOn: notes.beganOn,
+      race: notes.races.find(({ day }) => day >= Math.max(monday, today)) ?? null,
+      races: notes.races,
       isFirst: !current,
-      isAmendment: Boolean(current) && (monday <= today || isAbsenceFromApproved),
-      inForce: days.filter(({ date }) => date >= beginsOn),
+      isAmendment: Boolean(current) && (monday <= today || ASKED_CHANGES.includes(request.kind)),
+      isBroken:
+        isNearRace ||
+        today > monday ||
+        absences.some(({ from, to }) => from <= monday + 6 && to + 7 >= monday),
       oldDays: account.weekOn(proposal.weekStart)?.days,
+      weekBefore: account.weekOn(dateOf(monday - 7)),
       repeatingDays: current?.repeats ?? current?.days,
-      sundayBefore: monday > today ? current.days.slice(6) : [],
-      isNearRace: Boolean(race) && Math.abs(dayNumber(race.date) - monday - 2.5) < 5,
-      isRecoveryDue: [7, 14, 21].every((back) => isFull(approved.get(monday - back))),
-      offersRestart: proposal.offers.some(({ kind }) => kind === 'startAgain'),
-      starterMin: Math.min(
-        limitMin,
-        total(STARTER[profile.sport].slice(0, profile.daysPerWeek), Number),
-      ),
-      hardMinutesShown: hardMinutesShown(monday),
+      offers: proposal.offers.map(({ kind }) => kind),
     };
   }
 
   return {
     faultsOf(proposal, instant, request = {}) {
       const context = contextOf(proposal, instant, request);
-      const rules = { ...ANY_PROPOSAL, ...rulesFor(context) };
-      return Object.keys(rules)
-        .filter((rule) => !rules[rule](context))
-        .map((rule) => `${rule} (${proposal.kind}, ${proposal.weekStart})`);
+      return broken(
+        { ...ANY_PROPOSAL, ...rulesFor(context) },
+        context,
+        `${proposal.kind}, ${proposal.weekStart}`,
+      );
+    },
+    faultsOn(date) {
+      const today = dayNumber(date);
+      const week = account.weekOn(date);
+      const context = {
+        ...notes,
+        sports,
+        today,
+        week,
+        day: week?.days[today - mondayOf(today)],
+        yesterday: notes.lastDay,
+      };
+      const faults = broken(IN_FORCE, context, `in force, ${date}`);
+      notes.lastDay = context.day;
+      for (const day of week?.days ?? []) notes.promised.set(day.date, day);
+      return faults;
     },
     noteApproval(proposal, instant, request) {
-      const [today, monday] = [dayOf(instant), dayNumber(proposal.weekStart)];
-      plan.startingMin = startingMinWith(proposal, factsAt(today));
-      if (proposal.kind === 'startAgain')
-        plan.restartedOn = Math.max(today, monday, plan.restartedOn);
-      plan.beganOn = plan.restartedOn ?? plan.beganOn ?? today;
-      approved.set(monday, proposal.week);
-      absences.push(...absencesAskedFor(request, today));
+      const today = dayOf(instant);
+      const first = notes.beganOn !== null && account.weekOn(dateOf(notes.beganOn));
+      const hadNoRoom =
+        first && mondayOf(today) === mondayOf(notes.beganOn) && enduranceIn(first.days).length < 2;
+      const beginsAgain =
+        hadNoRoom && proposal.effects?.weeks.at(-1)?.progress.start.on > dateOf(today);
+      notes.beganOn = beginsAgain ? mondayOf(today) + 7 : (notes.beganOn ?? today);
+      notes.absences = absencesAfter(notes.absences, request, today);
+      notes.promised.clear();
+      for (const day of [...proposal.week.days, ...(proposal.later?.days ?? [])])
+        notes.promised.set(day.date, day);
+    },
+    noteRace(race, date) {
+      const today = dayNumber(date);
+      const over = notes.races.filter(({ day }) => day < today);
+      notes.races = race ? [...over, { ...race, day: dayNumber(race.date), setOn: today }] : over;
+      for (const key of notes.promised.keys())
+        if (dayNumber(key) >= mondayOf(today) + 7) notes.promised.delete(key);
     },
   };
 }

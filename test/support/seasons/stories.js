@@ -1,69 +1,110 @@
-// The seasons that the planner is held to, each as the figure that tells how it went.
-import { enduranceIn, minutesIn } from './facts.js';
+// The seasons that the planner is held to. Each takes the habits that `liveSeason` knows.
+import { addDays, weekdayOf } from '@passada/domain/calendar';
+
 import { addHistory, liveSeason } from './season.js';
 
-const GOAL_MIN = 150;
-const FIRST_WEEK_RUNS = ['2027-01-04', '2027-01-06', '2027-01-09'];
+export const FIRST_DAY = '2027-01-04';
 
-const withHabit = (habit) => (account, until) => addHistory(account, habit, { until, weeks: 8 });
+const sundayOfWeek = (week) => addDays(FIRST_DAY, 7 * week - 1);
 
-/** A year of a four-day runner who starts from nothing and takes the app's advice. */
-export function beginnerYear(habits) {
-  const minutes = liveSeason({ weeks: 52, ...habits }).weeks.map(({ days }) => minutesIn(days));
-  return {
-    goalWeek: minutes.findIndex((week) => week >= GOAL_MIN) + 1 || Infinity,
-    leastMin: Math.min(...minutes),
-    mostMin: Math.max(...minutes),
-  };
-}
-
-/** The latest that the goal is reached, over each way to miss two of the first week's runs. */
-export const goalWeekAfterTwoMisses = () =>
-  Math.max(
-    ...FIRST_WEEK_RUNS.map(
-      (done) =>
-        beginnerYear({ skips: (date) => date !== done && FIRST_WEEK_RUNS.includes(date) }).goalWeek,
-    ),
-  );
-
-/** The most running planned for a duathlete who runs 60 minutes a week and rides eight hours. */
-export function duathleteRunMin() {
-  const habit = [
-    [1, 'cycle', 120],
-    [2, 'run', 30],
-    [3, 'cycle', 120],
-    [4, 'run', 30],
-    [5, 'cycle', 240],
+/** A run at 5:45 /km, with `hardMin` of it in zone 4 and a fifth faster. */
+function run(weekday, minutes, hardMin = 0) {
+  const distanceM = 2.9 * 60 * (minutes + hardMin / 5);
+  const zoneSeconds = [0, 60 * (minutes - hardMin), 0, 60 * hardMin, 0];
+  return (hasStrap) => [
+    weekday,
+    'run',
+    minutes,
+    hasStrap && (hardMin ? 3 : 2),
+    { distanceM, ...(hasStrap && { zoneSeconds }) },
   ];
-  const firstWeeks = [2, 3, 4, 5, 6, 7].map(
-    (daysPerWeek) =>
-      liveSeason({
-        weeks: 1,
-        profile: { sport: 'duathlon', daysPerWeek },
-        prepare: withHabit(habit),
-      }).weeks[0],
-  );
-  return Math.max(...firstWeeks.map(({ days }) => minutesIn(days, 'run')));
 }
 
-/** Twelve weeks to a marathon and one after, from 340 minutes a week with a long run of 150. */
-export const marathonSeason = () =>
-  liveSeason({
-    weeks: 13,
+const ride = (weekday, minutes) => (hasStrap) => [
+  weekday,
+  'cycle',
+  minutes,
+  hasStrap && 2,
+  { distanceM: 450 * minutes },
+];
+const walk = (weekday, minutes) => (hasStrap) => [
+  weekday,
+  'walk',
+  minutes,
+  hasStrap && 1,
+  { distanceM: 85 * minutes },
+];
+
+const story =
+  ({ habit = [], ...athlete }) =>
+  ({ hasStrap = true, profile, ...habits } = {}) =>
+    liveSeason({
+      ...athlete,
+      ...habits,
+      hasStrap,
+      profile: { ...athlete.profile, ...profile },
+      prepare: (account, until) =>
+        addHistory(
+          account,
+          habit.map((row) => row(hasStrap)),
+          { until, weeks: 12 },
+        ),
+    });
+
+const racing = (weeks, race) => ({
+  weeks: weeks + 2,
+  race: { date: sundayOfWeek(weeks), ...race },
+});
+
+export const STORIES = {
+  marathoner: story({
+    ...racing(16, { distanceM: 42_195, goalS: 13_500 }),
     profile: { daysPerWeek: 5 },
-    race: { date: '2027-03-28', distanceM: 42_195 },
-    prepare: withHabit([
-      [0, 'run', 60],
-      [1, 'run', 70],
-      [3, 'run', 60],
-      [5, 'run', 150],
-    ]),
-  });
+    habit: [run(0, 50), run(1, 60, 24), run(2, 50), run(3, 60, 30), run(5, 110)],
+  }),
+  firstMarathoner: story({
+    ...racing(18, { distanceM: 42_195 }),
+    habit: [run(0, 35), run(2, 40), run(3, 35), run(5, 65)],
+  }),
+  halfMarathoner: story({
+    ...racing(14, { distanceM: 21_097 }),
+    profile: { daysPerWeek: 3 },
+    habit: [run(1, 40), run(3, 45), run(5, 60)],
+  }),
+  newRunner: story({ weeks: 16, profile: { daysPerWeek: 3, goal: 'startRunning' } }),
+  cyclist: story({
+    ...racing(16, { distanceM: 120_000 }),
+    profile: {
+      sport: 'cycle',
+      thresholdPowerW: 240,
+      dayLimitsMin: [90, 90, 90, 90, 90, null, null],
+    },
+    habit: [ride(0, 60), ride(2, 75), ride(3, 60), ride(5, 210)],
+  }),
+  duathlete: story({
+    ...racing(14, { legsM: [10_000, 40_000, 5000] }),
+    profile: { sport: 'duathlon', daysPerWeek: 6, thresholdPowerW: 230 },
+    habit: [run(0, 40), ride(1, 60), run(2, 45, 16), ride(3, 60), ride(5, 110), run(6, 70)],
+  }),
+  walker: story({
+    weeks: 16,
+    profile: { sport: 'walk', goal: 'keepFit' },
+    habit: [walk(0, 30), walk(2, 30), walk(5, 50)],
+  }),
+};
 
-export function longestBeforeTaper({ weeks }) {
-  const build = weeks.slice(
-    0,
-    weeks.findIndex(({ kind }) => kind === 'taper'),
-  );
-  return Math.max(...build.flatMap(({ days }) => enduranceIn(days)).map((one) => one.durationMin));
-}
+/** A four-day runner who never runs on Wednesday, and takes the week without it when it is offered. */
+export const missesWednesdays = story({
+  weeks: 14,
+  habit: [run(0, 40), run(2, 40), run(3, 40), run(5, 60)],
+  profile: { goal: 'getFaster', daysPerWeek: 4 },
+  skips: (date) => weekdayOf(date) === 2,
+  takesOffers: ['dropDay'],
+});
+
+/** The marathoner, with seven days of flu from the Monday of their sixth week. */
+export const marathonerWithFlu = (habits) =>
+  STORIES.marathoner({
+    ...habits,
+    requestOn: (date) => date === addDays(FIRST_DAY, 35) && { kind: 'ill', days: 7 },
+  });

@@ -31,14 +31,17 @@ const QUANTITIES = {
 };
 
 /** `types` are those to ask permission for. `measure` gives null for a sample to leave out. */
-function readingLog({ types, query, list, measure }) {
+function readingLog({ kind, types, query, list, measure }) {
   function readingOf(sample) {
     const measured = measure(sample);
-    return measured ? { ...identityOf(sample), at: sample.endDate.toISOString(), ...measured } : [];
+    return measured
+      ? { ...identityOf(sample), kind, at: sample.endDate.toISOString(), ...measured }
+      : [];
   }
 
   return {
     name: types[0],
+    kind,
     types,
     async *changes(cursor, since) {
       const pages = changedSamples(query, { list, cursor, since, limit: PAGE_SIZE });
@@ -49,8 +52,9 @@ function readingLog({ types, query, list, measure }) {
   };
 }
 
-const quantityLog = ([name, { unit, ...reading }]) =>
+const quantityLog = ([name, { kind, unit, ...reading }]) =>
   readingLog({
+    kind,
     types: [quantityType(name)],
     query: (options) => queryQuantitySamplesWithAnchor(quantityType(name), { ...options, unit }),
     // A percentage arrives as a fraction of one.
@@ -59,6 +63,7 @@ const quantityLog = ([name, { unit, ...reading }]) =>
 
 // Each stage is a sample of its own. The server joins them into nights.
 const sleepLog = readingLog({
+  kind: 'sleep',
   types: [SLEEP],
   query: (options) => queryCategorySamplesWithAnchor(SLEEP, options),
   measure(sample) {
@@ -66,12 +71,13 @@ const sleepLog = readingLog({
     if (!stage) return null;
     const [startAt, endAt] = [sample.startDate.toISOString(), sample.endDate.toISOString()];
     const value = stage === 'awake' ? 0 : secondsBetween(startAt, endAt) / 60;
-    return { kind: 'sleep', startAt, value, stages: [{ stage, startAt, endAt }] };
+    return { startAt, value, stages: [{ stage, startAt, endAt }] };
   },
 });
 
 // Permission is asked for the two halves: naming the pair fails the whole request.
 const bloodPressureLog = readingLog({
+  kind: 'bpSys',
   types: PRESSURES,
   query: (options) => queryCorrelationSamplesWithAnchor(BLOOD_PRESSURE, options),
   list: 'correlations',
@@ -79,7 +85,7 @@ const bloodPressureLog = readingLog({
     const [value, value2] = PRESSURES.map(
       (type) => objects.find((half) => half.quantityType === type)?.quantity,
     );
-    return { kind: 'bpSys', value, value2 };
+    return { value, value2 };
   },
 });
 

@@ -1,6 +1,5 @@
 // Apple Health's workouts, with the samples that were taken during them.
 import {
-  isObjectTypeAvailable,
   queryQuantitySamples,
   queryStatisticsForQuantitySeparateBySource,
   queryWorkoutSamples,
@@ -39,8 +38,10 @@ const FIGURES = {
   CyclingCadence: average('count/min'),
 };
 
+export const WORKOUT_TYPES = [WORKOUT, HEART_RATE, ...Object.keys(FIGURES).map(quantityType)];
+
 /** Reads what was measured during `span`: the workout itself, or one of its legs. */
-function measuresDuring(workout, { startDate, endDate }) {
+function measuresDuring(workout, { startDate, endDate }, mayRead) {
   const date = { startDate, endDate };
 
   // Not every app links its samples to the workout, so its own from the same time count too.
@@ -52,6 +53,7 @@ function measuresDuring(workout, { startDate, endDate }) {
 
   return {
     async heartRate() {
+      if (!mayRead(HEART_RATE)) return [];
       const samples = await belonging(
         (filter) => queryQuantitySamples(HEART_RATE, { filter, unit: 'count/min', limit: 0 }),
         originOf,
@@ -62,7 +64,7 @@ function measuresDuring(workout, { startDate, endDate }) {
 
     async figure(name) {
       const type = quantityType(name);
-      if (!isObjectTypeAvailable(type)) return null;
+      if (!mayRead(type)) return null;
       const { unit, statistic, field } = FIGURES[name];
       const [result] = await belonging(
         (filter) => queryStatisticsForQuantitySeparateBySource(type, [statistic], { filter, unit }),
@@ -102,9 +104,9 @@ function pausesDuring({ events = [] }, { startDate, endDate }) {
     .map((from) => ({ from, to: Math.min(lengthS, ...resumes.filter((t) => t >= from)) }));
 }
 
-async function activityOf(workout, span) {
+async function activityOf(workout, span, mayRead) {
   const sport = SPORTS[span.activityType] ?? 'other';
-  const measures = measuresDuring(workout, span);
+  const measures = measuresDuring(workout, span, mayRead);
   return {
     sport,
     startAt: span.startDate.toISOString(),
@@ -117,43 +119,46 @@ async function activityOf(workout, span) {
 }
 
 // Intervals are activities too, but only those of a multisport workout are legs.
-function legsOf(workout) {
+function legsOf(workout, mayRead) {
   if (workout.workoutActivityType !== WorkoutActivityType.swimBikeRun) return null;
   const legs = workout.activities?.filter(
     ({ activityType }) => activityType !== WorkoutActivityType.transition,
   );
-  return legs?.length ? Promise.all(legs.map((leg) => activityOf(workout, leg))) : null;
+  return legs?.length ? Promise.all(legs.map((leg) => activityOf(workout, leg, mayRead))) : null;
 }
 
-async function workoutOf(workout) {
-  const whole = await activityOf(workout, {
+async function workoutOf(workout, mayRead) {
+  const span = {
     activityType: workout.workoutActivityType,
     startDate: workout.startDate,
     endDate: workout.endDate,
     duration: workout.duration.quantity,
-  });
+  };
+  const whole = await activityOf(workout, span, mayRead);
   return {
     ...identityOf(workout),
     ...whole,
     distanceM: workout.totalDistance?.quantity ?? whole.distanceM,
     calories: workout.totalEnergyBurned?.quantity ?? whole.calories,
     ascentM: workout.metadata.HKElevationAscended?.quantity,
-    legs: await legsOf(workout),
+    isIndoor: Boolean(workout.metadata.HKIndoorWorkout),
+    legs: await legsOf(workout, mayRead),
   };
 }
 
-const workoutsOf = (samples) => Promise.all(samples.map(workoutOf));
+export function workoutLogFor(mayRead) {
+  const workoutsOf = (samples) => Promise.all(samples.map((sample) => workoutOf(sample, mayRead)));
 
-export const workoutLog = {
-  name: WORKOUT,
-  types: [WORKOUT, HEART_RATE, ...Object.keys(FIGURES).map(quantityType)],
-  async *changes(cursor, since) {
-    const options = { list: 'workouts', cursor, since, limit: PAGE_SIZE };
-    const pages = changedSamples(queryWorkoutSamplesWithAnchor, options);
-    for await (const { samples, ...page } of pages) {
-      yield { ...page, workouts: await workoutsOf(samples) };
-    }
-  },
-  readFrom: async (startDate) =>
-    workoutsOf(await queryWorkoutSamples({ limit: 0, filter: { date: { startDate } } })),
-};
+  return {
+    name: WORKOUT,
+    async *changes(cursor, since) {
+      const options = { list: 'workouts', cursor, since, limit: PAGE_SIZE };
+      const pages = changedSamples(queryWorkoutSamplesWithAnchor, options);
+      for await (const { samples, ...page } of pages) {
+        yield { ...page, workouts: await workoutsOf(samples) };
+      }
+    },
+    readFrom: async (startDate) =>
+      workoutsOf(await queryWorkoutSamples({ limit: 0, filter: { date: { startDate } } })),
+  };
+}

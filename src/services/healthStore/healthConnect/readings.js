@@ -2,7 +2,7 @@
 import { mean, sum } from '@passada/domain/numbers';
 
 import { secondsBetween } from '../spans';
-import { changedRecords, identityOf } from './records';
+import { changedRecords, endOf, identityOf } from './records';
 
 const PAGE_SIZE = 1000;
 // 3 is out of bed and 7 awake in bed. 0 is unknown, and is left out.
@@ -16,52 +16,60 @@ function sleepOf(session) {
     .filter(({ stage }) => STAGES[stage])
     .map((span) => ({ stage: STAGES[span.stage], startAt: span.startTime, endAt: span.endTime }));
   const asleep = stages.filter(({ stage }) => stage !== 'awake');
-  const sleep = { kind: 'sleep', startAt: session.startTime };
+  const sleep = { startAt: session.startTime };
   if (asleep.length) return { ...sleep, value: minutesIn(asleep), stages };
   // Some bands mark no stages, or only the time awake.
   const minutesInBed = secondsBetween(session.startTime, session.endTime) / 60;
   return { ...sleep, value: minutesInBed - minutesIn(stages) };
 }
 
-const MEASURES = {
-  SleepSession: sleepOf,
-  RestingHeartRate: ({ beatsPerMinute }) => ({ kind: 'restHr', value: beatsPerMinute }),
-  HeartRateVariabilityRmssd: ({ heartRateVariabilityMillis }) => ({
+const valueIn = (field) => (record) => ({ value: record[field] });
+
+const TYPES = {
+  SleepSession: { kind: 'sleep', measure: sleepOf },
+  RestingHeartRate: { kind: 'restHr', measure: valueIn('beatsPerMinute') },
+  HeartRateVariabilityRmssd: {
     kind: 'hrv',
-    method: 'rmssd',
-    value: heartRateVariabilityMillis,
-  }),
-  OxygenSaturation: ({ percentage }) => ({ kind: 'spo2', value: percentage }),
-  RespiratoryRate: ({ rate }) => ({ kind: 'resp', value: rate }),
-  SkinTemperature: ({ deltas }) => ({
+    measure: (record) => ({ method: 'rmssd', value: record.heartRateVariabilityMillis }),
+  },
+  OxygenSaturation: { kind: 'spo2', measure: valueIn('percentage') },
+  RespiratoryRate: { kind: 'resp', measure: valueIn('rate') },
+  SkinTemperature: {
     kind: 'skinTemp',
-    method: 'deviation',
-    value: mean(deltas.map(({ delta }) => delta.inCelsius)),
-  }),
-  BloodPressure: ({ systolic, diastolic }) => ({
+    measure: ({ deltas }) => ({
+      method: 'deviation',
+      value: mean(deltas.map(({ delta }) => delta.inCelsius)),
+    }),
+  },
+  BloodPressure: {
     kind: 'bpSys',
-    value: systolic.inMillimetersOfMercury,
-    value2: diastolic.inMillimetersOfMercury,
-  }),
-  Weight: ({ weight }) => ({ kind: 'weight', value: weight.inKilograms }),
-  BodyFat: ({ percentage }) => ({ kind: 'bodyFat', value: percentage }),
-  BodyTemperature: ({ temperature }) => ({ kind: 'temp', value: temperature.inCelsius }),
-  Vo2Max: (record) => ({ kind: 'vo2max', value: record.vo2MillilitersPerMinuteKilogram }),
+    measure: ({ systolic, diastolic }) => ({
+      value: systolic.inMillimetersOfMercury,
+      value2: diastolic.inMillimetersOfMercury,
+    }),
+  },
+  Weight: { kind: 'weight', measure: ({ weight }) => ({ value: weight.inKilograms }) },
+  BodyFat: { kind: 'bodyFat', measure: valueIn('percentage') },
+  BodyTemperature: { kind: 'temp', measure: (record) => ({ value: record.temperature.inCelsius }) },
+  Vo2Max: { kind: 'vo2max', measure: valueIn('vo2MillilitersPerMinuteKilogram') },
 };
 
-export const READING_TYPES = Object.keys(MEASURES);
+export const READING_TYPES = Object.keys(TYPES);
 
 export function readingLogOf(recordType) {
+  const { kind, measure } = TYPES[recordType];
   const readingOf = (record) => ({
     ...identityOf(record, record.zoneOffset ?? record.endZoneOffset),
-    at: record.time ?? record.endTime,
-    ...MEASURES[recordType](record),
+    kind,
+    at: endOf(record),
+    ...measure(record),
   });
 
   return {
     name: recordType,
-    async *changes(cursor, since) {
-      const pages = changedRecords(recordType, { cursor, since, pageSize: PAGE_SIZE });
+    kind,
+    async *changes(cursor, since, findDeleted) {
+      const pages = changedRecords(recordType, { cursor, since, findDeleted, pageSize: PAGE_SIZE });
       for await (const { records, ...page } of pages) {
         yield { ...page, readings: records.map(readingOf) };
       }

@@ -15,6 +15,8 @@ export const identityOf = ({ metadata }, zoneOffset) => ({
   utcOffsetMin: zoneOffset ? zoneOffset.totalSeconds / 60 : null,
 });
 
+export const endOf = (record) => record.time ?? record.endTime;
+
 async function* recordPages(recordType, options) {
   let pageToken;
   do {
@@ -36,8 +38,23 @@ async function firstCursor(recordType, since) {
   return { token: nextChangesToken, historyFrom: since.toISOString() };
 }
 
+/** The expired cursor stays until the last page, so a pass that is cut short misses no deletion. */
+async function* afterExpiry(recordType, { cursor, since, pageSize, findDeleted }) {
+  const { token } = await firstCursor(recordType, since);
+  const present = [];
+  for await (const records of recordPages(recordType, {
+    timeRangeFilter: after(since),
+    pageSize,
+  })) {
+    present.push(...records.map((record) => ({ ...identityOf(record), at: endOf(record) })));
+    yield { records, deletions: [], cursor };
+  }
+  yield { records: [], deletions: await findDeleted(present), cursor: { token } };
+}
+
 /** Yields `{ records, deletions, cursor }`: first what is left of the history, then the changes. */
-export async function* changedRecords(recordType, { cursor, since, pageSize }) {
+export async function* changedRecords(recordType, options) {
+  const { cursor, since, pageSize } = options;
   const { token, historyFrom } = cursor ?? (await firstCursor(recordType, since));
 
   if (historyFrom) {
@@ -51,7 +68,7 @@ export async function* changedRecords(recordType, { cursor, since, pageSize }) {
   let page = { nextChangesToken: token, hasMore: true };
   while (page.hasMore) {
     page = await getChanges({ recordTypes: [recordType], changesToken: page.nextChangesToken });
-    if (page.changesTokenExpired) return yield* changedRecords(recordType, { since, pageSize });
+    if (page.changesTokenExpired) return yield* afterExpiry(recordType, options);
     const records = page.upsertionChanges.map(({ record }) => record);
     // Some apps edit a record by deleting it and writing it again under the same id.
     const deletions = page.deletionChanges

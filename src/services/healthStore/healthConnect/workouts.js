@@ -20,6 +20,8 @@ const SPORTS = {
   [ExerciseType.CALISTHENICS]: 'strength',
 };
 
+const INDOORS = [ExerciseType.RUNNING_TREADMILL, ExerciseType.BIKING_STATIONARY];
+
 const FIGURES = {
   Distance: (result) => result.DISTANCE.inMeters,
   Power: (result) => result.POWER_AVG.inWatts,
@@ -65,6 +67,7 @@ async function workoutOf(session, isGranted) {
   return {
     ...identityOf(session, session.startZoneOffset),
     sport,
+    isIndoor: INDOORS.includes(session.exerciseType),
     startAt: session.startTime,
     durationS: secondsAt(session.endTime) - sum(pauses, ({ from, to }) => to - from),
     pauses,
@@ -83,8 +86,9 @@ export function workoutLogFor(isGranted) {
 
   return {
     name: 'ExerciseSession',
-    async *changes(cursor, since) {
-      const pages = changedRecords('ExerciseSession', { cursor, since, pageSize: PAGE_SIZE });
+    async *changes(cursor, since, findDeleted) {
+      const options = { cursor, since, findDeleted, pageSize: PAGE_SIZE };
+      const pages = changedRecords('ExerciseSession', options);
       for await (const { records, ...page } of pages) {
         yield { ...page, workouts: await workoutsOf(records) };
       }

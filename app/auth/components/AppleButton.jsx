@@ -1,0 +1,2 @@
+// Only iOS can draw Apple's own button.
+export { default } from './ProviderButton';

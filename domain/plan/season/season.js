@@ -1,0 +1,88 @@
+// Where a week stands in the season.
+import { daysBetween, weekStartOf } from '../../calendar.js';
+import { approvedWeek, racesOf } from '../inForce/weekInForce.js';
+import { THRESHOLDS } from '../thresholds.js';
+import { progressFor } from './progress.js';
+import { raceSessionsOf } from './race.js';
+import { raceSizeOf, raceWeekOf, weeksLeftTo } from './raceWeeks.js';
+
+const { every } = THRESHOLDS.lighterWeek;
+
+/** Without a race, each block of four weeks takes the next emphasis. */
+const EMPHASES = ['endurance', 'threshold', 'speed'];
+
+const RACE_EMPHASES = {
+  short: { base: 'endurance', build: 'threshold', peak: 'speed', taper: 'speed' },
+  middle: { base: 'endurance', build: 'threshold', peak: 'threshold', taper: 'threshold' },
+  long: { base: 'endurance', build: 'threshold', peak: 'racePace', taper: 'racePace' },
+};
+
+function blockOf(race, weekStart, weeksLeft) {
+  const { buildFrom, peakFrom } = raceSizeOf(race);
+  if (raceWeekOf([race], weekStart)) return 'taper';
+  if (weeksLeft <= peakFrom) return 'peak';
+  return weeksLeft <= buildFrom ? 'build' : 'base';
+}
+
+/** `{ weeksLeft, block, emphasis, weekOfBlock }`, counted back from the race or on from week 1. */
+export function placeOf(race, weekStart, weekNumber) {
+  if (race === null) {
+    const emphasis = EMPHASES[Math.floor((weekNumber - 1) / every) % EMPHASES.length];
+    return { weeksLeft: null, block: null, emphasis, weekOfBlock: (weekNumber - 1) % every };
+  }
+  const weeksLeft = Math.max(0, weeksLeftTo(race, weekStart));
+  const block = blockOf(race, weekStart, weeksLeft);
+  const weekOfBlock = every - 1 - (weeksLeft % every);
+  return { weeksLeft, block, emphasis: RACE_EMPHASES[race.size][block], weekOfBlock };
+}
+
+export const weekNumberOf = (firstDay, weekStart) =>
+  Math.max(0, daysBetween(weekStartOf(firstDay), weekStart)) / 7 + 1;
+
+/** A lighter week that follows a light one would only cost fitness. */
+function followsLightWeek({ plan, current }, weekStart) {
+  const isNext = current !== null && current.weekStart < weekStart;
+  return isNext && ['stepBack', 'recovery'].includes(approvedWeek(plan, current.weekStart)?.kind);
+}
+
+/**
+ * A week's season is its place, with:
+ *   weekStart, weekNumber    counted from the plan's first week
+ *   goal, race               keepFit, getFaster or race; the race that it leads to, or null
+ *   races, raceWeek          every race, and what they make of this week
+ *   isLighterDue             whether it is a fourth week
+ *   isGentle, goesByFeel     for someone with a recent injury or a condition
+ *   progress
+ */
+export function seasonAt(situation, weekStart) {
+  const { profile, plan, start } = situation;
+  const race = situation.race !== null && situation.race.date >= weekStart ? situation.race : null;
+  const races = racesOf(plan).map((one) =>
+    one === race && weekStartOf(one.date) === weekStart
+      ? { ...one, sessions: raceSessionsOf(one, situation) }
+      : one,
+  );
+  const weekNumber = weekNumberOf(start?.on ?? weekStart, weekStart);
+  const place = placeOf(race, weekStart, weekNumber);
+  const raceWeek = raceWeekOf(races, weekStart);
+  const progress = progressFor(situation, weekStart);
+  const isGentle = progress.gentleUntil !== null && weekStart < progress.gentleUntil;
+  const keepsFit = ['keepFit', 'startRunning'].includes(profile.goal);
+  return {
+    ...place,
+    weekStart,
+    weekNumber,
+    goal: race ? 'race' : keepsFit ? 'keepFit' : 'getFaster',
+    race,
+    races,
+    raceWeek,
+    isLighterDue:
+      place.weekOfBlock === every - 1 &&
+      weekNumber > 1 &&
+      raceWeek === null &&
+      !followsLightWeek(situation, weekStart),
+    isGentle,
+    goesByFeel: isGentle || Boolean(profile.hasCondition),
+    progress,
+  };
+}

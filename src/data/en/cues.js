@@ -1,0 +1,72 @@
+// What is said aloud during a recording.
+export default {
+  cues: {
+    step: '{{name}}: {{time}}.',
+    stepAt: '{{name}}: {{time}} at {{target}}.',
+    repetition: '{{name}}, {{at}} of {{of}}',
+    last: '{{name}}, last one',
+    aimFor: 'Aim for {{target}}.',
+    zone: 'Stay in zone {{zone}}.',
+    feel: {
+      run: 'Go slowly enough to chat.',
+      stride: 'Quick and relaxed, not a sprint.',
+      hill: 'Climb hard, by effort and not by pace.',
+      surge: 'Pick it up, and stay in control.',
+      test: 'As hard as you can hold to the end.',
+      spin: 'A light gear and quick legs.',
+      quickFeet: 'Short, light steps.',
+      brisk: 'Walk as if you were late.',
+    },
+    warning: '{{name}} in {{time}}.',
+    halfway: 'Halfway.',
+    halfwayGently: 'Halfway there. Keep it easy enough to talk.',
+    cheers: [
+      'Nicely done.',
+      'Good. Get your breath back.',
+      'That’s another one.',
+      'You’re doing well.',
+    ],
+    went: {
+      well: 'That was {{figure}}: on target.',
+      speed: {
+        above: 'That was {{figure}}: faster than planned.',
+        below: 'That was {{figure}}: slower than planned.',
+      },
+      power: {
+        above: 'That was {{figure}}: more than planned.',
+        below: 'That was {{figure}}: less than planned.',
+      },
+    },
+    sessionDone: 'Session complete. Well done!',
+    newRunnerDone: 'That’s it for today. Every run makes the next one easier. Well done!',
+    legDone: 'That part is done. Tap Next leg as you set off.',
+    off: {
+      speed: {
+        above: 'Too fast. Ease back to {{target}}.',
+        below: 'Too slow. Aim for {{target}}.',
+      },
+      power: {
+        above: 'Too hard. Ease back to {{target}}.',
+        below: 'Too light. Aim for {{target}}.',
+      },
+      heart: {
+        above: 'Heart rate {{bpm}}. Ease off a little. Aim for {{band}}.',
+        below: 'Heart rate {{bpm}}. Pick it up if you feel good. Aim for {{band}}.',
+      },
+    },
+    slowToChat: 'There’s no hurry. Slow down until you could chat.',
+    split: '{{distance}} in {{time}}. Last split: {{pace}}.',
+    raceSplit: '{{distance}}. Last split: {{pace}}. {{standing}}.',
+    lap: 'Lap {{number}}: {{time}}.',
+    lapAt: 'Lap {{number}}: {{time}}, at {{figure}}.',
+    fuel: 'Time to eat something, and to drink.',
+    walkBreak: 'Walk for {{time}}.',
+    runAgain: 'Run gently again, for {{time}}.',
+    paused: 'Paused.',
+    resumed: 'Resumed.',
+    gpsLost: 'No GPS signal. The recording goes on.',
+    gpsBack: 'GPS signal found.',
+    diskFull: 'Your phone is full. Free some space to keep this workout.',
+    savingAgain: 'Your workout is being saved again.',
+  },
+};

@@ -1,0 +1,72 @@
+// What is said aloud during a recording.
+export default {
+  cues: {
+    step: '{{name}}: {{time}}.',
+    stepAt: '{{name}}: {{time}}, a {{target}}.',
+    repetition: '{{name}}, {{at}} de {{of}}',
+    last: '{{name}}, última vez',
+    aimFor: 'A meta é {{target}}.',
+    zone: 'Fique na zona {{zone}}.',
+    feel: {
+      run: 'Vá devagar, num ritmo em que dê para conversar.',
+      stride: 'Rápido e solto, sem dar tudo.',
+      hill: 'Suba forte, pelo esforço e não pelo ritmo.',
+      surge: 'Acelere, sem perder o controle.',
+      test: 'O mais forte que você aguentar até o fim.',
+      spin: 'Marcha leve e pernas rápidas.',
+      quickFeet: 'Passos curtos e leves.',
+      brisk: 'Caminhe como quem está com pressa.',
+    },
+    warning: '{{name}} em {{time}}.',
+    halfway: 'Já foi metade.',
+    halfwayGently: 'Já foi metade. Siga num ritmo de conversa.',
+    cheers: [
+      'Muito bem.',
+      'Boa. Recupere o fôlego.',
+      'Mais um para a conta.',
+      'Você está indo bem.',
+    ],
+    went: {
+      well: 'Você fez {{figure}}: dentro da meta.',
+      speed: {
+        above: 'Você fez {{figure}}: mais rápido que o planejado.',
+        below: 'Você fez {{figure}}: mais lento que o planejado.',
+      },
+      power: {
+        above: 'Você fez {{figure}}: acima do planejado.',
+        below: 'Você fez {{figure}}: abaixo do planejado.',
+      },
+    },
+    sessionDone: 'Treino completo. Muito bem!',
+    newRunnerDone: 'Por hoje é só. Cada treino deixa o próximo mais fácil. Parabéns!',
+    legDone: 'Esta parte acabou. Toque em Transição quando for sair.',
+    off: {
+      speed: {
+        above: 'Rápido demais. Segure para {{target}}.',
+        below: 'Lento demais. A meta é {{target}}.',
+      },
+      power: {
+        above: 'Forte demais. Alivie para {{target}}.',
+        below: 'Leve demais. A meta é {{target}}.',
+      },
+      heart: {
+        above: 'Frequência em {{bpm}}. Alivie um pouco. A meta é {{band}}.',
+        below: 'Frequência em {{bpm}}. Acelere se estiver bem. A meta é {{band}}.',
+      },
+    },
+    slowToChat: 'Sem pressa. Diminua até conseguir conversar.',
+    split: '{{distance}} em {{time}}. Última parcial: {{pace}}.',
+    raceSplit: '{{distance}}. Última parcial: {{pace}}. {{standing}}.',
+    lap: 'Volta {{number}}: {{time}}.',
+    lapAt: 'Volta {{number}}: {{time}}, a {{figure}}.',
+    fuel: 'Hora de comer alguma coisa e se hidratar.',
+    walkBreak: 'Caminhe por {{time}}.',
+    runAgain: 'Volte a correr leve, por {{time}}.',
+    paused: 'Pausado.',
+    resumed: 'Retomado.',
+    gpsLost: 'Sem sinal de GPS. A gravação continua.',
+    gpsBack: 'Sinal de GPS encontrado.',
+    diskFull: 'Seu celular está cheio. Libere espaço para guardar este treino.',
+    savingAgain: 'Seu treino voltou a ser salvo.',
+  },
+};

@@ -1,0 +1,48 @@
+export default {
+  sensors: {
+    title: 'Sensores Bluetooth',
+    pair: 'Parear',
+    forget: 'Esquecer',
+    searching: 'Procurando…',
+    searchAgain: 'Procurar de novo',
+    recordAnyway: 'Você ainda pode gravar sem o sensor.',
+    strap: {
+      title: 'Cinta cardíaca',
+      optional: 'Mostra frequência cardíaca e zonas',
+      paired: 'Conecta sozinha quando você grava',
+      pair: 'Parear uma cinta',
+      forget: 'Esquecer a cinta',
+      wake: 'Vista a cinta, com os contatos úmidos, e escolha-a aqui.',
+      noneFound: 'Nenhuma cinta encontrada. Veja se você está com ela e se outro app não a usa.',
+      waiting: 'Esperando seus batimentos…',
+      connected: 'Cinta conectada',
+      connecting: 'Procurando a cinta',
+    },
+    powerMeter: {
+      title: 'Medidor de potência ou rolo',
+      optional: 'Mostra watts e cadência no pedal',
+      paired: 'Conecta sozinho quando você grava um pedal',
+      pair: 'Parear um medidor de potência',
+      forget: 'Esquecer o medidor de potência',
+      wake: 'Gire os pedais para ativar o medidor ou o rolo smart e escolha-o aqui.',
+      noneFound: 'Nada encontrado. Gire os pedais e veja se outro app não está usando o medidor.',
+      waiting: 'Gire os pedais…',
+      connected: 'Medidor conectado',
+      connecting: 'Procurando o medidor',
+    },
+    problems: {
+      denied: { title: 'Bluetooth sem permissão', advice: 'Permita nos ajustes do celular.' },
+      off: { title: 'Bluetooth desligado', advice: 'Ligue para usar um sensor.' },
+      unsupported: { title: 'Sem Bluetooth', advice: 'Este celular não se conecta a sensores.' },
+      locationOff: {
+        title: 'Localização desligada',
+        advice: 'O Android precisa dela para achar sensores.',
+      },
+      locationDenied: {
+        title: 'Localização sem permissão',
+        advice: 'O Android precisa dela para achar um sensor, mas não depois de parear.',
+      },
+      failed: { title: 'O Bluetooth não respondeu', advice: 'Desligue e ligue de novo.' },
+    },
+  },
+};

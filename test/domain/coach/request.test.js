@@ -1,0 +1,45 @@
+// The days that a model heard are worked out by us, here on Wednesday 6 January 2027.
+import { requestOf } from '@passada/domain/coach/request';
+
+const calendar = {
+  today: '2027-01-06',
+  days: [
+    { date: '2027-01-07', durationMin: 50, sessions: [{ type: 'interval' }] },
+    { date: '2027-01-09', durationMin: 80, sessions: [{ type: 'long' }] },
+  ],
+};
+const span = (date, toDate) => ({ date: `2027-01-${date}`, toDate: `2027-01-${toDate}` });
+
+test.each([
+  [{ kind: 'away', date: 'Monday', toDate: 'Friday' }, span('11', '15')],
+  [{ kind: 'away', date: 'next Monday', toDate: 'next Friday' }, span('11', '15')],
+  [{ kind: 'away', toDate: 'sexta-feira' }, span('06', '08')],
+  [{ kind: 'away', date: 'this weekend' }, span('09', '10')],
+  [{ kind: 'away', date: 'semana que vem' }, span('11', '17')],
+  [{ kind: 'away', date: 'tomorrow', days: 3 }, span('07', '09')],
+  [{ kind: 'away', date: '12 January', toDate: '2027-01-14' }, span('12', '14')],
+  [{ kind: 'move', date: 'Saturday', toDate: 'Friday' }, span('09', '08')],
+  [{ kind: 'move', date: 'Tuesday', toDate: 'Thursday' }, span('12', '14')],
+  [{ kind: 'move', date: 'o longão', toDate: 'domingo' }, span('09', '10')],
+  [{ kind: 'skip', date: 'the intervals' }, { date: '2027-01-07' }],
+  [
+    { kind: 'swapSport', sport: 'cycle' },
+    { date: '2027-01-06', sport: 'cycle' },
+  ],
+  [
+    { kind: 'lessTime', date: 'sábado', minutesLess: 10 },
+    { date: '2027-01-09', minutes: 70 },
+  ],
+  [{ kind: 'easier', date: 'amanhã' }, { date: '2027-01-07' }],
+  [{ kind: 'harder', date: 'this week' }, { date: null }],
+  [{ kind: 'ill', toDate: 'Friday' }, { days: 3 }],
+  [
+    { kind: 'pain', date: 'today', place: 'knee', level: 5 },
+    { date: null, place: 'knee', level: 5 },
+  ],
+])('%j', (heard, request) => {
+  expect(requestOf({ days: null, ...heard }, calendar)).toMatchObject({
+    kind: heard.kind,
+    ...request,
+  });
+});
