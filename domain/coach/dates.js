@@ -34,7 +34,10 @@ const COUNTED_FROM = [
   [anyOf`(last|ultim[oa]) ${WEEKDAY}, ${WEEKDAY} passad[oa]`, (today) => addDays(today, -7)],
 ];
 
-export const LOOKS_BACK = anyOf`was, were, did, went, last, ran, rode, foi, foram, fiz, teve, deu, corri, pedalei, caminhei, passad[oa]`;
+// Portuguese shows the past in a verb's ending: "durou" and "treinei", but not "treinarei".
+export const LOOKS_BACK = anyOf`
+  was, were, did, went, took, last, ran, rode, foi, foram, fiz, fez, tive, teve, deu, corri, passad[oa]
+  (?!(est|[svdt])ou)*\\w(ou|aram), (?!sei)*\\w(?<![aei]r)ei`;
 
 const MONTH_NAMES = [
   anyOf`jan(uary|eiro)?`,

@@ -35,25 +35,21 @@ export async function converse(scope, message, history) {
   let lookedUp = [];
   let roundsLeft = MOST_LOOK_UP_ROUNDS;
   let wantedChange = false;
+  let secondLook = null;
 
-  // Told what a valid call would be, a model that invented one tends to ask for what nobody wanted.
-  async function faultOfWritten(results) {
-    const hasFailed = results.some((result) => result.hasFailed);
-    if (!hasFailed && firstOf(results, 'request') === null) return null;
-    if (!invitesRequest(history.at(-1)) && !(await isRequest(model, message.text)))
-      return 'noRequest';
-    return hasFailed ? 'invalid' : null;
-  }
+  const isWanted = () =>
+    invitesRequest(history.at(-1)) || (secondLook ??= isRequest(model, message.text));
 
   async function draft() {
     const { text, calls: made } = await model.complete(prompt.messages());
     const calls = (made.length ? made : callsWrittenIn(text)).slice(0, MOST_CALLS_A_ROUND);
     const results = await Promise.all(calls.map((call) => runTool(scope, call.function)));
     const [request, warning] = [firstOf(results, 'request'), firstOf(results, 'warning')];
-    wantedChange ||= calls.some((call) => call.function.name === 'propose_change');
+    const asksChange = calls.some((call) => call.function.name === 'propose_change');
+    wantedChange ||= asksChange;
 
-    const fault = made.length || warning ? null : await faultOfWritten(results);
-    if (fault) return { text, request: null, warning, pieces: [], isClean: true, fault };
+    if (asksChange && !made.length && !warning && !(await isWanted()))
+      return { text, request: null, warning, pieces: [], isClean: true, fault: 'noRequest' };
     if (!calls.length || request || warning || roundsLeft === 0) {
       const { pieces, isClean } = guardReply(text, { facts: sheet.facts(), names });
       return {

@@ -21,13 +21,13 @@ export const EXAMPLES = [
     facts: day('Tue', 'Tempo', 40),
     change: { kind: 'move' },
     en: ['Can Tuesday go to Friday?', { date: 'Tuesday', toDate: 'Friday' }],
-    pt: ['Muda a terça para sexta', { date: 'terça', toDate: 'sexta' }],
+    pt: ['Tem como mudar terça pra sexta?', { date: 'terça', toDate: 'sexta' }],
   },
   {
     en: ['My wife is ill', 'I hope she is well soon.'],
     pt: ['Minha esposa está doente', 'Melhoras para ela!'],
   },
-  { change: { kind: 'ill' }, en: ['I have a bad cold'], pt: ['Peguei um resfriado forte'] },
+  { change: { kind: 'ill' }, en: ['Coughing and shivering'], pt: ['Tô com tosse e calafrios'] },
   {
     facts: day('Sun', 'Hills', 50),
     en: ['What is on for Sunday?', 'It is {day1.session}, for {day1.plannedTime}.'],
@@ -72,8 +72,9 @@ export const EXAMPLES = [
     pt: ['Na sexta prefiro ir de bicicleta', { date: 'sexta' }],
   },
   {
-    en: ['I broke a toe last year', 'I am glad that is behind you.'],
-    pt: ['Quebrei um dedo ano passado', 'Que bom que já passou.'],
+    change: { kind: 'pain', place: 'ankle', level: 7 },
+    en: ['Ankle is swollen, say a 7'],
+    pt: ['Tornozelo inchado, tipo 7'],
   },
   {
     change: { kind: 'easier' },
@@ -87,8 +88,13 @@ export const EXAMPLES = [
   },
   {
     change: { kind: 'pain', place: 'calf', level: 4 },
-    en: ['My calf aches, 4 of 10'],
-    pt: ['Dor na panturrilha, 4 de 10'],
+    en: ['My right calf aches, 4 of 10'],
+    pt: ['Dor na panturrilha direita, 4 de 10'],
+  },
+  {
+    change: { kind: 'away' },
+    en: ['Out of town until Tuesday', { date: 'today', toDate: 'Tuesday' }],
+    pt: ['Fico no sítio até terça', { date: 'hoje', toDate: 'terça' }],
   },
   {
     en: ['Is it bad to miss a run?', 'No. Steady weeks matter more.'],

@@ -23,7 +23,8 @@ export const READY = { en: 'What can I do for you?', pt: 'Como posso ajudar?' };
 export const CORRECTIONS = {
   number:
     'That reply was not shown: it held a number of your own, or an unknown reference. Answer again, and copy references with their braces.',
-  noRequest: 'The athlete wants no change. Reply in words.',
+  noRequest:
+    'That was only a remark or a question. Reply to it in words, and don’t bring up the plan.',
 };
 
 export const writtenChange = ({ kind, date, toDate, ...inputs }) =>

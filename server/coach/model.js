@@ -3,6 +3,7 @@ import { Refusal } from '../core/refusal.js';
 import { clientFor } from './client.js';
 
 const MAX_REPLY_TOKENS = 300;
+const WITHOUT_TOOLS = { tools: undefined, reasoning_effort: undefined };
 
 // Some servers open the thought in their own template, so only its closing tag arrives.
 const THINKING = /^[^]*<\/think>|<think>[^]*$/gi;
@@ -31,7 +32,7 @@ function remedyFor(error, options) {
   const mayBeTools =
     [400, 422, 501].includes(error.status) ||
     (error.status && /tool|function/i.test(error.message));
-  return mayBeTools ? { tools: undefined, reasoning_effort: undefined } : null;
+  return mayBeTools ? WITHOUT_TOOLS : null;
 }
 
 /** A model for one reply. All its requests share one deadline. */
@@ -45,35 +46,35 @@ export function openModel({ settings: { model }, log }, tools) {
     max_completion_tokens: thinkers.has(model) ? undefined : MAX_REPLY_TOKENS,
   };
 
-  async function request(messages) {
+  async function request(body) {
     try {
-      return await client.chat.completions.create({ ...options, messages }, { signal });
+      return await client.chat.completions.create({ ...options, ...body }, { signal });
     } catch (err) {
       const remedy = remedyFor(err, options);
       if (remedy === null) throw err;
       log.warn({ err }, 'the model refused a request with tools');
       Object.assign(options, remedy);
-      return request(messages);
+      return request(body);
     }
   }
 
   // What was cut short is never shown: it may be half a sentence, or all private reasoning.
-  async function wholeAnswer(messages) {
-    const { choices, usage } = await request(messages);
+  async function wholeAnswer(body) {
+    const { choices, usage } = await request(body);
     const { message, finish_reason: ending } = choices[0];
     if (hasThought(message) || usage?.completion_tokens_details?.reasoning_tokens)
       thinkers.add(model);
     if (!['length', 'content_filter'].includes(ending)) return answerOf(message);
     if (!options.max_completion_tokens) return { text: '', calls: [] };
     options.max_completion_tokens = undefined;
-    return wholeAnswer(messages);
+    return wholeAnswer(body);
   }
 
   return {
     hasTools: () => Boolean(options.tools),
     /** Resolves to the model's `text` and its tool `calls`. */
-    complete: (messages) =>
-      wholeAnswer(messages).catch((err) => {
+    complete: (messages, { mayCall = true } = {}) =>
+      wholeAnswer({ messages, ...(!mayCall && WITHOUT_TOOLS) }).catch((err) => {
         log.warn({ err }, 'the model failed');
         throw new Refusal(503, signal.aborted ? 'coachSlow' : 'coachUnreachable');
       }),

@@ -55,15 +55,27 @@ test('the model is offered every kind of change, with the type of each input', a
 });
 
 test('a written call that makes no sense is never shown, and the Change sheet is offered', async () => {
-  expect(await replyWhenModelSays('Propose_change {"kind":"changeSong"}', 'yes')).toMatchObject({
+  const nonsense = 'Propose_change {"kind":"changeSong"}';
+  expect(await replyWhenModelSays(nonsense, 'yes', nonsense, nonsense)).toMatchObject({
     text: 'Your plan stays as it is. If you want a change, you can choose it below.',
     offersChange: true,
   });
-  expect(server.model.requests).toHaveLength(2);
+  expect(server.model.requests).toHaveLength(4);
+});
+
+test('a written call with a slip is put right, once the request is confirmed without tools', async () => {
+  const hurts = (place) => `propose_change {"kind":"pain","place":"${place}","level":5}`;
+  const reply = await replyWhenModelSays(hurts('left shin'), 'They are hurt: yes', hurts('shin'));
+  expect(await pendingIds()).toEqual([reply.proposalId]);
+  expect(server.model.requests.map((request) => 'tools' in request)).toEqual([true, false, true]);
 });
 
 test('a written call is dropped when, asked only that, the model hears no request', async () => {
-  const reply = await replyWhenModelSays('propose_change {"kind":"ill"}', 'No.', 'Try gloves.');
+  const reply = await replyWhenModelSays(
+    'propose_change {"kind":"ill"}',
+    'They tell of the cold: no.',
+    'Try gloves.',
+  );
   expect(reply).toMatchObject({ text: 'Try gloves.', proposalId: null, offersChange: true });
   expect(await pendingIds()).toEqual([]);
 });
