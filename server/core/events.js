@@ -3,7 +3,7 @@
 
 export const EVENTS = [
   'profileChanged', // { before }: the profile as it was, or null at onboarding
-  'workoutsChanged', // { dates, ids }: the entries that changed, and their local days
+  'workoutsChanged', // { dates, ids, entries }: the entries that changed, their local days and new figures
   'poorNight', // { signs }: as `poorNightSigns` gives them, once for each night
   'firstWeekRequested',
   'planApproved', // a workout may now complete another session

@@ -2,7 +2,7 @@
 import { Piscina } from 'piscina';
 import { ValidationError } from 'yup';
 
-import { afterThoseIn, lineOf } from './lines.js';
+import { lineOf } from './lines.js';
 import { Refusal } from './refusal.js';
 
 const THREADS = 2;
@@ -32,11 +32,12 @@ async function run(task, { transferList, timeoutS }) {
 
 /**
  * Calls the export `name` of the module at `moduleUrl` with `input`, in a worker thread. An athlete
- * has one thread at a time, so athletes alternate. Refusals come back as thrown.
+ * has `threads` at a time, usually one, so athletes alternate. Refusals come back as thrown.
  * ArrayBuffers in `transferList` are moved instead of copied. `timeoutS` counts from when the task
  * starts, and then stops its thread with an AbortError.
  */
-export function inWorkerFor(athleteId, moduleUrl, name, input, options = {}) {
+export function inWorkerFor(athleteId, moduleUrl, name, input, { threads = 1, ...options } = {}) {
   const start = () => run({ moduleUrl: String(moduleUrl), name, input }, options);
-  return afterThoseIn(`worker ${athleteId}`, () => lineOf('threads', THREADS).add(start));
+  const ownLine = lineOf(`${threads} threads for ${athleteId}`, threads);
+  return ownLine.add(() => lineOf('threads', THREADS).add(start));
 }

@@ -13,9 +13,9 @@ const LARGE_BYTES = 4 * MEGABYTE;
 // Searching the largest ZIP may take as long as reading this many files.
 const TIMEOUTS_PER_SEARCH = 10;
 
-async function runTask({ turn, name, input, seconds }) {
+async function runTask(athleteId, { name, input, seconds, threads }) {
   try {
-    return await inWorkerFor(turn, TASKS, name, input, { timeoutS: seconds });
+    return await inWorkerFor(athleteId, TASKS, name, input, { timeoutS: seconds, threads });
   } catch (error) {
     if (error.name === 'AbortError') throw new Refusal(413, 'fileTooSlow', { values: { seconds } });
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(413, 'tooManySamples') : error;
@@ -24,40 +24,37 @@ async function runTask({ turn, name, input, seconds }) {
 
 /** Two large files would hold both threads and could fill the memory, so athletes alternate. */
 function runOn(file, { id }, task) {
-  if (likelyBytesOf(file) <= LARGE_BYTES) return runTask(task);
-  return afterThoseIn(`large files ${id}`, () => afterThoseIn('large files', () => runTask(task)));
+  const run = () => runTask(id, task);
+  if (likelyBytesOf(file) <= LARGE_BYTES) return run();
+  return afterThoseIn(`large files ${id}`, () => afterThoseIn('large files', run));
 }
 
 function filesIn({ athlete, settings }, upload) {
   if (!upload.isArchive) return [upload];
   const seconds = TIMEOUTS_PER_SEARCH * settings.fileTimeoutS;
-  return runOn(upload, athlete, {
-    turn: athlete.id,
-    name: 'workoutFilesIn',
-    input: upload,
-    seconds,
-  });
+  return runOn(upload, athlete, { name: 'workoutFilesIn', input: upload, seconds });
 }
 
-async function copiesIn({ athlete, settings, now }, file, index) {
+async function copiesIn({ athlete, settings, now }, file, threads) {
   if (file.problem) throw new Refusal(400, file.problem);
   if ((file.unpackedSize ?? file.size) > MAX_FILE_BYTES) throw tooLarge();
-  // A ZIP's files take both threads, each for only a moment.
-  const turn = index % 2 === 0 ? athlete.id : `${athlete.id} second`;
   const seconds = settings.fileTimeoutS;
-  return runOn(file, athlete, { turn, name: 'prepareFile', input: { file, now }, seconds });
+  return runOn(file, athlete, { name: 'prepareFile', input: { file, now }, seconds, threads });
 }
 
 /** It never rejects, so the upload isn't closed under a thread that still reads it. */
-const readBatch = (scope, files) =>
-  Promise.all(
-    files.map((file, index) =>
-      copiesIn(scope, file, index).then(
+function readBatch(scope, files) {
+  // A ZIP's files take both threads, each for only a moment.
+  const threads = files.length > 1 ? 2 : 1;
+  return Promise.all(
+    files.map((file) =>
+      copiesIn(scope, file, threads).then(
         (copies) => ({ name: file.name, copies, refusal: null }),
         (refusal) => ({ name: file.name, copies: [], refusal }),
       ),
     ),
   );
+}
 
 /** One bad file doesn't keep the others out. */
 async function storeBatch(scope, files) {
