@@ -36,9 +36,15 @@ function isOwnUnit(unit, { text, label }) {
   return `${text} ${label}`.toLowerCase().split(' ').includes(unit.toLowerCase());
 }
 
+const endingsOf = (text) => text.split(' ').map((_, at, words) => words.slice(at).join(' '));
+
 /** The words after a fact, less what only repeats its end, as in "{workout1.distance} km". */
 function afterFact(fact, text) {
   if (fact.text.endsWith('.')) return text.replace(/^\./, '');
+  const echo = endingsOf(fact.text).find((ending) =>
+    `${text} `.replace(/[.,!]/, ' ').startsWith(` ${ending} `),
+  );
+  if (echo && !fact.isFigure) return text.slice(echo.length + 1);
   const isRepeat = (unit) => /[^\d.,]/.test(fact.text) && isOwnUnit(unit, fact);
   return text.replace(LEADING_UNIT, (written, unit) => (isRepeat(unit) ? '' : written));
 }

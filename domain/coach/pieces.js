@@ -37,7 +37,7 @@ function nameAfter({ text, label }, before, after) {
   const name = plainWords(label);
   const isNamed =
     plainWords(before).replace(LINKING_WORDS, '').endsWith(name) ||
-    plainWords(after).startsWith(name);
+    plainWords(after.replace(/^ \(/, '')).startsWith(name);
   return isNamed ? '' : ` (${label.replace(/^.(?=[a-zà-ÿ])/, (first) => first.toLowerCase())})`;
 }
 

@@ -24,9 +24,19 @@ function earliestEnd({ kind }, start, today) {
   return weekStartOf(start) > today ? weekStartOf(start) : today;
 }
 
+/** The one day of "away until Friday" is the last, wherever the model put it. */
+function withEndInPlace(heard, message, today) {
+  if (!heard.date || heard.toDate || !['away', 'ill', 'skip'].includes(heard.kind)) return heard;
+  const [before, after = ''] = plainWords(message).split(/\b(?:until|till|ate)\b/);
+  const namesDay = (words) => datesIn(words, today, today).length > 0;
+  const isEnd = namesDay(after) && !namesDay(before);
+  return isEnd ? { ...heard, date: null, toDate: heard.date } : heard;
+}
+
 /** `calendar` is `{ today, days }`, with the planned days that are still to do. */
-export function requestOf({ minutesLess, ...heard }, calendar) {
+export function requestOf(call, calendar, message = '') {
   const { today, days } = calendar;
+  const { minutesLess, ...heard } = withEndInPlace(call, message, today);
   const first = heard.date ? spanNamed(heard.date, calendar, today) : null;
   const date = first?.from ?? today;
   const last = heard.toDate

@@ -3,6 +3,7 @@ import { createFactSheet } from '@passada/domain/coach/factSheet';
 import { guardReply } from '@passada/domain/coach/guard';
 
 import { chooseFacts } from './facts.js';
+import { withoutMeaning } from './instructions.js';
 import { openModel } from './model.js';
 import { createPrompt } from './prompt.js';
 import { isRequest } from './secondLook.js';
@@ -35,21 +36,27 @@ export async function converse(scope, message, history) {
   let lookedUp = [];
   let roundsLeft = MOST_LOOK_UP_ROUNDS;
   let wantedChange = false;
-  let secondLook = null;
 
-  const isWanted = () =>
-    invitesRequest(history.at(-1)) || (secondLook ??= isRequest(model, message.text));
+  // Told what a valid call would be, a model that only wrote one repeats that to the athlete.
+  async function faultOfWritten(request) {
+    const isWanted = invitesRequest(history.at(-1)) || (await isRequest(model, message.text));
+    if (!isWanted) return 'noRequest';
+    return request === null ? 'invalid' : null;
+  }
 
   async function draft() {
-    const { text, calls: made } = await model.complete(prompt.messages());
+    const { text: said, calls: made } = await model.complete(prompt.messages());
+    const text = withoutMeaning(said);
     const calls = (made.length ? made : callsWrittenIn(text)).slice(0, MOST_CALLS_A_ROUND);
-    const results = await Promise.all(calls.map((call) => runTool(scope, call.function)));
+    const results = await Promise.all(
+      calls.map((call) => runTool(scope, call.function, message.text)),
+    );
     const [request, warning] = [firstOf(results, 'request'), firstOf(results, 'warning')];
     const asksChange = calls.some((call) => call.function.name === 'propose_change');
     wantedChange ||= asksChange;
 
-    if (asksChange && !made.length && !warning && !(await isWanted()))
-      return { text, request: null, warning, pieces: [], isClean: true, fault: 'noRequest' };
+    const fault = asksChange && !made.length && !warning ? await faultOfWritten(request) : null;
+    if (fault) return { text, request: null, warning, pieces: [], isClean: true, fault };
     if (!calls.length || request || warning || roundsLeft === 0) {
       const { pieces, isClean } = guardReply(text, { facts: sheet.facts(), names });
       return {

@@ -2,7 +2,7 @@
 import { isSameRecord } from '@passada/domain/coach/factSheet';
 import { piecesOf } from '@passada/domain/coach/pieces';
 
-import { athleteTurn, CORRECTIONS, openingIn, READY, writtenChange } from './instructions.js';
+import { athleteTurn, coachTurn, CORRECTIONS, openingIn, READY } from './instructions.js';
 
 // The rest of the context is for the tools and the reply.
 const MOST_TOKENS = { messages: 2900, asked: 600, others: 550, lookedUp: 350 };
@@ -39,7 +39,7 @@ function describeEntries(entries, mostTokens) {
 // An earlier reply is shown as the model should write it, or it would learn to write digits.
 function recall(message, facts) {
   if (message.role === 'user') return athleteTurn(shortened(message.text));
-  if (message.request) return { role: 'assistant', content: writtenChange(message.request) };
+  if (message.request) return coachTurn({ change: message.request });
   const pieces = piecesOf(message).map(({ text, fact, citation }) => {
     if (!fact) return text;
     const known = facts.find(
@@ -47,7 +47,7 @@ function recall(message, facts) {
     );
     return `{${known?.id ?? `earlier.${fact.name}`}}`;
   });
-  return { role: 'assistant', content: shortened(pieces.join('')) };
+  return coachTurn({ text: shortened(pieces.join('')) });
 }
 
 /** Takes entries of the fact sheet. The facts go last, so that all before them can be cached. */
@@ -59,7 +59,7 @@ export function createPrompt({ athlete, today, format }, { text, history, asked,
   // In a turn of their own, the other facts don't draw a small model away from the message.
   const latest = [
     { role: 'user', content: `${heading}\n${describeEntries(others, MOST_TOKENS.others)}` },
-    { role: 'assistant', content: READY[athlete.language] },
+    coachTurn({ meaning: 'have not written yet', text: READY[athlete.language] }),
     athleteTurn(withoutPrivate(text), describeEntries(asked, MOST_TOKENS.asked)),
   ];
 

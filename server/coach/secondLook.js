@@ -25,6 +25,7 @@ const EXAMPLES = [
   ['Essa papelada me dá dor de cabeça', 'They use a figure of speech: no'],
   ['Tuesday is impossible, I have an exam', 'They cannot train that day: yes'],
   ['No conference after all, leave it be', 'They want to keep the plan: no'],
+  ['Tenho um minutinho e passei pra agradecer', 'They only greet the coach: no'],
   ['Tem como aliviar a terça?', 'They want to ease a session: yes'],
   ['Is Friday shorter than Monday?', 'They want to know something: no'],
 ];

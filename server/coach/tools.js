@@ -27,11 +27,12 @@ async function lookUpTool(scope, { topic, sport, from, to, otherFrom, otherTo })
   return { records: await lookUp(scope, { topic, sport, periods }) };
 }
 
-function proposeChange({ plan, today, now }, heard) {
+function proposeChange({ plan, today, now }, heard, message) {
   const days = [plan.week, plan.nextWeek]
     .flatMap((week) => week?.days ?? [])
     .filter(({ status }) => status === 'planned');
-  return { request: validate(proposalRequestSchema, requestOf(heard, { today, days }), now) };
+  const request = requestOf(heard, { today, days }, message);
+  return { request: validate(proposalRequestSchema, request, now) };
 }
 
 const TOOLS = {
@@ -54,7 +55,10 @@ const TOOLS = {
       'move and away take both. lessTime takes the minutes that they have, or minutesLess. ill may take days. ' +
       'pain takes place and a level of 0 to 10, so ask if they gave none. back ends an illness, pain or trip.',
     inputs: proposalRequestSchema.omit(['weekday']).shape({
-      kind: choiceField(CHANGE_KINDS).required(REQUIRED),
+      // A move makes two days trade places, and models often call it that.
+      kind: choiceField(CHANGE_KINDS)
+        .required(REQUIRED)
+        .transform((kind) => (kind === 'swap' ? 'move' : kind)),
       date: optional(textField(60)),
       toDate: optional(textField(60)),
       minutes: optional(integerField(0, 1440, 'minutes')),
@@ -64,7 +68,7 @@ const TOOLS = {
     run: proposeChange,
   },
   show_care_warning: {
-    description: 'Tells the athlete to seek medical care now.',
+    description: 'Only for an emergency, never an everyday illness: says to seek medical care now.',
     inputs: yup.object({}),
     run: ({ t }) => ({ warning: t('warningSigns.text', { sign: t('warningSigns.other') }) }),
   },
@@ -101,14 +105,14 @@ export const callsWrittenIn = (text) =>
 
 /**
  * Resolves to the `records` to show the model, a `request` for the planner or a `warning`.
- * A call that is wrong `hasFailed`, and its record says why.
+ * A call that is wrong `hasFailed`, and its record says why. `message` is the athlete's text.
  */
-export async function runTool(scope, { name, arguments: json }) {
-  const failure = (message) => ({ records: [notice(message)], hasFailed: true });
+export async function runTool(scope, { name, arguments: json }, message) {
+  const failure = (cause) => ({ records: [notice(cause)], hasFailed: true });
   if (!Object.hasOwn(TOOLS, name)) return failure(scope.t('notices.noTool'));
   const { inputs, run } = TOOLS[name];
   try {
-    return await run(scope, validate(inputs.json(), json || {}, scope.now));
+    return await run(scope, validate(inputs.json(), json || {}, scope.now), message);
   } catch (error) {
     if (!yup.ValidationError.isError(error)) throw error;
     return failure(describeProblem({ path: error.path, message: error.errors[0] }, scope));

@@ -13,9 +13,10 @@ const facts = [
   ['workout1.avgHr', 'Average heart rate', '141 bpm'],
   ['workout1.load', 'Load', '89'],
   ['reading1.value', 'Steps', '6,400'],
+  ['reading1.comparison', 'Comparison', 'above your normal'],
   ['totals1.workouts', 'Workouts', '3 workouts'],
   ['monday.reason', 'Reason', 'An easy day after 62 min on Sunday.'],
-].map(([id, label, text]) => ({ id, label, text, record }));
+].map(([id, label, text]) => ({ id, label, text, isFigure: /^\d/.test(text), record }));
 
 function guard(reply, names) {
   const { isClean, pieces } = guardReply(reply, { facts, names });
@@ -41,6 +42,7 @@ test('a reference becomes its fact, and its place is kept', () => {
 test.each([
   ['Your load was {workout1.load}.', 'Your load was 89.'],
   ['You took {reading1.value} steps.', 'You took 6,400 steps.'],
+  ['It was {workout1.load} (load).', 'It was 89 (load).'],
   ['Your streak is {workout1.load}.', 'Your streak is 89 (load).'],
   [
     'Your load is fine and your VO2 max is {workout1.load}.',
@@ -60,6 +62,7 @@ test.each([
   ['Why? {monday.reason}. Enjoy!', 'Why? An easy day after 62 min on Sunday. Enjoy!'],
   ['{workout1.distance}/{workout1.duration}', '7.21 km/40:12'],
   ['You did {totals1.workouts} workouts.', 'You did 3 workouts.'],
+  ['It is {reading1.comparison} your normal.', 'It is above your normal.'],
   ['Try this:\n1. Sleep.\n2. Eat.', 'Try this:\n• Sleep.\n• Eat.'],
 ])('a slip of form costs no second request: %s', (reply, text) => {
   expect(guard(reply)).toMatchObject({ text, isClean: true });

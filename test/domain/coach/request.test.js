@@ -43,3 +43,12 @@ test.each([
     ...request,
   });
 });
+
+test.each([
+  ['Estou fora até sexta', 'sexta', span('06', '08')],
+  ['Away till Sunday', 'Sunday', span('06', '10')],
+  ['Away on Friday, until late', 'Friday', span('08', '08')],
+  ['Viajo sexta, até amanhã!', 'sexta', span('08', '08')],
+])('a trip with one day named: %s', (message, date, days) => {
+  expect(requestOf({ kind: 'away', date }, calendar, message)).toEqual({ kind: 'away', ...days });
+});
