@@ -2,7 +2,7 @@
 import { sum } from '../../numbers.js';
 import { isKey, minutesOf, sessionsOf } from '../days.js';
 import { outcomeOf } from '../history/feedback.js';
-import { STAGES_MIN } from '../season/newRunner.js';
+import { unbrokenMinOf } from '../season/newRunner.js';
 import { repetitionsOf } from '../sessions/steps.js';
 
 const NOT_TRAINED = ['before', 'ill', 'pain', 'away'];
@@ -41,7 +41,9 @@ export function weekInReview({ current }) {
   const done = sessions.filter((session) => session.done).length;
   const missed = sessions.filter(({ status }) => status === 'missed').length;
   const own = current.workouts.filter(({ date }) => date >= current.beginsOn);
-  const doneMin = sum(own, ({ durationS }) => durationS) / 60;
+  // Counted as the new week's minutes are, which the next sentence compares with them.
+  const endurance = own.filter(({ sport }) => sport !== 'strength');
+  const doneMin = sum(endurance.length ? endurance : own, ({ durationS }) => durationS) / 60;
   return [
     ...(done
       ? [
@@ -58,11 +60,12 @@ export function weekInReview({ current }) {
   ];
 }
 
-function ladderReasons({ current }, { progress }) {
-  const [before, stage] = [current.progress.stage, progress.stage];
-  if (before === null) return [];
-  if (stage === null) return progress.ladderEndedOn === null ? [] : [{ code: 'ladderDone' }];
-  return [{ code: stage > before ? 'stageUp' : 'stageAgain', unbrokenMin: STAGES_MIN[stage] }];
+function ladderReasons({ current }, week) {
+  const { stage, ladderEndedOn } = week.progress;
+  if (current.progress.stage === null) return [];
+  if (stage === null) return ladderEndedOn === null ? [] : [{ code: 'ladderDone' }];
+  const unbrokenMin = unbrokenMinOf(week);
+  return [{ code: unbrokenMin > unbrokenMinOf(current) ? 'stageUp' : 'stageAgain', unbrokenMin }];
 }
 
 function strainReasons({ history: { strain } }, week) {

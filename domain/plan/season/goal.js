@@ -4,7 +4,8 @@ import { expectedRace } from '../../race/expected.js';
 import { racesOf } from '../inForce/weekInForce.js';
 import { THRESHOLDS } from '../thresholds.js';
 import { STAGES_MIN } from './newRunner.js';
-import { placeOf, weekNumberOf } from './season.js';
+import { NO_PROGRESS } from './progress.js';
+import { placeBefore, placeWithNoRace, weekNumberOf } from './season.js';
 
 /** `{ durationS, lowS, highS }` for the race to come, or null with nothing of the athlete's to go by. */
 export function predictionOf(situation) {
@@ -14,34 +15,31 @@ export function predictionOf(situation) {
 
 /** `weekNumber` of `weekCount` counts the season's weeks, the ladder's stages or a block's weeks. */
 export function goalOf(situation) {
-  const { race, today, current, profile, start } = situation;
+  const { race, today, current, profile } = situation;
   const weekStart = weekStartOf(today);
   const none = { kind: profile.goal ?? null, race, block: null, daysLeft: null, predictedS: null };
   if (race !== null) {
     return {
       ...none,
       kind: 'race',
-      block: placeOf(race, weekStart).block,
+      block: placeBefore(race, weekStart).block,
       weekNumber: weekNumberOf(race.setOn, weekStart),
       weekCount: weekNumberOf(race.setOn, weekStartOf(race.date)),
       daysLeft: daysBetween(today, race.date),
       predictedS: predictionOf(situation)?.durationS ?? null,
     };
   }
-  const stage = current?.progress.stage ?? null;
+  const progress = current?.progress ?? NO_PROGRESS;
+  const { stage } = progress;
   if (stage !== null) {
     return { ...none, kind: 'startRunning', weekNumber: stage + 1, weekCount: STAGES_MIN.length };
   }
-  const { emphasis, weekOfBlock } = placeOf(
-    null,
-    weekStart,
-    weekNumberOf(start?.on ?? today, weekStart),
-  );
+  const { emphasis, weekOfBlock } = placeWithNoRace(situation, weekStart, progress);
   return {
     ...none,
     // A race goal with no race left is no goal.
     kind: none.kind === 'race' ? null : none.kind,
-    block: profile.sport === 'walk' ? 'endurance' : emphasis,
+    block: emphasis,
     weekNumber: weekOfBlock + 1,
     weekCount: THRESHOLDS.lighterWeek.every,
   };

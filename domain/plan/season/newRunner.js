@@ -16,6 +16,16 @@ const runsOf = (workouts, leastMin) =>
 
 const runWalksOf = (days) => sessionsOf(days, ({ kind }) => kind === 'runWalk');
 
+/** The longest run of a week on the ladder. Short sessions may not hold the whole of its stage. */
+export function unbrokenMinOf({ days, progress }) {
+  const planned = runWalksOf(days).map(longestRunMinOf);
+  return planned.length ? Math.max(...planned) : STAGES_MIN[progress.stage];
+}
+
+/** Someone who has just learnt to run builds minutes until they choose their next goal. */
+export const hasNoNextGoal = ({ goal }, { ladderEndedOn }) =>
+  ladderEndedOn !== null && (goal ?? 'startRunning') === 'startRunning';
+
 const stageOfRun = (minutes) =>
   Math.max(0, STAGES_MIN.filter((each) => each <= minutes).length - 1);
 
@@ -38,8 +48,7 @@ export function firstStageOf(situation, isStarting) {
 export function nextStageOf(situation) {
   const { current, history } = situation;
   if (runsFreely(situation)) return null;
-  const planned = runWalksOf(current.days).map(longestRunMinOf);
-  const stage = planned.length ? stageOfRun(Math.max(...planned)) : current.progress.stage;
+  const stage = stageOfRun(unbrokenMinOf(current));
   const runs = runsOf(current.workouts, RULES.countedRunMin);
   if (!runs.length && history.recentBreak)
     return Math.max(0, stage - Math.floor(history.recentBreak.daysOff / 7));

@@ -11,7 +11,7 @@ import { planComeback, planWeek } from '../planWeek.js';
 import { shareOf } from '../size/comeback.js';
 import { THRESHOLDS } from '../thresholds.js';
 import { longSessionFor, raceOf } from './race.js';
-import { placeOf } from './season.js';
+import { placeBefore } from './season.js';
 
 const RULES = THRESHOLDS.race;
 const WEEKS_KEPT = THRESHOLDS.history.chronicWeeks + 1;
@@ -138,7 +138,7 @@ function outlineOf({ weekStart, kind, days }, race) {
     weekStart,
     kind,
     phase: PHASES[kind] ?? 'build',
-    block: placeOf(race, weekStart).block,
+    block: placeBefore(race, weekStart).block,
     minutes: minutesOf(days),
     distanceM: distanceOf(training),
     longestMin: longest?.durationMin ?? 0,

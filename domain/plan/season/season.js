@@ -1,7 +1,8 @@
 // Where a week stands in the season.
-import { daysBetween, weekStartOf } from '../../calendar.js';
+import { addDays, daysBetween, weekStartOf } from '../../calendar.js';
 import { approvedWeek, racesOf } from '../inForce/weekInForce.js';
 import { THRESHOLDS } from '../thresholds.js';
+import { hasNoNextGoal } from './newRunner.js';
 import { progressFor } from './progress.js';
 import { raceSessionsOf } from './race.js';
 import { raceSizeOf, raceWeekOf, weeksLeftTo } from './raceWeeks.js';
@@ -24,12 +25,8 @@ function blockOf(race, weekStart, weeksLeft) {
   return weeksLeft <= buildFrom ? 'build' : 'base';
 }
 
-/** `{ weeksLeft, block, emphasis, weekOfBlock }`, counted back from the race or on from week 1. */
-export function placeOf(race, weekStart, weekNumber) {
-  if (race === null) {
-    const emphasis = EMPHASES[Math.floor((weekNumber - 1) / every) % EMPHASES.length];
-    return { weeksLeft: null, block: null, emphasis, weekOfBlock: (weekNumber - 1) % every };
-  }
+/** A week's place, `{ weeksLeft, block, emphasis, weekOfBlock }`, counted back from the race. */
+export function placeBefore(race, weekStart) {
   const weeksLeft = Math.max(0, weeksLeftTo(race, weekStart));
   const block = blockOf(race, weekStart, weeksLeft);
   const weekOfBlock = every - 1 - (weeksLeft % every);
@@ -38,6 +35,22 @@ export function placeOf(race, weekStart, weekNumber) {
 
 export const weekNumberOf = (firstDay, weekStart) =>
   Math.max(0, daysBetween(weekStartOf(firstDay), weekStart)) / 7 + 1;
+
+const isAllEasy = (profile, progress) =>
+  profile.sport === 'walk' || progress.stage !== null || hasNoNextGoal(profile, progress);
+
+/** Counted on from week 1. The emphases start again after a race, and after learning to run. */
+export function placeWithNoRace({ profile, plan, start }, weekStart, progress) {
+  const weeksTo = (date) => weekNumberOf(start?.on ?? weekStart, weekStartOf(date)) - 1;
+  const blockOn = (date) => Math.floor(weeksTo(date) / every);
+  const freshStarts = racesOf(plan)
+    .filter(({ date }) => date < weekStart)
+    .map(({ date }) => addDays(date, THRESHOLDS.race.oneHardDayForDays))
+    .concat(progress.ladderEndedOn ?? []);
+  const turn = blockOn(weekStart) - Math.max(0, ...freshStarts.map(blockOn));
+  const emphasis = EMPHASES[turn < 0 || isAllEasy(profile, progress) ? 0 : turn % EMPHASES.length];
+  return { weeksLeft: null, block: null, emphasis, weekOfBlock: weeksTo(weekStart) % every };
+}
 
 /** A lighter week that follows a light one would only cost fitness. */
 function followsLightWeek({ plan, current }, weekStart) {
@@ -51,6 +64,7 @@ function followsLightWeek({ plan, current }, weekStart) {
  *   goal, race               keepFit, getFaster or race; the race that it leads to, or null
  *   races, raceWeek          every race, and what they make of this week
  *   isLighterDue             whether it is a fourth week
+ *   isAllEasy                for a walker or a new runner, who has no hard days
  *   isGentle, goesByFeel     for someone with a recent injury or a condition
  *   progress
  */
@@ -63,9 +77,11 @@ export function seasonAt(situation, weekStart) {
       : one,
   );
   const weekNumber = weekNumberOf(start?.on ?? weekStart, weekStart);
-  const place = placeOf(race, weekStart, weekNumber);
-  const raceWeek = raceWeekOf(races, weekStart);
   const progress = progressFor(situation, weekStart);
+  const place = race
+    ? placeBefore(race, weekStart)
+    : placeWithNoRace(situation, weekStart, progress);
+  const raceWeek = raceWeekOf(races, weekStart);
   const isGentle = progress.gentleUntil !== null && weekStart < progress.gentleUntil;
   const keepsFit = ['keepFit', 'startRunning'].includes(profile.goal);
   return {
@@ -81,6 +97,7 @@ export function seasonAt(situation, weekStart) {
       weekNumber > 1 &&
       raceWeek === null &&
       !followsLightWeek(situation, weekStart),
+    isAllEasy: isAllEasy(profile, progress),
     isGentle,
     goesByFeel: isGentle || Boolean(profile.hasCondition),
     progress,

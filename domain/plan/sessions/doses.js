@@ -90,12 +90,7 @@ const withAtMost = (dose, workMin) => ({
 /** One more hard day than the athlete is used to, where the goal has a use for it. */
 export function hardDaysWanted(situation, season) {
   const { profile } = situation;
-  const { stage, ladderEndedOn } = season.progress;
-  // Someone who has just learnt to run builds minutes until they choose their next goal.
-  const hasNoNextGoal =
-    ladderEndedOn !== null && (profile.goal ?? 'startRunning') === 'startRunning';
-  if (profile.sport === 'walk' || stage !== null || hasNoNextGoal) return 0;
-  if (season.isGentle || !hasBase(situation, season.weekStart)) return 0;
+  if (season.isAllEasy || season.isGentle || !hasBase(situation, season.weekStart)) return 0;
   const { days } = usualHardWork(situation);
   const isRecent = ({ date }) =>
     date < season.weekStart &&

@@ -92,7 +92,10 @@ export function comebackSize(situation, season, comeback) {
     percent: 100 * share,
     weekMin,
   };
-  const stepsBack = isWhole && season.isLighterDue && weekMin >= THRESHOLDS.lighterWeek.fromWeekMin;
+  // The weeks on the way back were light enough, so the first whole one never steps back.
+  const wasWhole = isWhole && shareOf({ ...comeback, step: comeback.step - 1 }) === 1;
+  const stepsBack =
+    wasWhole && season.isLighterDue && weekMin >= THRESHOLDS.lighterWeek.fromWeekMin;
   return sizeOf(situation, season, {
     kind: 'comeback',
     reasons: [reason],

@@ -22,9 +22,10 @@ function fuelOf(session, { t }) {
   return t(session.durationMin > moreFuelFromMin ? 'plan.fuel.more' : 'plan.fuel.some');
 }
 
-/** The range of the steps that give a session its zone. */
-function mainTargetOf({ steps, zone }) {
-  const targets = steps.flatMap((step) => (step.zone === zone && step.target) || []);
+/** The range of the steps that give a session its zone. A progression's begins a zone lower. */
+function mainTargetOf({ steps, zone, kind }) {
+  const isMain = (step) => step.zone === zone || (kind === 'progression' && step.zone === zone - 1);
+  const targets = steps.flatMap((step) => (isMain(step) && step.target) || []);
   if (!targets.length) return null;
   return { ...targets[0], high: Math.max(...targets.map(({ high }) => high)) };
 }

@@ -114,7 +114,7 @@ const plan = {
     ready:
       'You have enough time. This race calls for a long {{sport.session}} of {{neededLongMin}}, and by race day yours reaches {{peakLongMin}}.',
     tight:
-      'It will be tight. Growing safely, your long {{sport.session}} reaches {{peakLongMin}}, and this race calls for {{neededLongMin}}. Aim to finish rather than for a time, and take breaks.',
+      'It will be tight. Growing safely, your long {{sport.session}} reaches {{peakLongMin}}, and this race calls for {{neededLongMin}}. Start gently, and put finishing before the time.',
     tooShort:
       'There isn’t enough time to get there safely. Your long {{sport.session}} would reach {{peakLongMin}}, and this race calls for {{neededLongMin}}.',
     limited: 'The time limits that you set also hold you back.',
@@ -124,7 +124,7 @@ const plan = {
     breakCost_other: 'Your {{daysOff}} days off cost about {{count}} weeks of growth.',
     stands: {
       ready: 'You can still be ready for this race.',
-      tight: 'This race is still possible, if you aim to finish.',
+      tight: 'This race is still possible.',
       tooShort: 'This race now comes too soon.',
     },
   },

@@ -27,7 +27,7 @@ export default {
     afterFirstWeek: 'It is sized from your first week’s plan and what you did of it.',
     fromHistory: 'Sized from your training in the weeks before.',
 
-    ladder: 'Three things matter: go slowly, take the walks, and rest between runs.',
+    ladder: 'What matters is to go slowly, and to rest between runs.',
     endurance: 'This block builds your endurance.',
     threshold: 'This block raises the effort that you can hold.',
     speed: 'This block works on your speed.',

@@ -115,7 +115,7 @@ const plan = {
     ready:
       'Há tempo suficiente. Esta prova pede uma {{sport.session}} longa de {{neededLongMin}} e, até a prova, a sua chega a {{peakLongMin}}.',
     tight:
-      'Vai ser apertado. Crescendo com segurança, sua {{sport.session}} longa chega a {{peakLongMin}}, e esta prova pede {{neededLongMin}}. Pense em completar, não em tempo, e faça pausas.',
+      'Vai ser apertado. Crescendo com segurança, sua {{sport.session}} longa chega a {{peakLongMin}}, e esta prova pede {{neededLongMin}}. Comece devagar e ponha a chegada à frente do tempo.',
     tooShort:
       'Não há tempo para chegar lá com segurança. Sua {{sport.session}} longa chegaria a {{peakLongMin}}, e esta prova pede {{neededLongMin}}.',
     limited: 'Os limites de tempo que você definiu também seguram a evolução.',
@@ -126,7 +126,7 @@ const plan = {
       'Seus {{daysOff}} dias de pausa custaram cerca de {{count}} semanas de evolução.',
     stands: {
       ready: 'Ainda dá tempo de se preparar para esta prova.',
-      tight: 'Esta prova ainda é possível, se a ideia for completar.',
+      tight: 'Esta prova ainda é possível.',
       tooShort: 'Agora esta prova ficou cedo demais.',
     },
   },

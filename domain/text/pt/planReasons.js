@@ -28,7 +28,7 @@ export default {
     afterFirstWeek: 'O tamanho vem do plano da sua primeira semana e do que você fez dele.',
     fromHistory: 'Calculada a partir dos seus treinos das semanas anteriores.',
 
-    ladder: 'Três coisas importam: ir devagar, fazer as caminhadas e descansar entre os treinos.',
+    ladder: 'O que importa é ir devagar e descansar entre os treinos.',
     endurance: 'Este bloco constrói a sua resistência.',
     threshold: 'Este bloco eleva o esforço que você sustenta.',
     speed: 'Este bloco trabalha a sua velocidade.',

@@ -153,3 +153,44 @@ test.each([
 ])('no rule breaks in forty weeks for %s', (_, seed) => {
   expect(liveSeason(inventAthlete(seed, 40)).faults).toEqual([]);
 });
+
+describe('what a proposal says is true of its week', () => {
+  const figuresOf = (proposal, ...codes) =>
+    proposal.reasons.find(({ code }) => codes.includes(code));
+
+  test('the minutes done leave out strength, as those of the new week do', () => {
+    const [, second] = STORIES.newRunner({ weeks: 1 }).proposals;
+    expect(figuresOf(second, 'allDone').doneMin).toBe(90);
+  });
+
+  test('a new runner in short sessions is told the run that they hold', () => {
+    const { proposals } = STORIES.newRunner({ weeks: 12, profile: { weeklyLimitMin: 75 } });
+    expect(figuresOf(proposals.at(-1), 'stageUp', 'stageAgain')).toEqual({
+      code: 'stageAgain',
+      unbrokenMin: 20,
+    });
+  });
+
+  test.each([
+    ['a walker', () => STORIES.walker().proposals],
+    ['someone who has just learnt to run', () => STORIES.newRunner().proposals],
+    ['a marathoner in the month after', () => STORIES.marathoner({ weeks: 19 }).proposals],
+  ])('%s builds endurance, and is not told of speed', (_, proposalsOf) => {
+    const emphases = proposalsOf().flatMap(
+      (one) => figuresOf(one, 'endurance', 'threshold', 'speed')?.code ?? [],
+    );
+    expect(new Set(emphases)).toEqual(new Set(['endurance']));
+  });
+});
+
+test('a comeback’s first whole week has its hard days, although a step-back week is due', () => {
+  const { weeks, faults } = STORIES.marathoner({
+    requestOn: (date) => date === '2027-02-01' && { kind: 'ill', days: 7 },
+  });
+  expect(weeks.slice(5, 8).map(({ days }) => hardMinutesIn(days) > 0)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+  expect(faults).toEqual([]);
+});
