@@ -10,9 +10,11 @@ export function repetitionOf(steps, index) {
   return { at: steps.slice(0, index + 1).filter(isAlike).length, of };
 }
 
-/** Seconds ahead of a race's stretches, and negative when behind them. */
+/** Seconds ahead of a race's stretches, and negative when behind. GPS may run on past their end. */
 export function secondsAhead(stretches, { distanceM, activeS }) {
   const times = [0, ...stretches.map(({ clockS }) => clockS)];
   const values = [0, ...stretches.map(({ toM }) => toM)];
-  return timesAt({ times, values }, [distanceM])[0] - activeS;
+  return (
+    timesAt({ times, values }, [distanceM])[0] - activeS * Math.min(1, values.at(-1) / distanceM)
+  );
 }

@@ -9,6 +9,8 @@ const LONG_RUN_DAYS = 56;
 // Long runs are enough at this share of the race, and at these lengths for any race.
 const ENOUGH = { share: 0.75, distanceM: 28_000, durationS: 170 * 60 };
 const WALK_S = 60;
+// This near, someone who chases a time loses more by walking than they would by tiring.
+const NEARLY_ENOUGH = 0.9;
 const FAR_SHORT = 0.7;
 const RUN_BETWEEN_WALKS_S = { short: 540, farShort: 240 };
 
@@ -30,13 +32,13 @@ function readiness(race, durationS, workouts) {
   return Math.max(0, ...shares);
 }
 
-function walkBreaksFor(race, durationS, { workouts, unbrokenS }) {
+function walkBreaksFor(race, { aim, durationS }, { workouts, unbrokenS }) {
   if (race.sport !== 'run') return null;
   if (unbrokenS !== null && unbrokenS < ENOUGH.share * durationS) {
     return { runS: Math.min(unbrokenS, RUN_BETWEEN_WALKS_S.short), walkS: WALK_S };
   }
   const ready = readiness(race, durationS, workouts);
-  if (ready >= 1) return null;
+  if (ready >= (aim === 'goal' ? NEARLY_ENOUGH : 1)) return null;
   return { runS: RUN_BETWEEN_WALKS_S[ready < FAR_SHORT ? 'farShort' : 'short'], walkS: WALK_S };
 }
 
@@ -76,7 +78,9 @@ export function racePlanFor({ race, fitness, workouts: all, unbrokenS = null, un
     expected,
     legs,
     stretches,
-    walkBreaks: isToFinish ? walkBreaksFor(race, durationS, { workouts, unbrokenS }) : null,
+    walkBreaks: isToFinish
+      ? walkBreaksFor(race, { aim, durationS }, { workouts, unbrokenS })
+      : null,
     fuel,
     checklist: [...CHECKLISTS[race.sport], ...(fuel === null ? [] : ['fuel'])],
   };

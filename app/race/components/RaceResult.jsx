@@ -35,7 +35,7 @@ function Result({ race, result, prediction, isRecovering }) {
             {t('raceDay.stopped', { distance: format.shortDistance(result.distanceM) })}
           </Text>
         )}
-        {result.isFinished && race.isFirst && (
+        {result.isFinished && race.isFirst && race.goalS === null && (
           <Text tone="onFill">{t('raceDay.finishedFirst')}</Text>
         )}
       </RaceHero>

@@ -49,6 +49,13 @@ test('follows a goal unless it is faster than the predicted range', () => {
   });
 });
 
+test('a first-timer with a goal time walks only where the long runs fell well short', () => {
+  const race = { isFirst: true, goalS: predicted.durationS };
+  const after = (distanceM) => planOf(race, { workouts: [outing('run', distanceM, 3.2)] });
+  expect(after(26_000)).toMatchObject({ aim: 'goal', walkBreaks: null });
+  expect(after(22_000).walkBreaks).toEqual({ runS: 540, walkS: 60 });
+});
+
 test('a first-timer aims to finish, and walks only where the long runs fell short', () => {
   const after = (distanceM) =>
     planOf({ isFirst: true }, { workouts: [outing('run', distanceM, 3)] });
