@@ -1,4 +1,6 @@
 // Starts the app on the adapters that an entry hands in.
+import './fonts';
+
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 

@@ -1,6 +1,7 @@
 // This Week: the goal, what waits for a decision, the plan's days, and the ways to change them.
 import CareWarning from '../../src/components/health/CareWarning';
 import RaceBanner from '../../src/components/race/RaceBanner';
+import BelowTheFold from '../../src/components/ui/BelowTheFold';
 import Loaded from '../../src/components/ui/Loaded';
 import Screen from '../../src/components/ui/Screen';
 import { useSyncNow } from '../../src/hooks/healthSync/useSyncNow';
@@ -25,7 +26,9 @@ export default function WeekScreen() {
           <>
             {plan.week === null && <Notice plan={plan} />}
             {plan.week ? <PlannedWeek plan={plan} /> : <FirstWeek />}
-            <PlanMenu />
+            <BelowTheFold>
+              <PlanMenu />
+            </BelowTheFold>
           </>
         )}
       </Loaded>
