@@ -13,6 +13,7 @@ const PROGRESS_KEY = 'replay.seconds';
 const AHEAD_KEY = 'replay.clockOffsetMs';
 const EFFORTS = { 'on target': 1, 'too hard': 1.14, 'too easy': 0.86 };
 const USUAL_WATTS = 165;
+const NEW_RUNNER_MPS = { walkIn: 1.4, walk: 1.4, walkOut: 1.4, run: 2.1 };
 const HEART_LAG_S = 20;
 
 const outings = {};
@@ -44,7 +45,7 @@ function nextSecond() {
     step?.target?.kind === kind ? (step.target.low + step.target.high) / 2 : null;
 
   const ownMps = metresBetween(...legAt(outing, playedS));
-  playedS += (push * (aimed('speed') ?? ownMps)) / ownMps;
+  playedS += (push * (aimed('speed') ?? NEW_RUNNER_MPS[step?.kind] ?? ownMps)) / ownMps;
   const usualBpm = step ? (step.lowBpm + step.highBpm) / 2 : outing.heartRate[indexAt(playedS)].bpm;
   bpm += (usualBpm * EFFORTS[effort] - bpm) / HEART_LAG_S;
   const watts = push * (aimed('power') ?? USUAL_WATTS) * (1 + 0.02 * Math.sin(playedS));

@@ -7,6 +7,7 @@ const EVERY_S = 3;
 // For zones 1 to 5: against the easy speed on foot and on a bike, and against threshold power.
 const SPEEDS = { run: [0.68, 1, 1.1, 1.2, 1.28], cycle: [0.85, 1, 1.1, 1.18, 1.25] };
 const POWERS = [0.5, 0.66, 0.82, 0.97, 1.12];
+const STRIDE = 1.4;
 
 const middle = (low, high) => (low + high) / 2;
 
@@ -18,11 +19,14 @@ export function recordingOf({ sport, steps }, athlete, { seed, isIndoor }) {
     from: sum(steps.slice(0, step), ({ durationS }) => durationS),
     to: sum(steps.slice(0, step + 1), ({ durationS }) => durationS),
   }));
-  const efforts = steps.map(({ zone, target }) => {
-    const aim = (kind, otherwise) =>
-      zone > 2 && target?.kind === kind ? middle(target.low, target.high) : otherwise;
+  const efforts = steps.map(({ kind, zone, target }) => {
+    const aim = (measure, otherwise) =>
+      zone > 2 && target?.kind === measure ? middle(target.low, target.high) : otherwise;
     return {
-      speedMps: aim('speed', easyMps[sport] * SPEEDS[sport][zone - 1]),
+      speedMps: aim(
+        'speed',
+        easyMps[sport] * (kind === 'stride' ? STRIDE : SPEEDS[sport][zone - 1]),
+      ),
       watts: aim('power', thresholdPowerW * POWERS[zone - 1]),
       bpm: zones && middle(zones[zone - 1].lowBpm, zones[zone - 1].highBpm),
     };

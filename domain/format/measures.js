@@ -37,7 +37,7 @@ export function createMeasures({ units, number, t }) {
   const power = plain('W');
   const span = (from, to) => ({ value: `${from.value}–${to.value}`, unit: to.unit });
   const roughDistance = (metres) => {
-    const whole = system.distance.fromMetric(metres) >= ROUGH_FROM;
+    const whole = metres === 0 || system.distance.fromMetric(metres) >= ROUGH_FROM;
     return converted('distance', whole ? 0 : 1)(metres);
   };
 

@@ -7,6 +7,8 @@ const CHANGES = {
   speed: { field: 'speedMps', even: 0.03, clear: 0.02 },
   power: { field: 'avgPowerW', even: 0.04, clear: 0.04 },
 };
+// Strides and a new runner's running go by feel, and getting faster is no merit in them.
+const UNPACED = ['stride', 'run'];
 const HALVES_FROM_S = 20 * 60;
 const CLEAR_SPLIT = 0.03;
 const DRIFT = { fromS: 70 * 60, settledS: 600, worthTelling: 0.05 };
@@ -18,7 +20,7 @@ const measureOf = ({ speed, power }) => (power === null ? speed && 'speed' : 'po
 /** How three or more like efforts followed each other. */
 export function pacingOf(efforts, { signals }) {
   const measure = measureOf(signals);
-  const areAlike = efforts.every(({ kind }) => kind === efforts[0].kind && kind !== 'stride');
+  const areAlike = efforts.every(({ kind }) => kind === efforts[0].kind && !UNPACED.includes(kind));
   if (measure === null || efforts.length < 3 || !areAlike) return [];
   const { field, even, clear } = CHANGES[measure];
   const levels = efforts.map((effort) => effort[field]);

@@ -22,13 +22,14 @@ const EASY_ZONE = 2;
 
 function Summary({ day, tone }) {
   const words = useText();
+  const size = describeSize(day, words);
   const isOver = day.sessions.length > 0 && day.sessions.every(({ done }) => done);
   return (
     <Stack gap="xs">
       <Row top wrap gap="xs">
         <Text variant="heading" tone={tone} style={styles.title}>
           {day.title}
-          <Text tone="soft">{`  ${describeSize(day, words)}`}</Text>
+          {size !== '' && <Text tone="soft">{`\u00a0· ${size}`}</Text>}
         </Text>
         <DayChip day={day} />
       </Row>

@@ -38,8 +38,8 @@ function Dashes({ weekNumber, weekCount }) {
   );
 }
 
-function placeIn({ kind, weekNumber, weekCount, blockName, daysLeft }, { t }) {
-  const counted = kind === 'startRunning' ? 'thisWeek.goal.stage' : 'thisWeek.goal.week';
+function placeIn({ weekNumber, weekCount, blockName, daysLeft }, { t }) {
+  const counted = blockName === null ? 'thisWeek.goal.stage' : 'thisWeek.goal.week';
   return [
     t(counted, { number: weekNumber, total: weekCount }),
     blockName,

@@ -57,7 +57,7 @@ export default {
       work,
       keptEasy: 'You kept it easy, just as the day asked.',
       keptEasy_heart:
-        'You kept it easy: your heart rate was where it should be {{share}} of the time.',
+        'You kept it easy: your heart rate stayed in or near zone {{zone}} for {{share}} of it.',
       veryEasy: 'It was even gentler than the day asked, which does no harm.',
       notEasy_heart: 'It was meant to be easy, but {{share}} of it was above zone {{zone}}.',
       notEasy_speed: 'It was meant to be easy, but {{share}} of it was faster than your easy pace.',

@@ -56,7 +56,8 @@ export default {
     findings: {
       work,
       keptEasy: 'Você foi leve, como o dia pedia.',
-      keptEasy_heart: 'Você foi leve: os batimentos ficaram na faixa certa em {{share}} do tempo.',
+      keptEasy_heart:
+        'Você foi leve: os batimentos ficaram na zona {{zone}}, ou perto dela, em {{share}} do treino.',
       veryEasy: 'Foi ainda mais leve do que o dia pedia, e isso não faz mal.',
       notEasy_heart: 'Era para ser leve, mas {{share}} do treino ficou acima da zona {{zone}}.',
       notEasy_speed:

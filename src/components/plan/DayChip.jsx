@@ -1,18 +1,14 @@
-// A plan day's zone line, marked when the day holds strength work.
+// A plan day's zone line, marked when the day holds strength work, and for a duathlete with its sport.
+import { SPORT_ICONS } from '../../constants/icons';
+import { useMe } from '../../hooks/account/useMe';
 import { useText } from '../../hooks/useText';
 import Chip from '../ui/Chip';
 
-export default function DayChip({ day, brief }) {
+export default function DayChip({ day: { type, zone, zoneLine, sessions }, brief }) {
   const { t } = useText();
-  if (day.type !== 'strength') return <Chip tone={`zone${day.zone ?? 1}`} label={day.zoneLine} />;
-  return (
-    <Chip
-      tone="strength"
-      label={
-        brief || day.sessions.length > 1
-          ? day.zoneLine
-          : `${t('sports.strength')} · ${day.zoneLine}`
-      }
-    />
-  );
+  const hasTwoSports = useMe().data?.profile.sport === 'duathlon';
+  const icon = hasTwoSports ? SPORT_ICONS[sessions[0]?.sport] : null;
+  if (type !== 'strength') return <Chip tone={`zone${zone ?? 1}`} icon={icon} label={zoneLine} />;
+  const label = brief || sessions.length > 1 ? zoneLine : `${t('sports.strength')} · ${zoneLine}`;
+  return <Chip tone="strength" icon={icon} label={label} />;
 }

@@ -17,7 +17,7 @@ export default function ScreenHeader({ title, source, onBack, children }) {
       {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
       <Stack gap="none" grow>
         <Text variant={onBack ? 'title' : 'display'} role="heading" aria-level={1}>
-          {title}
+          {title.replaceAll(' × ', '\u00a0×\u00a0')}
         </Text>
         <Text variant="caption" tone="soft">
           {t('common.source', { sources: [...new Set(sources)].join(', ') })}

@@ -4,7 +4,7 @@ const week = {
   thisWeek: {
     title: 'This Week',
     emptyTitle: 'Ready for your first week?',
-    empty: 'It is built from the workouts you have. With none yet, it starts gently.',
+    empty: 'It starts from your workouts, or else from what you told us.',
     generate: 'Generate my first week',
     waitingForImport: 'Waiting for your history to finish importing…',
     ofPlanned: 'of {{planned}}',

@@ -4,7 +4,7 @@ const week = {
   thisWeek: {
     title: 'Esta semana',
     emptyTitle: 'Vamos à primeira semana?',
-    empty: 'Ela parte dos treinos que você já tem. Sem nenhum ainda, começa bem leve.',
+    empty: 'Ela parte dos seus treinos ou, sem eles, do que você nos contou.',
     generate: 'Gerar minha primeira semana',
     waitingForImport: 'Esperando a importação do seu histórico terminar…',
     ofPlanned: 'de {{planned}}',

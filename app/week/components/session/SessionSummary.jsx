@@ -42,7 +42,9 @@ export default function SessionSummary({ day, session }) {
       </Row>
       {!isStrength(session) && steps.length > 1 && <StepsPicture steps={steps} height={56} />}
       <Text tone="soft">{day.reason}</Text>
-      {purpose !== null && <IconLine icon="bulb-outline" text={purpose} />}
+      {purpose !== null && !day.reason.includes(purpose) && (
+        <IconLine icon="bulb-outline" text={purpose} />
+      )}
       {fuel !== null && <IconLine icon="flash-outline" tone="good" text={fuel} />}
       {status === 'missed' && (
         <IconLine icon="remove-circle-outline" tone="secondary" text={t('sessionScreen.missed')} />
