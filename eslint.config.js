@@ -44,7 +44,8 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Its shortcut builds the graph again for each file, which is slower than the plain search.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
