@@ -9,19 +9,20 @@ import { useTheme } from '../src/context/theme';
 import { useAccountStage } from '../src/hooks/account/useAccountStage';
 import { useAccountSync } from '../src/hooks/account/useAccountSync';
 import AccountLoadingScreen from './auth/AccountLoadingScreen';
-import ConfirmAddressScreen from './auth/ConfirmAddressScreen';
-import SignInScreen from './auth/SignInScreen';
-import OnboardingScreen from './onboarding/OnboardingScreen';
 import { SCREENS, TABS } from './screens';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
 const SCREENS_BY_STAGE = {
-  signedOut: [{ name: 'SignIn', component: SignInScreen }],
-  confirming: [{ name: 'ConfirmAddress', component: ConfirmAddressScreen }],
-  onboarding: [{ name: 'Onboarding', component: OnboardingScreen }],
-  ready: [{ name: 'Tabs', component: Tabs }, ...SCREENS],
+  signedOut: [{ name: 'SignIn', getComponent: () => require('./auth/SignInScreen').default }],
+  confirming: [
+    { name: 'ConfirmAddress', getComponent: () => require('./auth/ConfirmAddressScreen').default },
+  ],
+  onboarding: [
+    { name: 'Onboarding', getComponent: () => require('./onboarding/OnboardingScreen').default },
+  ],
+  ready: [{ name: 'Tabs', getComponent: () => Tabs }, ...SCREENS],
 };
 
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
@@ -61,8 +62,8 @@ export default function Navigation() {
       theme={isDark ? DarkTheme : DefaultTheme}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {SCREENS_BY_STAGE[stage].map(({ name, component, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
+        {SCREENS_BY_STAGE[stage].map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -17,11 +17,11 @@ export default function Tabs() {
   useReminders();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
-      {TABS.map(({ name, component, icon }) => (
+      {TABS.map(({ name, getComponent, icon }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{ title: t(`tabs.${name}`), icon, isLive: isRecording && name === 'Record' }}
         />
       ))}

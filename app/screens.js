@@ -1,4 +1,5 @@
 // Every screen behind sign-in, by area. An area lists its `tab`, if it has one, and its `screens`.
+// Each is read only when it is first opened, so that the app starts sooner.
 import coach from './coach/screens';
 import devices from './devices/screens';
 import files from './files/screens';

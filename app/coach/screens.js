@@ -1,5 +1,8 @@
-import CoachScreen from './CoachScreen';
-
 export default {
-  tab: { name: 'Coach', path: 'coach', icon: 'chatbubbles', component: CoachScreen },
+  tab: {
+    name: 'Coach',
+    path: 'coach',
+    icon: 'chatbubbles',
+    getComponent: () => require('./CoachScreen').default,
+  },
 };

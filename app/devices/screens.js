@@ -1,5 +1,5 @@
-import DevicesScreen from './DevicesScreen';
-
 export default {
-  screens: [{ name: 'Devices', path: 'devices', component: DevicesScreen }],
+  screens: [
+    { name: 'Devices', path: 'devices', getComponent: () => require('./DevicesScreen').default },
+  ],
 };

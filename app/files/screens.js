@@ -1,5 +1,9 @@
-import ImportFilesScreen from './ImportFilesScreen';
-
 export default {
-  screens: [{ name: 'ImportFiles', path: 'import', component: ImportFilesScreen }],
+  screens: [
+    {
+      name: 'ImportFiles',
+      path: 'import',
+      getComponent: () => require('./ImportFilesScreen').default,
+    },
+  ],
 };

@@ -1,11 +1,20 @@
-import AddReadingScreen from './AddReadingScreen';
-import HealthChartScreen from './HealthChartScreen';
-import HealthScreen from './HealthScreen';
-
 export default {
-  tab: { name: 'Health', path: 'health', icon: 'heart', component: HealthScreen },
+  tab: {
+    name: 'Health',
+    path: 'health',
+    icon: 'heart',
+    getComponent: () => require('./HealthScreen').default,
+  },
   screens: [
-    { name: 'HealthChart', path: 'health/:kind', component: HealthChartScreen },
-    { name: 'AddReading', path: 'health/:kind/add', component: AddReadingScreen },
+    {
+      name: 'HealthChart',
+      path: 'health/:kind',
+      getComponent: () => require('./HealthChartScreen').default,
+    },
+    {
+      name: 'AddReading',
+      path: 'health/:kind/add',
+      getComponent: () => require('./AddReadingScreen').default,
+    },
   ],
 };

@@ -1,3 +1,5 @@
-import ProgressScreen from './ProgressScreen';
-
-export default { screens: [{ name: 'Progress', path: 'progress', component: ProgressScreen }] };
+export default {
+  screens: [
+    { name: 'Progress', path: 'progress', getComponent: () => require('./ProgressScreen').default },
+  ],
+};

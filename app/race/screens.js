@@ -1,3 +1,5 @@
-import RaceDayScreen from './RaceDayScreen';
-
-export default { screens: [{ name: 'RaceDay', path: 'race/:date', component: RaceDayScreen }] };
+export default {
+  screens: [
+    { name: 'RaceDay', path: 'race/:date', getComponent: () => require('./RaceDayScreen').default },
+  ],
+};

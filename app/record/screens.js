@@ -1,5 +1,8 @@
-import RecordScreen from './RecordScreen';
-
 export default {
-  tab: { name: 'Record', path: 'record', icon: 'radio-button-on', component: RecordScreen },
+  tab: {
+    name: 'Record',
+    path: 'record',
+    icon: 'radio-button-on',
+    getComponent: () => require('./RecordScreen').default,
+  },
 };

@@ -1,13 +1,12 @@
-import AboutScreen from './AboutScreen';
-import GoalScreen from './GoalScreen';
-import ProfileScreen from './ProfileScreen';
-import SettingsScreen from './SettingsScreen';
-
 export default {
   screens: [
-    { name: 'Settings', path: 'settings', component: SettingsScreen },
-    { name: 'Goal', path: 'goal', component: GoalScreen },
-    { name: 'Profile', path: 'settings/profile', component: ProfileScreen },
-    { name: 'About', path: 'settings/about', component: AboutScreen },
+    { name: 'Settings', path: 'settings', getComponent: () => require('./SettingsScreen').default },
+    { name: 'Goal', path: 'goal', getComponent: () => require('./GoalScreen').default },
+    {
+      name: 'Profile',
+      path: 'settings/profile',
+      getComponent: () => require('./ProfileScreen').default,
+    },
+    { name: 'About', path: 'settings/about', getComponent: () => require('./AboutScreen').default },
   ],
 };

@@ -1,5 +1,9 @@
-import StrengthScreen from './StrengthScreen';
-
 export default {
-  screens: [{ name: 'Strength', path: 'strength/:date', component: StrengthScreen }],
+  screens: [
+    {
+      name: 'Strength',
+      path: 'strength/:date',
+      getComponent: () => require('./StrengthScreen').default,
+    },
+  ],
 };

@@ -1,19 +1,28 @@
-import CalendarScreen from './CalendarScreen';
-import DayLimitsScreen from './DayLimitsScreen';
-import LadderScreen from './LadderScreen';
-import ProposalScreen from './ProposalScreen';
-import RaceScreen from './RaceScreen';
-import SessionScreen from './SessionScreen';
-import WeekScreen from './WeekScreen';
-
 export default {
-  tab: { name: 'Week', path: '', icon: 'calendar', component: WeekScreen },
+  tab: {
+    name: 'Week',
+    path: '',
+    icon: 'calendar',
+    getComponent: () => require('./WeekScreen').default,
+  },
   screens: [
-    { name: 'Proposal', path: 'proposals/:id', component: ProposalScreen },
-    { name: 'Session', path: 'sessions/:date/:index', component: SessionScreen },
-    { name: 'Calendar', path: 'calendar', component: CalendarScreen },
-    { name: 'DayLimits', path: 'calendar/time', component: DayLimitsScreen },
-    { name: 'Ladder', path: 'first-runs', component: LadderScreen },
-    { name: 'Race', path: 'race', component: RaceScreen },
+    {
+      name: 'Proposal',
+      path: 'proposals/:id',
+      getComponent: () => require('./ProposalScreen').default,
+    },
+    {
+      name: 'Session',
+      path: 'sessions/:date/:index',
+      getComponent: () => require('./SessionScreen').default,
+    },
+    { name: 'Calendar', path: 'calendar', getComponent: () => require('./CalendarScreen').default },
+    {
+      name: 'DayLimits',
+      path: 'calendar/time',
+      getComponent: () => require('./DayLimitsScreen').default,
+    },
+    { name: 'Ladder', path: 'first-runs', getComponent: () => require('./LadderScreen').default },
+    { name: 'Race', path: 'race', getComponent: () => require('./RaceScreen').default },
   ],
 };

@@ -1,13 +1,25 @@
-import AddWorkoutScreen from './AddWorkoutScreen';
-import EditWorkoutScreen from './EditWorkoutScreen';
-import WorkoutScreen from './WorkoutScreen';
-import WorkoutsScreen from './WorkoutsScreen';
-
 export default {
-  tab: { name: 'Workouts', path: 'workouts', icon: 'list', component: WorkoutsScreen },
+  tab: {
+    name: 'Workouts',
+    path: 'workouts',
+    icon: 'list',
+    getComponent: () => require('./WorkoutsScreen').default,
+  },
   screens: [
-    { name: 'AddWorkout', path: 'workouts/new', component: AddWorkoutScreen },
-    { name: 'Workout', path: 'workouts/:id', component: WorkoutScreen },
-    { name: 'EditWorkout', path: 'workouts/:id/edit', component: EditWorkoutScreen },
+    {
+      name: 'AddWorkout',
+      path: 'workouts/new',
+      getComponent: () => require('./AddWorkoutScreen').default,
+    },
+    {
+      name: 'Workout',
+      path: 'workouts/:id',
+      getComponent: () => require('./WorkoutScreen').default,
+    },
+    {
+      name: 'EditWorkout',
+      path: 'workouts/:id/edit',
+      getComponent: () => require('./EditWorkoutScreen').default,
+    },
   ],
 };

@@ -1,6 +1,7 @@
 // Opens, restores and ends the session, whose token lives in the secure store.
 import pLimit from 'p-limit';
 
+import '../stores/ofScreens';
 import { openStoresOf } from '../stores/persisted';
 import { useSession } from '../stores/session';
 import { startPreferences } from './preferences';

@@ -3,6 +3,7 @@ import { addDays, isPlainDate, weekStartOf } from '@passada/domain/calendar';
 import { useNavigation, useRoute } from '@react-navigation/native';
 
 import ShareWeekRow from '../../../src/components/files/ShareWeekRow';
+import BelowTheFold from '../../../src/components/ui/BelowTheFold';
 import Card from '../../../src/components/ui/Card';
 import Chip from '../../../src/components/ui/Chip';
 import List from '../../../src/components/ui/List';
@@ -18,8 +19,18 @@ import DayCard from './DayCard';
 import UnplannedWeek from './UnplannedWeek';
 import WeekBar from './WeekBar';
 
+const MOST_DAYS_IN_SIGHT = 5;
+
 function Days({ plan, week }) {
   const { t } = useText();
+  const cards = week.days.map((day) => (
+    <DayCard
+      key={day.date}
+      day={day}
+      isToday={day.date === plan.today}
+      goesByFeel={plan.goesByFeel}
+    />
+  ));
   return (
     <>
       {week.label && (
@@ -28,23 +39,19 @@ function Days({ plan, week }) {
         </Row>
       )}
       <Stack role="list">
-        {week.days.map((day) => (
-          <DayCard
-            key={day.date}
-            day={day}
-            isToday={day.date === plan.today}
-            goesByFeel={plan.goesByFeel}
-          />
-        ))}
+        {cards.slice(0, MOST_DAYS_IN_SIGHT)}
+        <BelowTheFold>{cards.slice(MOST_DAYS_IN_SIGHT)}</BelowTheFold>
       </Stack>
-      <Card title={t('thisWeek.why')}>
-        <Text tone="soft">{week.reason}</Text>
-      </Card>
-      {week.days.some(({ isOpen }) => isOpen) && (
-        <List>
-          <ShareWeekRow week={week} />
-        </List>
-      )}
+      <BelowTheFold>
+        <Card title={t('thisWeek.why')}>
+          <Text tone="soft">{week.reason}</Text>
+        </Card>
+        {week.days.some(({ isOpen }) => isOpen) && (
+          <List>
+            <ShareWeekRow week={week} />
+          </List>
+        )}
+      </BelowTheFold>
     </>
   );
 }
