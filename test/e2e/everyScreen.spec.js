@@ -1,4 +1,6 @@
 // A tour of the screens and their states. Each one's picture is left in test-results/.
+import { SAMPLES } from '../../dev/samples/index.js';
+import { liveUntil } from '../../dev/samples/life.js';
 import { enlargeText, flawsOf } from '../support/layout.js';
 import { tourOnboarding } from '../support/onboarding.js';
 import { goOnFor } from '../support/recording.js';
@@ -38,6 +40,9 @@ const FROM_THE_PHONE = [
 const BEHIND_A_TAP = [
   ['/', 'button', /^(Change|Mudar)$/],
   ['/?change=true', 'button', /^(Less time|Menos tempo)$/],
+  ['/?change=true', 'button', /^(Move a day|Trocar o dia)$/],
+  ['/?change=true', 'button', /^(Feeling ill|Estou doente)$/],
+  ['/?change=true', 'button', /^(Away|Vou estar fora)$/],
   ['/?change=true', 'button', /^(Knee|Joelho)$/],
   ['/progress', 'button', /^(From your|Pela sua)/],
   ['/race', 'button', /^Edit/],
@@ -84,6 +89,22 @@ for (const look of LOOKS) {
       await inspect('sign-in');
       await app.signIn(newAddress());
       await tourOnboarding(app, inspect);
+    });
+
+    test('confirming an address, and a new runner’s screens', async ({ app, page, server }) => {
+      const { open, inspect } = tourOf({ app, page }, look);
+      const email = newAddress().replace('example.com', 'hotmail.example');
+      const [beginner] = SAMPLES;
+      const profile = { ...beginner.profile, ...preferences };
+      await liveUntil(server, { ...beginner, email, profile }, server.clock.now());
+      await app.signInWith('Google', email);
+      await open('/confirm');
+      await inspect('confirm');
+      await app.enterCodeFor(email);
+      for (const path of ['/', '/first-runs']) {
+        await open(path);
+        await inspect(path);
+      }
     });
 
     test('every screen with data', async ({ app, page, server }) => {

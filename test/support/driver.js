@@ -26,6 +26,10 @@ export function createDriver(page, server) {
     async signIn(email) {
       if (!page.url().startsWith(server.appUrl)) await app.open();
       await app.field(/^E-mail/).fill(email);
+      await app.enterCodeFor(email);
+    },
+
+    async enterCodeFor(email) {
       await app.tap(/^(Send code|Enviar código)$/);
       const code = app.field(/Six-digit code|Código de seis dígitos/);
       await code.waitFor();
@@ -37,7 +41,7 @@ export function createDriver(page, server) {
     async signInWith(provider, email) {
       await app.open();
       const opening = page.waitForEvent('popup');
-      await app.tap(`Continue with ${provider}`);
+      await app.tap(new RegExp(`^Continu.* ${provider}$`));
       const sheet = await opening;
       await sheet.getByLabel('Sign in to Passada as').fill(email);
       await sheet.getByRole('button').click();
