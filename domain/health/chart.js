@@ -1,7 +1,7 @@
 // A week, a month or a year of one kind of reading, as the points of a chart.
 import { addDays } from '../calendar.js';
 import { sum } from '../numbers.js';
-import { summaryOf } from './summary.js';
+import { averageOfDays, summaryOf } from './summary.js';
 
 /** How many days a chart spans, and how many of them each point stands for. */
 export const PERIODS = {
@@ -20,7 +20,7 @@ function pointOf(days, step, today) {
   if (step === 1) return days[0];
   return {
     ...NO_READING,
-    ...summaryOf(days, today).average,
+    ...averageOfDays(days, today),
     count: sum(days, ({ count }) => count),
   };
 }
