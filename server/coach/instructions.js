@@ -36,7 +36,8 @@ export const coachTurn = ({ meaning, change, text }) => ({
   content: `[They ${meaningOf({ meaning, change })}] ${change ? writtenChange(change) : text}`,
 });
 
-export const withoutMeaning = (reply) => reply.replace(/^\s*\[[^\].]+ [^\]]*\]\s*/, '');
+/** A reference may stand in square brackets too, but it has a dot inside. */
+export const withoutMeaning = (reply) => reply.replace(/^\s*\[[^\].]+ [^\].]+\.?\]\s*/, '');
 
 /** An athlete's turn: any facts, then their words as quoted data. */
 export const athleteTurn = (text, facts) => ({
