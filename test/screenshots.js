@@ -26,6 +26,8 @@ await withBrowser({}, async ({ server, newPhone }) => {
   const athlete = await liveUntil(server, MARATHONER, NOW);
   const { week } = (await athlete.get('/v1/plan/weeks/2026-12-21')).body;
   const { completedWorkoutId } = week.days.find(({ type }) => type === 'tempo');
+  // The morning greeting would drop over a picture.
+  await app.setSwitches({ notifications: 'refused' });
   await app.signIn(athlete.email);
   const screens = {
     season: '/race',

@@ -17,6 +17,7 @@ import { recordingOf } from './session.js';
 
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 const HABIT_DAYS = 42;
+const FITTER_A_DAY = 0.0007;
 const SATURDAY = 5;
 
 function usualSession([, sport, minutes, hardMin = 0]) {
@@ -27,7 +28,7 @@ function usualSession([, sport, minutes, hardMin = 0]) {
   return { sport, steps, durationMin: minutes };
 }
 
-function habitsOf(client, sample, zones) {
+function habitsOf(client, sample, zones, firstDay) {
   const athlete = {
     easyMps: sample.easyMps,
     zones: sample.hasWatch ? zones : null,
@@ -46,6 +47,7 @@ function habitsOf(client, sample, zones) {
       const { sport, durationMin } = session;
       const conditions = {
         seed: daysBetween('2000-01-01', date),
+        form: 1 + FITTER_A_DAY * Math.max(0, daysBetween(firstDay, date)),
         isIndoor: sport === 'cycle' && weekdayOf(date) < SATURDAY,
       };
       const workout =
@@ -80,7 +82,7 @@ export async function liveUntil(stack, sample, now) {
     consent: true,
     ...sample.profile,
   });
-  const { post, train, takeAdvice } = habitsOf(client, sample, me.zones);
+  const { post, train, takeAdvice } = habitsOf(client, sample, me.zones, firstDay);
   for (const date of datesFrom(addDays(firstDay, -HABIT_DAYS), HABIT_DAYS)) {
     await train(
       date,

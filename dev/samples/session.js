@@ -12,7 +12,7 @@ const STRIDE = 1.4;
 const middle = (low, high) => (low + high) / 2;
 
 /** `athlete` is `{ easyMps, zones, thresholdPowerW }`, the last two null without that sensor. */
-export function recordingOf({ sport, steps }, athlete, { seed, isIndoor }) {
+export function recordingOf({ sport, steps }, athlete, { seed, isIndoor, form = 1 }) {
   const { easyMps, zones, thresholdPowerW } = athlete;
   const laps = steps.map((_, step) => ({
     step,
@@ -25,7 +25,7 @@ export function recordingOf({ sport, steps }, athlete, { seed, isIndoor }) {
     return {
       speedMps: aim(
         'speed',
-        easyMps[sport] * (kind === 'stride' ? STRIDE : SPEEDS[sport][zone - 1]),
+        form * easyMps[sport] * (kind === 'stride' ? STRIDE : SPEEDS[sport][zone - 1]),
       ),
       watts: aim('power', thresholdPowerW * POWERS[zone - 1]),
       bpm: zones && middle(zones[zone - 1].lowBpm, zones[zone - 1].highBpm),
