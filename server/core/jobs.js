@@ -1,11 +1,16 @@
 // Background jobs on pg-boss. A job sent inside a transaction exists only if that commits.
+import { setTimeout } from 'node:timers/promises';
+
+import pg from 'pg';
 import PgBoss from 'pg-boss';
 
 import { runSql } from './database.js';
 
 export async function startJobs(connectionString, queues, log) {
-  const boss = new PgBoss({ connectionString, max: 2 });
-  boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+  const pool = new pg.Pool({ connectionString, max: 2 });
+  const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  for (const part of [pool, boss])
+    part.on('error', (err) => log.error({ err }, 'job queue failed'));
   await boss.start();
   for (const [name, { handle, ...options }] of Object.entries(queues)) {
     await boss.createQueue(name, options);
@@ -33,6 +38,11 @@ export async function startJobs(connectionString, queues, log) {
       }
     },
     everyMinute: (queue) => boss.schedule(queue, '* * * * *'),
-    stop: () => boss.stop({ timeout: 10_000 }),
+    async stop() {
+      await boss.stop({ timeout: 10_000 });
+      // An ended pool never answers those who wait for it, and pg-boss would wait with them for ever.
+      while (pool.waitingCount > 0) await setTimeout(10);
+      await pool.end();
+    },
   };
 }

@@ -8,6 +8,5 @@ const email = newAddress();
 await fillWatchRunner(await server.signIn(email), server.clock.now());
 
 process.on('message', () => process.send({ code: server.mail.lastCodeFor(email) }));
-// As in the release entry: a closed server doesn't always let its process end.
 process.on('disconnect', () => server.close().then(() => process.exit(0)));
 process.send({ apiUrl: server.apiUrl, email, now: server.clock.now().getTime() });

@@ -1,3 +1,6 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
 import {
   killDuringWrites,
   terminateDuringStalledExport,
@@ -26,6 +29,18 @@ test(
     const { tookS, ...outcome } = await terminateDuringStalledExport();
     expect(outcome).toEqual({ isWhole: false, exitCode: 0 });
     expect(tookS).toBeLessThan(30);
+  },
+  SLOW_MS,
+);
+
+test(
+  'a server that closes while its job workers wait for the database leaves nothing running',
+  async () => {
+    const script = `import('./test/support/server.js')
+    .then(({ startTestServer }) => startTestServer())
+    .then((server) => server.close())`;
+    const child = spawn(process.execPath, ['-e', script], { timeout: 40_000 });
+    expect(await once(child, 'exit')).toEqual([0, null]);
   },
   SLOW_MS,
 );
