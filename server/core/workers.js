@@ -2,7 +2,7 @@
 import { Piscina } from 'piscina';
 import { ValidationError } from 'yup';
 
-import { lineOf } from './lines.js';
+import { afterThoseIn, lineOf } from './lines.js';
 import { Refusal } from './refusal.js';
 
 const THREADS = 2;
@@ -32,12 +32,20 @@ async function run(task, { transferList, timeoutS }) {
 
 /**
  * Calls the export `name` of the module at `moduleUrl` with `input`, in a worker thread. An athlete
- * has `threads` at a time, usually one, so athletes alternate. Refusals come back as thrown.
- * ArrayBuffers in `transferList` are moved instead of copied. `timeoutS` counts from when the task
- * starts, and then stops its thread with an AbortError.
+ * has one thread at a time, so athletes alternate; only a task that `isBrief` may take another.
+ * Refusals come back as thrown. ArrayBuffers in `transferList` are moved instead of copied.
+ * `timeoutS` counts from when the task starts, and then stops its thread with an AbortError.
  */
-export function inWorkerFor(athleteId, moduleUrl, name, input, { threads = 1, ...options } = {}) {
+export function inWorkerFor(
+  athleteId,
+  moduleUrl,
+  name,
+  input,
+  { isBrief = false, ...options } = {},
+) {
   const start = () => run({ moduleUrl: String(moduleUrl), name, input }, options);
-  const ownLine = lineOf(`${threads} threads for ${athleteId}`, threads);
-  return ownLine.add(() => lineOf('threads', THREADS).add(start));
+  const amongAll = () => lineOf('threads', THREADS).add(start);
+  const amongOwn = (priority) =>
+    lineOf(`threads ${athleteId}`, THREADS).add(amongAll, { priority });
+  return isBrief ? amongOwn(0) : afterThoseIn(`one thread ${athleteId}`, () => amongOwn(1));
 }

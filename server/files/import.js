@@ -13,9 +13,9 @@ const LARGE_BYTES = 4 * MEGABYTE;
 // Searching the largest ZIP may take as long as reading this many files.
 const TIMEOUTS_PER_SEARCH = 10;
 
-async function runTask(athleteId, { name, input, seconds, threads }) {
+async function runTask(athleteId, { name, input, seconds, isBrief }) {
   try {
-    return await inWorkerFor(athleteId, TASKS, name, input, { timeoutS: seconds, threads });
+    return await inWorkerFor(athleteId, TASKS, name, input, { timeoutS: seconds, isBrief });
   } catch (error) {
     if (error.name === 'AbortError') throw new Refusal(413, 'fileTooSlow', { values: { seconds } });
     throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal(413, 'tooManySamples') : error;
@@ -35,20 +35,20 @@ function filesIn({ athlete, settings }, upload) {
   return runOn(upload, athlete, { name: 'workoutFilesIn', input: upload, seconds });
 }
 
-async function copiesIn({ athlete, settings, now }, file, threads) {
+async function copiesIn({ athlete, settings, now }, file, isBrief) {
   if (file.problem) throw new Refusal(400, file.problem);
   if ((file.unpackedSize ?? file.size) > MAX_FILE_BYTES) throw tooLarge();
   const seconds = settings.fileTimeoutS;
-  return runOn(file, athlete, { name: 'prepareFile', input: { file, now }, seconds, threads });
+  return runOn(file, athlete, { name: 'prepareFile', input: { file, now }, seconds, isBrief });
 }
 
 /** It never rejects, so the upload isn't closed under a thread that still reads it. */
 function readBatch(scope, files) {
   // A ZIP's files take both threads, each for only a moment.
-  const threads = files.length > 1 ? 2 : 1;
+  const isBrief = files.length > 1;
   return Promise.all(
     files.map((file) =>
-      copiesIn(scope, file, threads).then(
+      copiesIn(scope, file, isBrief).then(
         (copies) => ({ name: file.name, copies, refusal: null }),
         (refusal) => ({ name: file.name, copies: [], refusal }),
       ),
