@@ -58,7 +58,7 @@ export function routes(app, context) {
         const within = { ...context, db };
         const reason = await spendCode(within, request.body);
         if (reason) return { refused: reason };
-        const userId = await userIdFor(within, { email, language });
+        const userId = await userIdFor(within, { email, language, callerId: caller?.id });
         if (caller?.claimedEmail === email) await joinAccounts(within, caller, userId);
         return { token: await openSession(within, userId) };
       });

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@passada/domain/calendar';
 import { generateKeyPair, SignJWT, UnsecuredJWT, decodeJwt, decodeProtectedHeader } from 'jose';
 
 import { startIdentity } from '../../dev/servers/identity.js';
 import { createClient } from '../../dev/stack/client.js';
 import { readSettings } from '../../server/social/settings.js';
-import { MONDAY_MORNING, newAddress } from '../support/server.js';
+import { MONDAY_MORNING, newAddress, PROFILE } from '../support/server.js';
 import { serverForTests } from '../support/serverForTests.js';
 
 const server = serverForTests({ standIns: { identity: startIdentity } });
@@ -96,6 +97,10 @@ describe('Google with an address that it doesn’t vouch for', () => {
   const idOf = async (client) => (await client.get('/v1/me')).body.id;
   const withGoogle = async (email) =>
     createClient(server.apiUrl, (await exchange(await credential('google', { email }))).body.token);
+  async function confirm(client, email) {
+    await client.post('/v1/auth/code', { email });
+    await client.post('/v1/auth/verify', { email, code: server.mail.lastCodeFor(email) });
+  }
 
   test('and then a code for it, make one account', async () => {
     const email = hotmail();
@@ -114,9 +119,41 @@ describe('Google with an address that it doesn’t vouch for', () => {
     await server.signIn(email);
     expect(await idOf(await withGoogle(email))).not.toBe(ownId);
 
-    await google.post('/v1/auth/code', { email });
-    await google.post('/v1/auth/verify', { email, code: server.mail.lastCodeFor(email) });
+    await confirm(google, email);
     expect(await idOf(await withGoogle(email))).toBe(ownId);
+  });
+
+  describe('and a code for it the next day', () => {
+    const nextDay = () => server.clock.set(new Date(server.clock.now().getTime() + DAY_MS));
+    afterEach(() => server.clock.set(MONDAY_MORNING));
+
+    test('leaves the address’s former holder no way into its new holder’s account', async () => {
+      const email = hotmail();
+      const former = await withGoogle(email);
+      nextDay();
+      const ownId = await idOf(await server.signIn(email));
+      expect((await former.get('/v1/me')).status).toBe(401);
+      expect(await idOf(await withGoogle(email))).not.toBe(ownId);
+    });
+
+    test('keeps the records, and lets Google in again after a code of its own', async () => {
+      const email = hotmail();
+      const { body: before } = await (await withGoogle(email)).put('/v1/me', PROFILE);
+      nextDay();
+      const { body } = await (await server.signIn(email)).get('/v1/me');
+      expect(body).toMatchObject({ id: before.id, profile: before.profile });
+
+      await confirm(await withGoogle(email), email);
+      expect(await idOf(await withGoogle(email))).toBe(before.id);
+    });
+
+    test('asks nothing more where Google was signed in', async () => {
+      const email = hotmail();
+      const google = await withGoogle(email);
+      nextDay();
+      await confirm(google, email);
+      expect(await accountOf('google', { email })).toMatchObject({ id: await idOf(google), email });
+    });
   });
 
   test('claims nothing if Google never checked the address', async () => {
