@@ -66,6 +66,7 @@ export function analysisOf(copy) {
       series: seriesOf(traces, activeS),
       wattSeconds,
       drivenFromS,
+      untrimmedS: copy.untrimmedS ?? null,
     },
     laps: lapsOf(copy, traces),
     timeline,

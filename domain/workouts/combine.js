@@ -2,6 +2,7 @@
 import { normalCopy } from './copy.js';
 import { byMetric, METRICS, SENSORS, speedOf } from './metrics.js';
 import { sportOf, WHOLE_SHARE } from './ranking.js';
+import { relayOf } from './relay.js';
 import { elapsedAt } from './timeline.js';
 
 const SPLICED_STREAMS = ['points', ...SENSORS.map(({ stream }) => stream)];
@@ -55,6 +56,17 @@ function onClockOf(lead, copy) {
   return shifted;
 }
 
+/** No total or odometer holds for an outing that its copies have only in parts. */
+function overWholeOuting([lead, ...others]) {
+  const relay = relayOf(lead, others);
+  if (relay === null) return [lead, ...others];
+  const { durationS, ...clock } = relay;
+  return [
+    { ...onClockOf(clock, lead), ...clock, totals: {}, distance: [], figures: { durationS } },
+    ...others.map((other) => ({ ...other, isWhole: false })),
+  ];
+}
+
 /** The `own` samples, and the `others` wherever those are silent. */
 function fillGaps(own, others, elapsedS) {
   if (!own.length) return others;
@@ -96,11 +108,10 @@ function lapsAmong(copies) {
  */
 export function combineCopies(ranked, edits) {
   const { chosenSport, chosenDistanceM, trimmedAt, ignoresHeartRate } = edits;
-  const sent = withKnownPauses(
-    ranked
-      .filter(({ isWhole, figures }) => isWhole || figures.durationS > FALSE_START_S)
-      .map(({ normal, figures, isWhole }) => ({ ...normal, figures, isWhole })),
-  );
+  const inEarnest = ranked
+    .filter(({ isWhole, figures }) => isWhole || figures.durationS > FALSE_START_S)
+    .map(({ normal, figures, isWhole }) => ({ ...normal, figures, isWhole }));
+  const sent = overWholeOuting(withKnownPauses(inEarnest));
   const copies = sent.map((copy) => onClockOf(sent[0], cutAt(copy, trimmedAt)));
   const whole = copies.filter((copy) => copy.isWhole);
   const [lead] = whole;
@@ -130,6 +141,7 @@ export function combineCopies(ranked, edits) {
   const durationS = Math.min(lead.figures.durationS, lead.elapsedS);
   return {
     ...combined,
+    untrimmedS: lead.figures.durationS,
     isDistanceCorrected: chosenDistanceM !== null,
     // The track of a phone that died early is worth drawing, but doesn't measure the outing.
     isTrackPartial:

@@ -5,12 +5,20 @@ import { loadOf, zoneSecondsOf } from './load.js';
 import { sportOf } from './ranking.js';
 import { endingAt } from './spans.js';
 
+/** The best copy, from and to wherever the others carry the outing on. */
+const overOuting = (best, { activeSpans }) => ({
+  ...best,
+  startAt: new Date(Math.min(best.startAt, activeSpans[0]?.[0] ?? Infinity)),
+  endAt: new Date(Math.max(best.endAt, activeSpans.at(-1)?.[1] ?? 0)),
+});
+
 /**
  * Takes the `ranked` copies, the `figures` of their combination, and the entry's `edits`. `basis`
  * is the athlete's `{ zones, weightKg, thresholdPowerW, utcOffsetMin }` when it first arrived.
  */
 export function deriveEntry({ ranked, figures, basis, edits }) {
-  const { source, origin, externalId, startAt, endAt } = endingAt(ranked[0], edits.trimmedAt);
+  const outing = overOuting(ranked[0], figures);
+  const { source, origin, externalId, startAt, endAt } = endingAt(outing, edits.trimmedAt);
   const { utcOffsetMin } = ranked.find((copy) => copy.utcOffsetMin !== null) ?? basis;
   const { bpmSeconds, hasSamples, activeSpans, overlap = null, ...shown } = figures;
   const workout = {

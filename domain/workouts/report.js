@@ -10,19 +10,13 @@ import { withOverlap } from './remainder.js';
 // What is too fast from its first minutes has the wrong sport, not a wrong end.
 const SHORTEST_SUGGESTED_S = 300;
 
-/** The copy whose clock a trim is counted on, or null if there is nothing to trim. */
-export const trimmableAmong = (copies) =>
-  copies.some(({ source, figures }) => source === 'phone' || figures.hasSamples)
-    ? rankCopies(copies, null)[0]
-    : null;
-
 /** `suggestedS` is where the workout seems to have ended before a drive, or null. */
-function trimOf(entry, ranked, drivenFromS) {
-  const untrimmed = trimmableAmong(ranked);
-  if (!untrimmed) return null;
+function trimOf(entry, copies, { drivenFromS, untrimmedS }) {
+  if (!copies.some(({ source, figures }) => source === 'phone' || figures.hasSamples)) return null;
+  const [longest] = rankCopies(copies, null);
   return {
     durationS: withOverlap(entry).durationS,
-    untrimmedS: untrimmed.figures.durationS,
+    untrimmedS: Math.max(longest.figures.durationS, untrimmedS ?? 0),
     suggestedS: drivenFromS !== null && drivenFromS >= SHORTEST_SUGGESTED_S ? drivenFromS : null,
   };
 }
@@ -34,10 +28,10 @@ function describeCopy({ source, origin, sport, startAt, isWhole, figures }) {
 
 /** A ride from before the athlete had a threshold gets its power zones from `thresholdNowW`. */
 export function assembleReport({ entry, copies, detail, laps, thresholdNowW = null }) {
-  const { wattSeconds, drivenFromS, ...drawn } = detail;
+  const { wattSeconds, drivenFromS, untrimmedS, ...drawn } = detail;
   const ranked = rankCopies(copies, entry.trimmedAt);
   const thresholdPowerW = entry.basis.thresholdPowerW ?? thresholdNowW;
-  const trim = trimOf(entry, ranked, drivenFromS);
+  const trim = trimOf(entry, ranked, { drivenFromS, untrimmedS });
   return {
     ...entry,
     ...drawn,

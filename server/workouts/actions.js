@@ -3,7 +3,6 @@ import { problem } from '@passada/domain/fields';
 import { editsOf, retyped, TYPED_FIELDS } from '@passada/domain/workouts/edits';
 import { isPossibleSpeed } from '@passada/domain/workouts/input';
 import { rankCopies } from '@passada/domain/workouts/ranking';
-import { trimmableAmong } from '@passada/domain/workouts/report';
 import { ValidationError } from 'yup';
 
 import { Refusal } from '../core/refusal.js';
@@ -37,15 +36,15 @@ async function retype({ db }, copies, request) {
 }
 
 /** The samples stay whole, so a later trim can move the end back again. */
-async function trimmedAtFor(scope, copies, keptS) {
+async function trimmedAtFor(scope, entry, copies, keptS) {
   if (keptS === null) return null;
-  const untrimmed = trimmableAmong(copies);
-  if (!untrimmed) throw new Refusal(409, 'notARecording');
-  const { durationS } = untrimmed.figures;
-  if (keptS > durationS) {
-    throw new Refusal(400, 'trimTooLate', { values: { end: scope.format.duration(durationS) } });
+  const { trim } = await readWorkout(scope, entry.id);
+  if (trim === null) throw new Refusal(409, 'notARecording');
+  const { untrimmedS } = trim;
+  if (keptS > untrimmedS) {
+    throw new Refusal(400, 'trimTooLate', { values: { end: scope.format.duration(untrimmedS) } });
   }
-  if (keptS === durationS) return null;
+  if (keptS === untrimmedS) return null;
   return new Date(
     await withSamples(scope, trimStored, { ranked: rankCopies(copies, null), keptS }),
   );
@@ -59,7 +58,7 @@ export const editWorkout = (outer, id, request) =>
     const incoming = await retype(scope, copies, request);
     const edited = { ...entry, ...editsOf(request) };
     if (request.keptS !== undefined) {
-      edited.trimmedAt = await trimmedAtFor(scope, copies, request.keptS);
+      edited.trimmedAt = await trimmedAtFor(scope, entry, copies, request.keptS);
     }
     const linked = await refreshEntries(scope, [...copies, ...incoming], { incoming, edited });
 

@@ -37,15 +37,16 @@ function formerIdsOf(group) {
   return own.length ? own : entryIdsOf(group);
 }
 
-/** An entry that parts lives on with its best copy. Gives that copy's group for each id. */
-function heirsAmong(groups) {
+/** An entry that parts lives on with the best copy that its trim leaves. Gives each id's group. */
+function heirsAmong(groups, formerById) {
   const parts = new Map();
   for (const group of groups) {
     for (const id of formerIdsOf(group)) parts.set(id, [...(parts.get(id) ?? []), group]);
   }
   const heirOf = (id, candidates) => {
+    const endAt = formerById.get(id).trimmedAt ?? Infinity;
     const [best] = rankCopies(
-      candidates.flat().filter(({ workoutId }) => workoutId === id),
+      candidates.flat().filter(({ workoutId, startAt }) => workoutId === id && startAt < endAt),
       null,
     );
     return candidates.find((group) => column(group, 'id').includes(best?.id)) ?? candidates[0];
@@ -80,7 +81,7 @@ function editsFrom(group, former, inherited) {
 /** `[{ id, group, ranked, edits, basis }]`, one for each workout. A new one has no `basis` yet. */
 export function workoutsAmong(copies, formerById) {
   const groups = groupsAsCorrected(copies, formerById);
-  const heirs = heirsAmong(groups);
+  const heirs = heirsAmong(groups, formerById);
   return groups.map((group) => {
     const former = formerIdsOf(group).map((id) => formerById.get(id));
     const inherited = former.filter(({ id }) => heirs.get(id) === group);

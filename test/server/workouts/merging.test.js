@@ -72,6 +72,53 @@ describe('a device that dies after 15 minutes of a 2 h ride', () => {
   });
 });
 
+describe('an hour’s run, of which the phone has the first 40 minutes and the watch the last 45', () => {
+  const { points } = northwards([[3600, 3]], 5);
+  const lastPart = points.filter(({ t }) => t >= 900).map((fix) => ({ ...fix, t: fix.t - 900 }));
+  const late = (fields) =>
+    watch(2700, { startAt: after(900), points: lastPart, totals: { distanceM: 8100 }, ...fields });
+
+  test('is the whole hour, and can be trimmed and restored as one', async () => {
+    const { id, startAt } = await athlete.add(run(2400));
+    await athlete.store(late({ heartRate: beating(150, 0, 2700, 5) }));
+    const whole = await athlete.report({ id });
+    expect(whole).toMatchObject({ startAt, durationS: 3600, elapsedS: 3600 });
+    expect(whole).toMatchObject({ zoneSeconds: [0, 0, 2700, 0, 0], trim: { untrimmedS: 3600 } });
+    expect(whole.distanceM).toBeCloseTo(10_800, -2);
+
+    for (const keptS of [3300, 1200, 3600]) {
+      await athlete.edit({ id }, { keptS });
+      expect(await athlete.report({ id })).toMatchObject({
+        startAt,
+        durationS: keptS,
+        elapsedS: keptS,
+        trim: { untrimmedS: 3600 },
+      });
+    }
+  });
+
+  test('trimmed to before the watch began, leaves the watch’s part as a workout', async () => {
+    const { id } = await athlete.add(run(2400));
+    await athlete.store(late());
+    await athlete.edit({ id }, { keptS: 600 });
+    expect(await athlete.entries()).toMatchObject([{ durationS: 2700 }, { id, durationS: 600 }]);
+    await athlete.edit({ id }, { keptS: null });
+    expect(await durations()).toEqual([3600]);
+  });
+
+  test('keeps a pause that only the phone was there for', async () => {
+    await athlete.add({ ...run(2400), pauses: [{ from: 300, to: 420 }] });
+    await athlete.store(late());
+    expect(await athlete.entries()).toMatchObject([{ durationS: 3480, elapsedS: 3600 }]);
+  });
+
+  test('isn’t confused with a whole copy whose clock is a quarter of an hour out', async () => {
+    await athlete.add(run(3600));
+    await athlete.store(watch(3600, { startAt: after(900), points }));
+    expect(await durations()).toEqual([3600]);
+  });
+});
+
 test('one strap fills the other’s dropout, on the entry’s own clock', async () => {
   const { id } = await athlete.add({ ...run(1800), heartRate: beating(140, 0, 600) });
   await athlete.store(watch(1200, { startAt: after(600), heartRate: beating(165, 0, 1200) }));

@@ -47,8 +47,12 @@ function expectWhole(outings, entries) {
     const shown = copies.filter((copy) =>
       counted.some((one) => one.externalId === copy.externalId),
     );
-    const twiceS = total('durationS') - coveredS(shown);
-    expect(twiceS).toBeGreaterThanOrEqual(0);
+    const spans = counted.map((one) => ({
+      startAt: new Date(one.startAt),
+      elapsedS: withOverlap(one).durationS,
+    }));
+    const twiceS = total('durationS') - Math.min(coveredS(spans), coveredS(copies));
+    expect(total('durationS')).toBeGreaterThanOrEqual(coveredS(shown));
     expect(twiceS).toBeLessThan(60);
   }
 }
