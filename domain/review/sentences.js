@@ -5,11 +5,12 @@ import { UNITS } from '../units.js';
 const NOUNS = {
   block: ['steady', 'threshold', 'sweetSpot', 'racePace'],
   repetition: ['fast', 'surge', 'hill'],
+  run: ['run'],
 };
 // Repetitions that differ by less than this share are told by one length.
 const ALIKE = 0.2;
 
-/** What a session's efforts are called: 'block', 'repetition' or 'effort'. */
+/** What a session's efforts are called: 'block', 'repetition', 'run' or 'effort'. */
 export const nounOf = (efforts) =>
   Object.keys(NOUNS).find((noun) => efforts.every(({ kind }) => NOUNS[noun].includes(kind))) ??
   'effort';
@@ -21,15 +22,26 @@ function gapBetween(one, other, measure, { format }) {
   return `${format.count(Math.max(Math.abs(size / one - size / other), 1))}\u00a0s/${symbol}`;
 }
 
+/** A new runner has no pace to hit. What counts is that the runs were run, and gently. */
+function runs({ on, above, planned, time }, t) {
+  const count = on + above;
+  return [
+    t(`review.findings.runs.${count === planned ? 'all' : 'some'}`, { count, planned, time }),
+    ...(above > on ? [t('review.findings.runs.tooHard')] : []),
+  ].join(' ');
+}
+
 function work({ on, above, below, planned, doneS, plannedS }, { t, format }, review) {
   const time = format.roughDuration;
   if (review.verdict === 'partial') {
     return t('review.findings.work.part', { done: time(doneS), planned: time(plannedS) });
   }
+  const noun = nounOf(review.efforts);
+  if (noun === 'run') return runs({ on, above, planned, time: time(doneS) }, t);
   const sides = { on, above, below };
   const only = Object.keys(sides).find((side) => sides[side] === planned);
   if (planned === 1) return t(`review.findings.work.one.${only}`, { time: time(doneS) });
-  const efforts = t(`review.nouns.${nounOf(review.efforts)}`);
+  const efforts = t(`review.nouns.${noun}`);
   if (only)
     return t(`review.findings.work.all.${only}`, { planned, efforts, context: String(planned) });
   return Object.entries(sides)

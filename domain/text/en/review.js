@@ -45,6 +45,7 @@ export default {
       easier: 'easier than planned',
       partial: 'cut short',
       work: '{{on}} of {{planned}} on target',
+      work_run: '{{on}} of {{planned}} runs as planned',
       keptEasy: 'kept easy',
       veryEasy: 'kept very easy',
       notEasy: 'too hard for an easy day',
@@ -52,9 +53,17 @@ export default {
       noEfforts: 'without the efforts',
       raced: 'race finished',
     },
-    nouns: { block: 'blocks', repetition: 'repetitions', effort: 'efforts' },
+    nouns: { block: 'blocks', repetition: 'repetitions', run: 'runs', effort: 'efforts' },
     findings: {
       work,
+      runs: {
+        all_one: 'You ran {{time}} in one go.',
+        all_other: 'You did every run: {{count}} of {{planned}}.',
+        some_zero: 'The running doesn’t stand out from the walking in it.',
+        some_one: 'You did {{count}} of the {{planned}} runs.',
+        some_other: 'You did {{count}} of the {{planned}} runs.',
+        tooHard: 'The running was harder than it needs to be.',
+      },
       keptEasy: 'You kept it easy, just as the day asked.',
       keptEasy_heart:
         'You kept it easy: your heart rate stayed in or near zone {{zone}} for {{share}} of it.',

@@ -45,6 +45,7 @@ export default {
       easier: 'mais leve que o planejado',
       partial: 'encerrado mais cedo',
       work: '{{on}} de {{planned}} no alvo',
+      work_run: '{{on}} de {{planned}} corridas como planejado',
       keptEasy: 'leve na medida',
       veryEasy: 'bem leve',
       notEasy: 'forte demais para um dia leve',
@@ -52,9 +53,17 @@ export default {
       noEfforts: 'sem os trechos fortes',
       raced: 'prova concluída',
     },
-    nouns: { block: 'blocos', repetition: 'tiros', effort: 'trechos' },
+    nouns: { block: 'blocos', repetition: 'tiros', run: 'corridas', effort: 'trechos' },
     findings: {
       work,
+      runs: {
+        all_one: 'Você correu {{time}} de uma vez.',
+        all_other: 'Você fez todas as corridas: {{count}} de {{planned}}.',
+        some_zero: 'A corrida não se distingue da caminhada neste treino.',
+        some_one: 'Você fez {{count}} das {{planned}} corridas.',
+        some_other: 'Você fez {{count}} das {{planned}} corridas.',
+        tooHard: 'A corrida foi mais forte do que precisa ser.',
+      },
       keptEasy: 'Você foi leve, como o dia pedia.',
       keptEasy_heart:
         'Você foi leve: os batimentos ficaram na zona {{zone}}, ou perto dela, em {{share}} do treino.',

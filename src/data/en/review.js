@@ -12,6 +12,14 @@ export default {
     done: 'Done',
     number: 'No.',
     targetColumn: 'Target',
-    sides: { on: 'On target', above: 'Above', below: 'Under' },
+    targetColumn_run: 'Result',
+    sides: {
+      on: 'On target',
+      above: 'Above',
+      below: 'Under',
+      on_run: 'Done',
+      above_run: 'Too hard',
+      below_run: 'Gentle',
+    },
   },
 };

@@ -11,6 +11,14 @@ export default {
     done: 'Feito',
     number: 'Nº',
     targetColumn: 'Alvo',
-    sides: { on: 'No alvo', above: 'Acima', below: 'Abaixo' },
+    targetColumn_run: 'Resultado',
+    sides: {
+      on: 'No alvo',
+      above: 'Acima',
+      below: 'Abaixo',
+      on_run: 'Feita',
+      above_run: 'Forte',
+      below_run: 'Leve',
+    },
   },
 };

@@ -113,6 +113,16 @@ test('a new runner who runs through the walks has gone harder, not stopped early
   expect(review).toMatchObject({ verdict: 'harder', findings: [{ code: 'noRests' }] });
 });
 
+test.each([
+  [2, 'You did every run: 5 of 5.', /, 5 of 5 runs as planned\.$/],
+  [9, 'You ran 30 min in one go.', /, as planned\.$/],
+])('a new runner on stage %i hears of runs, not of targets', (stage, sentence, line) => {
+  const session = sessionOf('run', 'runWalk', stage, UNKNOWN_PACES);
+  const review = reviewRecording(tidy(session), session);
+  expect(sentenceOf(review.findings[0], wordsIn('en'), review)).toBe(sentence);
+  expect(verdictLine({ review, workout: { distanceM: 3500 } }, wordsIn('en'))).toMatch(line);
+});
+
 test('an easy run that wasn’t says so', () => {
   const review = reviewRecording(tidy(easyRun, 'tooHard'), easyRun);
   expect(review).toMatchObject({ verdict: 'harder', findings: [{ code: 'notEasy', by: 'heart' }] });

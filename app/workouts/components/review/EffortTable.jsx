@@ -12,6 +12,7 @@ export default function EffortTable({ efforts, sport }) {
     (measure) => efforts.some((effort) => effort[FIELDS[measure]]),
   );
   const isJudged = efforts[0].isOnTarget !== null;
+  const context = nounOf(efforts);
 
   const columns = [
     { heading: t('reviewCards.number'), share: 0.5 },
@@ -19,7 +20,7 @@ export default function EffortTable({ efforts, sport }) {
       heading: format.parts[measure](1).unit || t('workouts.figures.time'),
       share: measure === 'heartRate' ? 0.85 : 1.15,
     })),
-    ...(isJudged ? [{ heading: t('reviewCards.targetColumn'), share: 1.5 }] : []),
+    ...(isJudged ? [{ heading: t('reviewCards.targetColumn', { context }), share: 1.5 }] : []),
   ];
 
   function figureOf(effort, measure) {
@@ -28,7 +29,7 @@ export default function EffortTable({ efforts, sport }) {
     return { text: value ? format.parts[measure](value).value : '–', variant };
   }
   const outcomeOf = ({ side }) => ({
-    text: t(`reviewCards.sides.${side ?? 'on'}`),
+    text: t(`reviewCards.sides.${side ?? 'on'}`, { context }),
     tone: side === null ? 'good' : 'decision',
     variant: 'label',
   });
@@ -38,5 +39,5 @@ export default function EffortTable({ efforts, sport }) {
     ...(isJudged ? [outcomeOf(effort)] : []),
   ]);
 
-  return <Table label={t(`review.nouns.${nounOf(efforts)}`)} columns={columns} rows={rows} />;
+  return <Table label={t(`review.nouns.${context}`)} columns={columns} rows={rows} />;
 }
