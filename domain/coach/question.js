@@ -70,6 +70,9 @@ const among = (table, words) => Object.keys(table).filter((key) => mentions(word
 /** The spec's type of the session that plain words name, such as "my long run"; or null. */
 export const sessionTypeIn = (words) => among(SESSION_TYPES, words)[0] ?? null;
 
+/** The sports that plain words name, such as "bike" or "caminhada". */
+export const sportsIn = (words) => among(SPORTS, words);
+
 /** A night belongs to the morning after, and "how did I sleep yesterday?" means last night. */
 function morningsAfter(dates, { words, readings, today }) {
   const isOfNights = readings.some((kind) => OVERNIGHT_KINDS.includes(kind));
@@ -96,7 +99,7 @@ function partsOf(text, today, before) {
   const { dates, periods } = timesIn(words, today, isPast);
   const what = { readings, topics, isPast, type: sessionTypeIn(words) };
   const when = { dates: morningsAfter(dates, { words, readings, today }), periods };
-  const sport = among(SPORTS, words)[0] ?? null;
+  const sport = sportsIn(words)[0] ?? null;
 
   if (before === null || !mentions(words, FOLLOWS_ON)) return { what, when, sport };
   return {

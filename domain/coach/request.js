@@ -2,7 +2,7 @@
 import { addDays, daysBetween, isPlainDate, weekStartOf } from '../calendar.js';
 import { datesIn, periodsIn } from './dates.js';
 import { plainWords } from './phrases.js';
-import { sessionTypeIn } from './question.js';
+import { sessionTypeIn, sportsIn } from './question.js';
 
 /** `{ from, to }`. Words that name no day stay as they are, for the planner's rules to refuse. */
 function spanNamed(text, { today, days }, earliest) {
@@ -33,6 +33,14 @@ function withEndInPlace(heard, message, today) {
   return isEnd ? { ...heard, date: null, toDate: heard.date } : heard;
 }
 
+/** The sport as the model put it, else the one that the athlete named and the day doesn't have. */
+function sportWanted(heard, message, sessions) {
+  const isNew = (sport) => !sessions.some((session) => session.sport === sport);
+  const [said] = sportsIn(plainWords(heard.sport ?? ''));
+  const named = sportsIn(plainWords(message)).filter(isNew);
+  return said ?? heard.sport ?? (named.length === 1 ? named[0] : null);
+}
+
 /** `calendar` is `{ today, days }`, with the planned days that are still to do. */
 export function requestOf(call, calendar, message = '') {
   const { today, days } = calendar;
@@ -42,6 +50,7 @@ export function requestOf(call, calendar, message = '') {
   const last = heard.toDate
     ? spanNamed(heard.toDate, calendar, earliestEnd(heard, date, today))
     : null;
+  const day = days.find((one) => one.date === date) ?? { durationMin: 0, sessions: [] };
   // Skipping several days is being away.
   const kind = heard.kind === 'skip' && last !== null && last.to > date ? 'away' : heard.kind;
 
@@ -58,20 +67,19 @@ export function requestOf(call, calendar, message = '') {
     }
     case 'ill':
       return { kind, days: heard.days || (last && daysBetween(today, last.to) + 1) };
-    case 'lessTime': {
-      const plannedMin = days.find((day) => day.date === date)?.durationMin ?? 0;
+    case 'lessTime':
       return {
         kind,
         date,
-        minutes: minutesLess ? Math.max(0, plannedMin - minutesLess) : heard.minutes,
+        minutes: minutesLess ? Math.max(0, day.durationMin - minutesLess) : heard.minutes,
       };
-    }
     case 'easier':
     case 'harder':
       return { kind, date: first !== null && first.from === first.to ? date : null };
     case 'skip':
+      return { kind, date };
     case 'swapSport':
-      return { kind, date, sport: heard.sport };
+      return { kind, date, sport: sportWanted(heard, message, day.sessions) };
     default:
       return { ...heard, date: null, toDate: null };
   }

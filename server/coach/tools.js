@@ -52,7 +52,7 @@ const TOOLS = {
   propose_change: {
     description:
       'Proposes the change of plan that the athlete wants. date and toDate are their own words, such as "tomorrow", "next Monday" or "long run". ' +
-      'move and away take both. lessTime takes the minutes that they have, or minutesLess. ill may take days. ' +
+      'move and away take both. lessTime takes the minutes that they have, or minutesLess. swapSport takes the new sport: run, walk or cycle. ill may take days. ' +
       'pain takes place and a level of 0 to 10, so ask if they gave none. back ends an illness, pain or trip.',
     inputs: proposalRequestSchema.omit(['weekday']).shape({
       // A move makes two days trade places, and models often call it that.
@@ -61,6 +61,7 @@ const TOOLS = {
         .transform((kind) => (kind === 'swap' ? 'move' : kind)),
       date: optional(textField(60)),
       toDate: optional(textField(60)),
+      sport: optional(textField(60)),
       minutes: optional(integerField(0, 1440, 'minutes')),
       days: optional(integerField(0, 365)),
       minutesLess: optional(integerField(0, 1440, 'minutes')),

@@ -4,8 +4,8 @@ import { requestOf } from '@passada/domain/coach/request';
 const calendar = {
   today: '2027-01-06',
   days: [
-    { date: '2027-01-07', durationMin: 50, sessions: [{ type: 'interval' }] },
-    { date: '2027-01-09', durationMin: 80, sessions: [{ type: 'long' }] },
+    { date: '2027-01-07', durationMin: 50, sessions: [{ type: 'interval', sport: 'run' }] },
+    { date: '2027-01-09', durationMin: 80, sessions: [{ type: 'long', sport: 'run' }] },
   ],
 };
 const span = (date, toDate) => ({ date: `2027-01-${date}`, toDate: `2027-01-${toDate}` });
@@ -51,4 +51,16 @@ test.each([
   ['Viajo sexta, até amanhã!', 'sexta', span('08', '08')],
 ])('a trip with one day named: %s', (message, date, days) => {
   expect(requestOf({ kind: 'away', date }, calendar, message)).toEqual({ kind: 'away', ...days });
+});
+
+test.each([
+  ['cycle', 'Something else tomorrow', 'cycle'],
+  ['bike', 'Something else tomorrow', 'cycle'],
+  ['Caminhada', 'Outra coisa amanhã', 'walk'],
+  [null, 'Swap tomorrow’s run for a ride', 'cycle'],
+  [null, 'A walk or a ride tomorrow?', null],
+  ['swim', 'I rode today, so a swim tomorrow', 'swim'],
+])('another sport, heard as %s in “%s”', (sport, message, wanted) => {
+  const request = requestOf({ kind: 'swapSport', date: 'tomorrow', sport }, calendar, message);
+  expect(request).toEqual({ kind: 'swapSport', date: '2027-01-07', sport: wanted });
 });
