@@ -73,6 +73,13 @@ test('a duathlon is run, ride and run, each with its own distance', async () => 
   ]);
 });
 
+test('a duathlete’s outlook speaks of the long run and of the long ride', async () => {
+  const athlete = await server.newAthlete({ sport: 'duathlon' });
+  const race = { date: '2027-05-02', legsM: [5000, 20_000, 2500] };
+  const { text } = (await athlete.put('/v1/race', race)).body.outlook;
+  expect(text.match(/long (run|ride)/g).sort()).toEqual(['long ride', 'long run']);
+});
+
 test('a race in this week is proposed, not imposed, and Reject takes it back', async () => {
   const athlete = await runnerWithPlan(server, MONDAY);
   await setRace(athlete, '2027-01-10', 5000);

@@ -1,7 +1,7 @@
 // Turns each sport's minutes and the hard doses into the sessions of each weekday.
 import { sum } from '../../numbers.js';
 import { shortestOf } from '../days.js';
-import { mostMinutesOn } from '../season/raceWeeks.js';
+import { mostMinutesOn, raceSizeOf } from '../season/raceWeeks.js';
 import { doseOf, DRILLS } from '../sessions/doses.js';
 import { runWalkOf } from '../sessions/lighter.js';
 import { buildSession, leastMinutesFor, workMinutesOf } from '../sessions/session.js';
@@ -22,13 +22,14 @@ export const unitOf = (budgets) =>
 
 const isOnLadder = (sport, { progress }) => sport === 'run' && progress.stage !== null;
 
-/** A duathlete runs off the long ride, and at the peak before it too, if running has the minutes. */
+/** A duathlete runs off the long ride, and in a rehearsal before it too, if running has the minutes. */
 function runsBesideTheBike(slots, budgets, { season, size, calendar }) {
   const run = budgets.find(({ sport }) => sport === 'run');
   if (!run || slots[0]?.sport !== 'cycle' || isOnLadder('run', season)) return [];
   if (size.easyBecause !== null || season.weeksLeft === 0) return [];
   const { weekday } = slots[0];
-  const isRehearsal = season.block === 'peak' && season.weeksLeft % 2 === 1;
+  const isRehearsal =
+    season.race !== null && raceSizeOf(season.race).rehearsalAt.includes(season.weeksLeft);
   const runs = slots.filter(({ sport }) => sport === 'run').length;
   // Beside only this short run, the long session's share would cut the week's one real run.
   if (runs < 2) return [];

@@ -184,7 +184,7 @@ export function outlookOf(situation) {
         THRESHOLDS.history.chronicWeeks,
       ).longestMin,
     );
-  const [weakest] = sports
+  const [weakest, otherSport = null] = sports
     .map((sport) => ({
       sport,
       peakLongMin: Math.max(longestTrained(sport), longestOf(ahead, sport)),
@@ -198,6 +198,7 @@ export function outlookOf(situation) {
     !isReady && limits.some(({ code }) => code === 'weeklyTime' || code === 'dayTime');
   return {
     ...weakest,
+    otherSport,
     verdict: isReady ? 'ready' : isTight ? 'tight' : 'tooShort',
     isHeldByTime,
     alternatives: isReady

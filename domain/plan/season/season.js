@@ -45,7 +45,7 @@ export function placeWithNoRace({ profile, plan, start }, weekStart, progress) {
   const blockOn = (date) => Math.floor(weeksTo(date) / every);
   const freshStarts = racesOf(plan)
     .filter(({ date }) => date < weekStart)
-    .map(({ date }) => addDays(date, THRESHOLDS.race.oneHardDayForDays))
+    .map(({ date }) => addDays(date, THRESHOLDS.race.enduranceForDays))
     .concat(progress.ladderEndedOn ?? []);
   const turn = blockOn(weekStart) - Math.max(0, ...freshStarts.map(blockOn));
   const emphasis = EMPHASES[turn < 0 || isAllEasy(profile, progress) ? 0 : turn % EMPHASES.length];

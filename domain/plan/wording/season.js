@@ -25,9 +25,10 @@ function goalTextOf({ goalS }, prediction, words) {
 }
 
 export function wordOutlook(outlook, { race, prediction }, words) {
-  const { verdict, isHeldByTime, alternatives, breakCost, keySessions } = outlook;
+  const { verdict, otherSport, isHeldByTime, alternatives, breakCost, keySessions } = outlook;
   const sentences = [
     say(`outlook.${verdict}`, outlook, words),
+    otherSport !== null && say('outlook.otherSport', otherSport, words),
     isHeldByTime && words.t('plan.outlook.limited'),
     alternatives.date !== null && say('outlook.laterDate', alternatives, words),
     alternatives.distanceM !== null && say('outlook.shorter', alternatives, words),

@@ -117,6 +117,8 @@ const plan = {
       'It will be tight. Growing safely, your long {{sport.session}} reaches {{peakLongMin}}, and this race calls for {{neededLongMin}}. Start gently, and put finishing before the time.',
     tooShort:
       'There isn’t enough time to get there safely. Your long {{sport.session}} would reach {{peakLongMin}}, and this race calls for {{neededLongMin}}.',
+    otherSport:
+      'Your long {{sport.session}} reaches {{peakLongMin}}, where the race calls for {{neededLongMin}}.',
     limited: 'The time limits that you set also hold you back.',
     laterDate: 'A race from {{date}} on would leave enough time.',
     shorter: 'On this date you could be ready for {{distanceM}}.',

@@ -118,6 +118,8 @@ const plan = {
       'Vai ser apertado. Crescendo com segurança, sua {{sport.session}} longa chega a {{peakLongMin}}, e esta prova pede {{neededLongMin}}. Comece devagar e ponha a chegada à frente do tempo.',
     tooShort:
       'Não há tempo para chegar lá com segurança. Sua {{sport.session}} longa chegaria a {{peakLongMin}}, e esta prova pede {{neededLongMin}}.',
+    otherSport:
+      'Sua {{sport.session}} longa chega a {{peakLongMin}}, e a prova pede {{neededLongMin}}.',
     limited: 'Os limites de tempo que você definiu também seguram a evolução.',
     laterDate: 'Uma prova a partir de {{date}} deixaria tempo suficiente.',
     shorter: 'Nesta data, daria para se preparar para {{distanceM}}.',

@@ -64,6 +64,12 @@ const halfMarathoner = (habits) => [
   ],
 ];
 
+function duathlete(habits) {
+  const days = fullWeeksOf(STORIES.duathlete(habits)).weeks.flatMap((week) => week.days);
+  const isRehearsal = ({ sessions }) => `${sessions.map(({ sport }) => sport)}` === 'run,cycle,run';
+  return [['run-ride-run rehearsals', days.filter(isRehearsal).length, { atLeast: 2, atMost: 3 }]];
+}
+
 const unbrokenIn = (days) =>
   Math.max(
     ...enduranceIn(days).flatMap(({ kind, steps, durationMin }) =>
@@ -129,6 +135,7 @@ export const TARGETS = {
   Marathoner: marathoner,
   'First marathon': firstMarathoner,
   'Half marathon': halfMarathoner,
+  Duathlete: duathlete,
   'New runner': newRunner,
   'Always missing Wednesday': alwaysMissingADay,
   Flu: flu,
