@@ -22,9 +22,9 @@ function fuelOf(session, { t }) {
   return t(session.durationMin > moreFuelFromMin ? 'plan.fuel.more' : 'plan.fuel.some');
 }
 
-/** The range of the steps that give a session its zone. A progression's begins a zone lower. */
-function mainTargetOf({ steps, zone, kind }) {
-  const isMain = (step) => step.zone === zone || (kind === 'progression' && step.zone === zone - 1);
+/** The range of all of a hard session's work, or of the steps that give an easy one its zone. */
+function mainTargetOf({ steps, zone }) {
+  const isMain = (step) => (zone > 2 ? step.zone > 2 : step.zone === zone);
   const targets = steps.flatMap((step) => (isMain(step) && step.target) || []);
   if (!targets.length) return null;
   return { ...targets[0], high: Math.max(...targets.map(({ high }) => high)) };
