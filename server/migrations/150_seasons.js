@@ -150,6 +150,7 @@ async function raceFrom(db, { userId, race }, weeks) {
     .orderBy('startAt');
   const situation = situationOf({
     today,
+    time: '00:00',
     profile,
     workouts,
     plan: { weeks: [], absences: [], race: null, pastRaces: [] },

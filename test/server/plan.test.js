@@ -43,7 +43,7 @@ describe('the first week', () => {
     const athlete = await server.newAthlete();
     const { week } = (await athlete.post('/v1/plan')).body;
     expect(week.days.slice(0, 3)).toMatchObject(
-      Array(3).fill({ status: 'before', sessions: [], reason: 'Before your plan began.' }),
+      Array(3).fill({ status: 'before', sessions: [], reason: 'Before the start of your plan.' }),
     );
     expect(outline(week).slice(3)).toEqual(['easy 30', 'rest 0', 'easy 30', 'rest 0']);
 
@@ -71,6 +71,30 @@ describe('the first week', () => {
     await approve(athlete, proposals[0]);
     goTo('2027-01-11');
     expect(await planOf(athlete)).toMatchObject({ week: { kind: 'first' }, offers: [] });
+  });
+
+  test('made late in the evening begins the next day, with nothing missed or lost', async () => {
+    goTo(MONDAY, '22:30');
+    const athlete = await server.newAthlete();
+    const { week } = (await athlete.post('/v1/plan')).body;
+    expect(week.days[0]).toMatchObject({ status: 'before', sessions: [] });
+
+    await doAsPlanned(server, athlete, week.days.slice(1));
+    const plan = await planOf(athlete);
+    expect(statuses(plan.week)).not.toContain('missed');
+    expect(plan.proposals[0].figures.plannedMin).toBeGreaterThanOrEqual(90);
+  });
+
+  test('made late on a training Sunday begins on Monday, answered or not', async () => {
+    goTo('2027-01-10', '22:30');
+    const athlete = await server.newAthlete({ daysPerWeek: 3, weekdays: [1, 3, 6] });
+    await syncHabit(athlete, { until: '2027-01-10' });
+    const { week, proposals } = (await athlete.post('/v1/plan')).body;
+    expect(statuses(week)).toEqual(Array(7).fill('before'));
+    expect(proposals).toMatchObject([{ weekStart: '2027-01-11', advice: { code: 'approve' } }]);
+
+    goTo('2027-01-11');
+    expect((await planOf(athlete)).week.plannedMin).toBe(proposals[0].figures.plannedMin);
   });
 
   test('is gentler, and goes by feel, after a recent injury', async () => {

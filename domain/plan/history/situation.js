@@ -62,8 +62,8 @@ function historyOf({ workouts, today, firstWorkoutOn, plan, poorNights, sports, 
 }
 
 /**
- * `records` is `{ profile, today, plan, workouts, firstWorkoutOn, fitness, poorNights }`, with the
- * recent workouts oldest first, each with its `review` if it has one. A situation adds:
+ * `records` is `{ profile, today, time, plan, workouts, firstWorkoutOn, fitness, poorNights }`, with
+ * the recent workouts oldest first, each with its `review` if it has one. A situation adds:
  *   sports, race        the sports that are trained, and the race to come or null
  *   current, pastDays   this week in force or null, and the days of the last five, all matched
  *   start, history      how the plan in this sport began or null, and what the athlete has done

@@ -1,7 +1,8 @@
 // Cuts a plan's first week down to the days from its first.
-import { weekdayOf } from '../../calendar.js';
+import { addDays, weekdayOf } from '../../calendar.js';
 import { dayOf, durationOf, holds, isKey, isTraining } from '../days.js';
 import { startOf } from '../season/progress.js';
+import { THRESHOLDS } from '../thresholds.js';
 import { dayLimitOf, withDays } from '../week.js';
 
 const SUNDAY = 6;
@@ -25,8 +26,19 @@ function startingPromptly(week, firstDay, { profile, history }) {
   });
 }
 
+/** A plan that is made late in the evening must not begin with a missed session. */
+const isTooLateFor = ({ date, sessions }, { start, today, time, workouts }) =>
+  start === null &&
+  date === today &&
+  time >= THRESHOLDS.starter.tooLateFrom &&
+  sessions.length > 0 &&
+  !workouts.some((one) => one.date === today && one.sport === sessions[0].sport);
+
 export function fromFirstDay(situation, whole, beginsOn, basis) {
   const pattern = startingPromptly(whole, weekdayOf(beginsOn), situation);
+  if (isTooLateFor(pattern[weekdayOf(beginsOn)], situation)) {
+    return fromFirstDay(situation, whole, addDays(beginsOn, 1), basis);
+  }
   const days = pattern.map((day) =>
     day.date < beginsOn ? dayOf(day.date, [], { code: 'before' }) : day,
   );

@@ -112,7 +112,7 @@ export default {
     sleepSign: 'You slept {{sign.value}}, against your normal of {{sign.normal}}.',
   },
   dayReasons: {
-    before: 'Before your plan began.',
+    before: 'Before the start of your plan.',
     rest: 'A day off. A gentle stroll is fine.',
     restAfterTraining: 'Lets {{weekday}}’s training sink in.',
     restBeforeHard: 'Fresh legs for {{weekday}}’s hard session.',

@@ -36,10 +36,11 @@ export function createAccount(answers, firstDay) {
   const since = (from) => workouts.slice(workouts.findLastIndex(({ date }) => date < from) + 1);
 
   function situationAt(instant) {
-    const today = wallClockIn(profile.timeZone, instant).date;
+    const { date: today, time } = wallClockIn(profile.timeZone, instant);
     return situationOf({
       profile,
       today,
+      time,
       plan,
       poorNights,
       firstWorkoutOn: workouts[0]?.date ?? null,

@@ -132,6 +132,7 @@ export function inventAthlete(seed, weeks) {
       recentLongestMin: recentWeeklyMin && chance(0.7) ? between(0, recentWeeklyMin) : null,
     },
     race: chance(0.4) ? raceWithin(7 * weeks, firstDay, sport, dice) : null,
+    joinsAt: seed % 4 ? '00:00' : '22:00',
     time: pick(['00:30', '06:00', '12:00', '23:30']),
     completion: pick([1, 1, 1, 0.9, 0.7, 0.4]),
     hasStrap: chance(0.6),

@@ -99,7 +99,7 @@ export function liveSeason(athlete, openAccount = createAccount) {
 
   athlete.prepare?.(account, firstDay);
   if (race) setRace(firstDay, race);
-  ask(account.at(firstDay, '00:00'), { kind: 'first' });
+  ask(account.at(firstDay, athlete.joinsAt ?? '00:00'), { kind: 'first' });
   const end = addDays(weekStartOf(firstDay), 7 * weeks);
   let proposedOn = null;
   for (let date = firstDay; date < end; date = addDays(date, 1)) {
