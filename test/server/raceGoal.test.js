@@ -1,6 +1,7 @@
 // The race goal: its outlook, and how it holds in weeks that were never approved.
 import { serverForTests } from '../support/serverForTests.js';
 import {
+  addWorkout,
   approve,
   ask,
   doAsPlanned,
@@ -71,6 +72,16 @@ test('a duathlon is run, ride and run, each with its own distance', async () => 
     'cycle 20000',
     'run 2500',
   ]);
+});
+
+test('race week’s minutes done leave out the race, as its minutes planned do', async () => {
+  const athlete = await server.newAthlete();
+  await setRace(athlete, '2027-01-10', 10_000);
+  await athlete.post('/v1/plan');
+  server.clock.set(localTime('2027-01-10', '12:00'));
+  await addWorkout(athlete, '2027-01-06', 30);
+  await addWorkout(athlete, '2027-01-10', 62, { distanceM: 10_000 });
+  expect((await planOf(athlete)).week.doneMin).toBe(30);
 });
 
 test('a duathlete’s outlook speaks of the long run and of the long ride', async () => {

@@ -9,6 +9,7 @@ import {
   isStrength,
   isTraining,
   plannedIn,
+  sessionsOf,
   trainingOf,
 } from '../days.js';
 import { reasonNow } from '../reasons/days.js';
@@ -116,10 +117,16 @@ const wordFigures = ({ figures }, words) =>
     })),
   };
 
-/** Planned against done, over the days since the plan began. Distance is for a week of one sport. */
+/**
+ * Training planned against done, since the plan began: strength and race day are on neither side.
+ * Distance is for a week of one sport.
+ */
 export function totalsOf({ days, workouts, beginsOn }) {
   const inForce = days.filter(({ isBefore }) => !isBefore);
-  const done = workouts.filter(({ date, sport }) => date >= beginsOn && sport !== 'strength');
+  const racedIds = sessionsOf(days, (one) => isRace(one) && one.done).map(({ done }) => done.id);
+  const done = workouts.filter(
+    ({ id, date, sport }) => date >= beginsOn && sport !== 'strength' && !racedIds.includes(id),
+  );
   const training = trainingOf(inForce);
   const sports = [...new Set(training.map(({ sport }) => sport))];
   return {

@@ -1,6 +1,5 @@
 // Lays the workouts that are still on the phone over a plan that the server made without them.
-import { matchWeek } from '@passada/domain/plan';
-import { sum } from '@passada/domain/numbers';
+import { matchWeek, totalsOf } from '@passada/domain/plan';
 import { loadOf, zoneSecondsOf } from '@passada/domain/workouts/load';
 
 /** Each stays with the session that the server gave it. */
@@ -38,12 +37,13 @@ function weekWith(week, queued, today) {
   if (!added.length) return week;
 
   const matched = matchWeek({ ...week, beginsOn: week.weekStart }, [...stored, ...added], today);
-  const endurance = added.filter(({ sport }) => sport !== 'strength');
+  const more = totalsOf({ ...matched, workouts: added });
   return {
     ...week,
     days: week.days.map((day, index) => dayWith(day, matched.days[index])),
-    doneMin: week.doneMin + Math.round(sum(endurance, ({ durationS }) => durationS) / 60),
-    doneLoad: week.doneLoad + sum(endurance, ({ load }) => load),
+    doneMin: week.doneMin + more.doneMin,
+    doneLoad: week.doneLoad + more.doneLoad,
+    doneDistanceM: (week.doneDistanceM ?? 0) + more.doneDistanceM,
   };
 }
 

@@ -54,6 +54,7 @@ test.each([
 
 const outcomesIn = ({ week }) => ({
   doneMin: week.doneMin,
+  doneDistanceM: week.doneDistanceM,
   doneLoad: Math.round(week.doneLoad),
   days: week.days.map(({ status, isOpen, sessions, extras }) => [
     ...[status, isOpen, extras.length],
