@@ -41,13 +41,16 @@ function Summary({ day, tone }) {
 }
 
 function ToDoToday({ day, goesByFeel }) {
-  const { t } = useText();
+  const { t, format } = useText();
   // A duathlon's legs are started together.
   const sessions = day.sessions.some(isRace) ? day.sessions.slice(0, 1) : day.sessions;
   return sessions.map(
     (session, index) =>
       session.status === 'planned' && (
         <Stack key={index} gap="sm">
+          {sessions.length > 1 && (
+            <Text variant="label">{`${session.title} · ${format.minutes(session.durationMin)}`}</Text>
+          )}
           {goesByFeel && session.zone > EASY_ZONE && !isRace(session) && (
             <Text variant="caption" tone={`zone${session.zone}`}>
               {t(`zones.talkTest.${session.zone}`)}
