@@ -4,7 +4,7 @@ import { combineCopies } from './combine.js';
 import { NO_CORRECTIONS, NO_EDITS } from './edits.js';
 import { deriveEntry } from './entry.js';
 import { powerZoneSecondsOf } from './load.js';
-import { rankCopies } from './ranking.js';
+import { rankCopies, WHOLE_SHARE } from './ranking.js';
 import { withOverlap } from './remainder.js';
 
 // What is too fast from its first minutes has the wrong sport, not a wrong end.
@@ -21,8 +21,10 @@ function trimOf(entry, copies, { drivenFromS, untrimmedS }) {
   };
 }
 
-function describeCopy({ source, origin, sport, startAt, isWhole, figures }) {
-  const { durationS, distanceM, avgHr } = figures;
+function describeCopy(copy, entry) {
+  const { source, origin, sport, startAt } = copy;
+  const { durationS, distanceM, avgHr } = copy.figures;
+  const isWhole = copy.isWhole && durationS >= WHOLE_SHARE * withOverlap(entry).durationS;
   return { source, origin, sport, startAt, isWhole, durationS, distanceM, avgHr };
 }
 
@@ -36,7 +38,7 @@ export function assembleReport({ entry, copies, detail, laps, thresholdNowW = nu
     ...entry,
     ...drawn,
     laps,
-    copies: ranked.map(describeCopy),
+    copies: ranked.map((copy) => describeCopy(copy, entry)),
     thresholdPowerW: wattSeconds && thresholdPowerW,
     powerZoneSeconds: powerZoneSecondsOf({ ...withOverlap(entry), wattSeconds }, thresholdPowerW),
     trim,

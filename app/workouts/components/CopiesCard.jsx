@@ -14,7 +14,7 @@ export default function CopiesCard({ workout }) {
     <List title={t('workouts.copies.title', { total: copies.length })}>
       {copies.map((copy, index) => (
         <ListRow key={index} {...describeCopy(copy, workout, words)}>
-          {index === 0 && <Chip tone="action" label={t('workouts.copies.shown')} />}
+          {index === 0 && copy.isWhole && <Chip tone="action" label={t('workouts.copies.shown')} />}
           {!copy.isWhole && <Chip label={t('workouts.copies.partial')} />}
         </ListRow>
       ))}

@@ -85,6 +85,7 @@ describe('an hour’s run, of which the phone has the first 40 minutes and the w
     expect(whole).toMatchObject({ startAt, durationS: 3600, elapsedS: 3600 });
     expect(whole).toMatchObject({ zoneSeconds: [0, 0, 2700, 0, 0], trim: { untrimmedS: 3600 } });
     expect(whole.distanceM).toBeCloseTo(10_800, -2);
+    expect(whole.copies).toMatchObject([{ isWhole: false }, { isWhole: false }]);
 
     for (const keptS of [3300, 1200, 3600]) {
       await athlete.edit({ id }, { keptS });
