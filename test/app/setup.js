@@ -18,3 +18,5 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
   UrlTile: 'UrlTile',
 }));
+// An icon would otherwise load its font, and draw itself again outside `act`.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
