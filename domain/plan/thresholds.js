@@ -126,6 +126,7 @@ export const THRESHOLDS = {
     runsToMoveOn: 2,
     hardEffort: 8,
     hardRunsToRepeat: 2,
+    byFeelDays: 28,
   },
   gentleStart: { weeks: 4, firstShare: 0.8 },
   goals: {

@@ -26,6 +26,13 @@ export function unbrokenMinOf({ days, progress }) {
 export const hasNoNextGoal = ({ goal }, { ladderEndedOn }) =>
   ladderEndedOn !== null && (goal ?? 'startRunning') === 'startRunning';
 
+/** Until their runs have replaced their run-walks, a new runner's paces would be a walk's too. */
+export const hasNoPacesYet = (profile, progress, weekStart) =>
+  progress.stage !== null ||
+  hasNoNextGoal(profile, progress) ||
+  (progress.ladderEndedOn !== null &&
+    weekStart < addDays(progress.ladderEndedOn, RULES.byFeelDays));
+
 const stageOfRun = (minutes) =>
   Math.max(0, STAGES_MIN.filter((each) => each <= minutes).length - 1);
 

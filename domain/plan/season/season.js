@@ -2,7 +2,7 @@
 import { addDays, daysBetween, weekStartOf } from '../../calendar.js';
 import { approvedWeek, racesOf } from '../inForce/weekInForce.js';
 import { THRESHOLDS } from '../thresholds.js';
-import { hasNoNextGoal } from './newRunner.js';
+import { hasNoNextGoal, hasNoPacesYet } from './newRunner.js';
 import { progressFor } from './progress.js';
 import { raceSessionsOf } from './race.js';
 import { raceSizeOf, raceWeekOf, weeksLeftTo } from './raceWeeks.js';
@@ -66,6 +66,7 @@ function followsLightWeek({ plan, current }, weekStart) {
  *   isLighterDue             whether it is a fourth week
  *   isAllEasy                for a walker or a new runner, who has no hard days
  *   isGentle, goesByFeel     for someone with a recent injury or a condition
+ *   hasNoPaces               for a new runner
  *   progress
  */
 export function seasonAt(situation, weekStart) {
@@ -100,6 +101,7 @@ export function seasonAt(situation, weekStart) {
     isAllEasy: isAllEasy(profile, progress),
     isGentle,
     goesByFeel: isGentle || Boolean(profile.hasCondition),
+    hasNoPaces: hasNoPacesYet(profile, progress, weekStart),
     progress,
   };
 }

@@ -28,13 +28,13 @@ export function easySpeedOf(sport, { history, fitness: { run } }) {
  * Paces are, for each sport, `{ easyLoad, easyMps, targets }`: the load of an easy minute, its speed
  * or null, and the known ranges by name.
  */
-export function pacesFor(situation, { goesByFeel }) {
+export function pacesFor(situation, { goesByFeel, hasNoPaces = false }) {
   const pacesOf = (sport) => {
     const easyMps = easySpeedOf(sport, situation);
     return {
       easyLoad: situation.history.habits[sport].easyLoad ?? THRESHOLDS.sports[sport].easyZone,
       easyMps: easyMps && roundTo(easyMps, 3),
-      targets: goesByFeel ? {} : targetsOf(sport, situation),
+      targets: goesByFeel || (sport === 'run' && hasNoPaces) ? {} : targetsOf(sport, situation),
     };
   };
   return Object.fromEntries(ENDURANCE_SPORTS.map((sport) => [sport, pacesOf(sport)]));
