@@ -28,8 +28,8 @@ const DUATHLON_SHAPES = [
 /** What can be held for a whole race of so many minutes: the zone, and the share of threshold power. */
 const EFFORTS = [
   { upToMin: 70, zone: 4, powerShare: 0.93 },
-  { upToMin: 150, zone: 3, powerShare: 0.83 },
-  { upToMin: 270, zone: 3, powerShare: 0.75 },
+  { upToMin: 180, zone: 3, powerShare: 0.83 },
+  { upToMin: 270, zone: 3, powerShare: 0.76 },
   { upToMin: Infinity, zone: 2, powerShare: 0.68 },
 ];
 

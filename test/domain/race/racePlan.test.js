@@ -1,5 +1,6 @@
 import { addDays } from '@passada/domain/calendar';
 import { fitnessOf, predictRace } from '@passada/domain/fitness';
+import { THRESHOLDS } from '@passada/domain/plan';
 import { racePlanFor } from '@passada/domain/race/racePlan';
 import { PROFILE_SPORTS } from '@passada/domain/sports';
 import { UNIT_SYSTEMS } from '@passada/domain/units';
@@ -122,3 +123,19 @@ test('any race’s stretches rise to its distance and its time', () => {
   };
   fc.assert(fc.property(races, fc.constantFrom(...UNIT_SYSTEMS), holds), { seed: 1 });
 });
+
+test.each([40_000, 75_000, 110_000])(
+  'a ride of %i m is raced at the power that was rehearsed',
+  (distanceM) => {
+    const { stretches } = planOf(
+      { sport: 'cycle', distanceM },
+      {
+        fitness: { run: null, cycle: { thresholdPowerW: 200 } },
+        workouts: [outing('cycle', 110_000, 7.5)],
+      },
+    );
+    const [low, high] = THRESHOLDS.targets.powerShares.race;
+    expect(stretches[0].powerW).toBeGreaterThanOrEqual(200 * low);
+    expect(stretches[0].powerW).toBeLessThanOrEqual(200 * high);
+  },
+);
