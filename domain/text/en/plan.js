@@ -136,7 +136,7 @@ const plan = {
     beyond:
       'Your goal is faster than your training shows so far. Race pace follows the prediction until that changes.',
     fastEnd: 'Your goal is within reach, at the fast end.',
-    within: 'Your goal is well within reach.',
+    within: 'Your goal is within reach.',
     modest: 'Your training suggests that you can go faster than your goal.',
   },
 };

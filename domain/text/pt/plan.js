@@ -137,7 +137,7 @@ const plan = {
     beyond:
       'Sua meta é mais rápida do que seus treinos mostram até agora. O ritmo de prova segue a previsão até isso mudar.',
     fastEnd: 'Sua meta está ao alcance, no lado mais rápido da faixa.',
-    within: 'Sua meta está bem ao alcance.',
+    within: 'Sua meta está ao alcance.',
     modest: 'Seus treinos indicam que dá para ir mais rápido que a sua meta.',
   },
 };
