@@ -56,7 +56,7 @@ function plannedLong(sport, situation, season, { volume, easing }, last) {
       RULES.lighterShare * Math.max(usualLongMin, ...last),
       last.length > 1 ? roundUp(mean(last), 5) : 0,
     );
-    return { wantedMin: mostMin, mostMin };
+    return { wantedMin: Math.min(mostMin, longestMin), mostMin };
   }
   if (easing === 'afterBreak')
     return { wantedMin: 0, mostMin: RULES.afterVeryLongShare * longestMin };

@@ -150,6 +150,8 @@ test.each([
   ['a new runner who starts again after missing runs', 48],
   ['a runner whose very long run was shorter than planned', 56],
   ['a duathlete with one day for running', 673],
+  ['a cyclist who steps back after missing the long ride', 468],
+  ['a walker who joins late on a Saturday', 1164],
 ])('no rule breaks in forty weeks for %s', (_, seed) => {
   expect(liveSeason(inventAthlete(seed, 40)).faults).toEqual([]);
 });
@@ -193,4 +195,17 @@ test('a comeback’s first whole week has its hard days, although a step-back we
     true,
   ]);
   expect(faults).toEqual([]);
+});
+
+test.each([
+  ['startRunning', 0],
+  ['getFaster', 15],
+])('a new runner with the goal %s gets no paces out of their run-walks', (goal, firstWeek) => {
+  const { weeks } = STORIES.newRunner({
+    profile: { goal },
+    fieldsOf: ({ durationMin }) => ({ distanceM: 115 * durationMin }),
+  });
+  const hasPace = ({ days }) =>
+    enduranceIn(days).some(({ steps }) => steps.some(({ target }) => target));
+  expect(weeks.findIndex(hasPace) + 1).toBe(firstWeek);
 });

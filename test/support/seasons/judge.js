@@ -88,6 +88,10 @@ export function createJudge(account) {
   const sports = profile.sport === 'duathlon' ? ['run', 'cycle'] : [profile.sport];
   const calendar = new Intl.DateTimeFormat('en-CA', { timeZone: profile.timeZone });
   const dayOf = (instant) => dayNumber(calendar.format(instant));
+  const clock = new Intl.DateTimeFormat('en-GB', { timeZone: profile.timeZone, hour: 'numeric' });
+  const isLate = (instant) => Number(clock.format(instant)) >= 21;
+  const beginsTomorrow = ({ effects }, instant) =>
+    isLate(instant) && effects?.weeks[0].beginsOn === dateOf(dayOf(instant) + 1);
   const workouts = [];
   const notes = { beganOn: null, absences: [], races: [], promised: new Map() };
 
@@ -107,10 +111,12 @@ export function createJudge(account) {
       race: notes.races.find(({ day }) => day >= Math.max(monday, today)) ?? null,
       races: notes.races,
       isFirst: !current,
+      isLate: isLate(instant),
       isAmendment: Boolean(current) && (monday <= today || ASKED_CHANGES.includes(request.kind)),
       isBroken:
         isNearRace ||
         today > monday ||
+        (!current && beginsTomorrow(proposal, instant)) ||
         absences.some(({ from, to }) => from <= monday + 6 && to + 7 >= monday),
       oldDays: account.weekOn(proposal.weekStart)?.days,
       weekBefore: account.weekOn(dateOf(monday - 7)),
@@ -150,8 +156,10 @@ export function createJudge(account) {
       const hadNoRoom =
         first && mondayOf(today) === mondayOf(notes.beganOn) && enduranceIn(first.days).length < 2;
       const beginsAgain =
-        hadNoRoom && proposal.effects?.weeks.at(-1)?.progress.start.on > dateOf(today);
-      notes.beganOn = beginsAgain ? mondayOf(today) + 7 : (notes.beganOn ?? today);
+        hadNoRoom &&
+        proposal.effects?.weeks.at(-1)?.progress.start.on >= dateOf(mondayOf(today) + 7);
+      notes.beganOn ??= beginsTomorrow(proposal, instant) ? today + 1 : today;
+      if (beginsAgain) notes.beganOn = mondayOf(today) + 7;
       notes.absences = absencesAfter(notes.absences, request, today);
       notes.promised.clear();
       for (const day of [...proposal.week.days, ...(proposal.later?.days ?? [])])

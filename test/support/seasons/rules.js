@@ -45,6 +45,13 @@ function isLighterDue({ race, monday, beganOn, today }) {
 }
 
 export const ANY_PROPOSAL = {
+  'a first week made late plans nothing for that night': ({
+    isFirst,
+    isLate,
+    days,
+    today,
+    monday,
+  }) => !isFirst || !isLate || days[today - monday].sessions.length === 0,
   'seven days from a Monday, each with a reason': ({ days }) =>
     days.length === 7 &&
     days.every(({ date, reason }, at) => reason.code && (dayNumber(date) + 3) % 7 === at),
