@@ -4,7 +4,7 @@ import { loadOf, longestOf, minutesOf, trainingOf } from '../days.js';
 import { trendOf } from '../history/loads.js';
 import { repeatingDaysOf } from '../inForce/repeatedWeek.js';
 import { isLightOnPurpose, planComeback } from '../planWeek.js';
-import { starterSessionMinOf } from '../size/firstWeek.js';
+import { starterSessionMinOf, starterSessionsOf } from '../size/firstWeek.js';
 import { THRESHOLDS } from '../thresholds.js';
 
 const CHOSEN_LIMITS = ['goalLevel', 'weeklyTime', 'dayTime', 'strain', 'gentle'];
@@ -33,7 +33,7 @@ export function isComebackOnOffer(situation, week) {
   const { history, start } = situation;
   if (start === null) return false;
   if (week === null || history.recentBreak !== null) return true;
-  const starterMin = THRESHOLDS.starter.sessions * starterSessionMinOf(situation);
+  const starterMin = starterSessionsOf(situation.profile) * starterSessionMinOf(situation);
   const weekMin = minutesOf(week.days);
   if (isLightOnPurpose(week) || weekMin >= starterMin) return false;
   return weekMin < minutesOf(planComeback(situation, week.weekStart).days);

@@ -16,13 +16,15 @@ const sportOf = (sport, minutes, longestMin, usualLongMin) => ({
   maxSessionMin: longestMin,
 });
 
+export const starterSessionsOf = ({ daysPerWeek }) => Math.min(starter.sessions, daysPerWeek);
+
 /** A new runner's are as long as they have already done them, so that their week need never shrink. */
-export function starterSessionMinOf({ start, current, history }) {
+export function starterSessionMinOf({ start, current, history, profile }) {
   if (start === null || current.progress.stage === null) return starter.sessionMin;
   const { longestMin, peakMin } = history.habits.run;
   const stageMin = THRESHOLDS.newRunner.sessionMinByStage[current.progress.stage];
   return clamp(
-    roundDown(Math.min(longestMin, peakMin / starter.sessions)),
+    roundDown(Math.min(longestMin, peakMin / starterSessionsOf(profile))),
     starter.sessionMin,
     stageMin,
   );
@@ -31,7 +33,7 @@ export function starterSessionMinOf({ start, current, history }) {
 /** Up to three short easy sessions. A duathlete's sports take turns. */
 export function starterSize(situation, season, kind = 'first') {
   const { sports, profile } = situation;
-  const maxSessions = Math.min(starter.sessions, profile.daysPerWeek);
+  const maxSessions = starterSessionsOf(profile);
   const eachMin = roundDown(starterSessionMinOf(situation) * shareOfCare(season));
   const reason = { code: 'starter' };
   return sizeOf(situation, season, {
