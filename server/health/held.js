@@ -18,10 +18,11 @@ async function heldIds({ db, athlete }, { kind, origin, from, to }) {
           .whereBetween('date', datesAround(from, to))
           .whereBetween('at', [from, to]);
   const held = await records
-    .where({ userId: athlete.id, source: 'healthStore', origin })
+    .where({ userId: athlete.id, origin })
     .limit(MOST_IDS)
-    .select('externalId');
-  return held.map(({ externalId }) => externalId);
+    .select('source', 'externalId');
+  // Told the source, PostgreSQL takes that index, and walks the athlete's whole history.
+  return held.filter(({ source }) => source === 'healthStore').map(({ externalId }) => externalId);
 }
 
 export function heldRoute(app) {
