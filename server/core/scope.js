@@ -11,13 +11,14 @@ import { Refusal } from './refusal.js';
 export function scopeFor(context, user) {
   const now = context.clock.now();
   const timeZone = user.profile?.timeZone ?? 'UTC';
-  const today = wallClockIn(timeZone, now).date;
+  const { date: today, time } = wallClockIn(timeZone, now);
   const zoneBasis = user.profile && zoneBasisFor(user.profile, today, user.wearableRestHr);
   return {
     ...context,
     athlete: { ...user, timeZone, zoneBasis, zones: zoneBasis ? zonesFor(zoneBasis) : [] },
     now,
     today,
+    time,
     t: textFor(user.language),
     format: formatFor(user),
   };

@@ -1,5 +1,5 @@
 // Reads the plan's tables. Every read covers a bounded window.
-import { addDays, wallClockIn, weekStartOf } from '@passada/domain/calendar';
+import { addDays, weekStartOf } from '@passada/domain/calendar';
 import { situationOf, THRESHOLDS } from '@passada/domain/plan';
 
 import { readFitness } from '../fitness/read.js';
@@ -66,10 +66,10 @@ export const withReviews = (workouts, reviews) =>
 
 /** Enough to say what is in force and what was done. */
 export async function readRecords(scope) {
-  const { today, now, athlete } = scope;
+  const { today, time, athlete } = scope;
   return {
     today,
-    time: wallClockIn(athlete.timeZone, now).time,
+    time,
     profile: athlete.profile,
     plan: await planWith(scope, await latestWeeks(scope).limit(WEEKS_READ)),
     firstWorkoutOn: await firstWorkoutOn(scope),
