@@ -54,6 +54,9 @@ export const hardDaysCarried = (sessions, weekMin) =>
   THRESHOLDS.hard.needs.filter((needs) => sessions >= needs.sessions && weekMin >= needs.weekMin)
     .length;
 
+export const isVeryLongRun = (sport, minutes) =>
+  sport === 'run' && minutes > THRESHOLDS.longSession.veryLongMin;
+
 export const shortestOf = (sport) => THRESHOLDS.sports[sport].shortestMin;
 
 /** Rounds down, without losing a minute to binary fractions such as 0.7 × 90 = 62.999… */

@@ -1,6 +1,6 @@
 // The one piece of advice that a proposal carries.
 import { sum } from '../../numbers.js';
-import { loadOf, longestOf, minutesOf, trainingOf } from '../days.js';
+import { isVeryLongRun, loadOf, minutesOf, trainingOf } from '../days.js';
 import { trendOf } from '../history/loads.js';
 import { repeatingDaysOf } from '../inForce/repeatedWeek.js';
 import { isLightOnPurpose, planComeback } from '../planWeek.js';
@@ -46,12 +46,9 @@ export function isBetterKept({ current, history }, week) {
     minutesOf(week.days) < THRESHOLDS.keep.smallerShare * minutesOf(days) &&
     loadOf(week.days) < loadOf(days);
   // A very long run is followed by a shorter one, so the week that held it can't be kept.
-  const { veryLongMin } = THRESHOLDS.longSession;
   const wouldRepeatVeryLong =
-    longestOf(kept, 'run') > veryLongMin &&
-    current.workouts.some(
-      ({ sport, durationS }) => sport === 'run' && durationS > 60 * veryLongMin,
-    );
+    trainingOf(kept).some(({ sport, durationMin }) => isVeryLongRun(sport, durationMin)) &&
+    current.workouts.some(({ sport, durationS }) => isVeryLongRun(sport, durationS / 60));
   return (
     isSmaller(kept) &&
     (!isLightOnPurpose(current) || isSmaller(current.days)) &&

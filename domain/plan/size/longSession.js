@@ -1,7 +1,7 @@
 // How long a week's long session should be, and how long it may be.
 import { addDays } from '../../calendar.js';
 import { clamp, mean } from '../../numbers.js';
-import { isLong, roundUp, sessionsOf } from '../days.js';
+import { isLong, isVeryLongRun, roundUp, sessionsOf } from '../days.js';
 import { longSessionFor } from '../season/race.js';
 import { raceSizeOf } from '../season/raceWeeks.js';
 import { THRESHOLDS } from '../thresholds.js';
@@ -80,7 +80,7 @@ export function longSessionOf(sport, situation, season, week) {
     mostMin,
     isForRace = false,
   } = plannedLong(sport, situation, season, week, last);
-  const veryLong = last.filter((minutes) => sport === 'run' && minutes > RULES.veryLongMin);
+  const veryLong = last.filter((minutes) => isVeryLongRun(sport, minutes));
   const afterLastMin = RULES.afterVeryLongShare * Math.min(...veryLong);
   return { wantedMin, mostMin: Math.min(mostMin, afterLastMin), isForRace };
 }
