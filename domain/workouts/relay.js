@@ -14,7 +14,7 @@ function placeAt(copy, ms) {
   return copy.points.find(({ t }) => t >= atS) ?? null;
 }
 
-/** A copy whose clock is wrong also sticks out, but it is never in the same place at the same time. */
+/** A copy whose clock is wrong also sticks out, but its track is elsewhere at the same time. */
 function travelledTogether(a, b) {
   const [from, to] = [Math.max(startOf(a), startOf(b)), Math.min(endOf(a), endOf(b))];
   return [0.25, 0.5, 0.75].every((share) => {
