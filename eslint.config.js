@@ -20,6 +20,11 @@ const ownClocks = forbidden('Take the time from the clock that is handed in.', [
   'MemberExpression[object.name="Date"][property.name="now"]',
 ]);
 
+const leaningOnUndefined = forbidden(
+  'Check for null first: undefined compares false, and hides a typo.',
+  ['BinaryExpression[operator=/^([<>]=?|-)$/] > ChainExpression'],
+);
+
 // Node and Chromium have all of these, so no test would notice one.
 const HERMES_LACKS = 'Hermes, which runs this code on a phone, lacks this or gets it wrong.';
 const ITERATOR_HELPER = '/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/';
@@ -56,12 +61,12 @@ export default defineConfig([
   {
     files: ['server/**'],
     ignores: ['server/main.js'],
-    rules: { 'no-restricted-syntax': ['error', ...ownClocks] },
+    rules: { 'no-restricted-syntax': ['error', ...ownClocks, ...leaningOnUndefined] },
   },
   {
     files: ['app/**', 'src/**', 'domain/**'],
     rules: {
-      'no-restricted-syntax': ['error', ...ownClocks, ...notInHermes],
+      'no-restricted-syntax': ['error', ...ownClocks, ...leaningOnUndefined, ...notInHermes],
       'no-restricted-globals': [
         'error',
         ...['crypto', 'Iterator'].map((name) => ({ name, message: HERMES_LACKS })),

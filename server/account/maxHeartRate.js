@@ -15,6 +15,8 @@ export async function suggestMaxHr({ db, athlete, today }) {
     .whereBetween('maxHr', [inUse - CLOSE_BPM, HIGHEST_BELIEVED_BPM])
     .orderBy('maxHr', 'desc')
     .select('id as workoutId', 'maxHr', 'date');
-  const confirmed = peaks.find(({ maxHr }, index) => maxHr - peaks[index + 1]?.maxHr <= CLOSE_BPM);
-  return confirmed?.maxHr > inUse ? confirmed : null;
+  const [confirmed = null] = peaks
+    .slice(0, -1)
+    .filter(({ maxHr }, index) => maxHr - peaks[index + 1].maxHr <= CLOSE_BPM);
+  return confirmed !== null && confirmed.maxHr > inUse ? confirmed : null;
 }

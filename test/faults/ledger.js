@@ -7,7 +7,7 @@ import { WRITES } from './writes.js';
 
 const LEAVERS_PER_ROUND = 4;
 
-const isYes = (reply) => reply?.status < 300;
+const isYes = (reply) => reply !== null && reply.status < 300;
 
 async function writeThrough(fault, actors, random) {
   const entries = [];

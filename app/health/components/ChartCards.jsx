@@ -76,7 +76,7 @@ export default function ChartCards({ chart }) {
           ))}
         </Row>
       </Card>
-      {point.night?.stages.length > 0 && (
+      {(point.night?.stages ?? []).length > 0 && (
         <Card title={t('health.chart.stagesOn', { date: dayOf(point.date) })}>
           <SleepStages night={point.night} withTotals />
         </Card>

@@ -16,8 +16,8 @@ const element = (name, content) =>
 function latestOf(samples) {
   let index = -1;
   return (t) => {
-    while (samples[index + 1]?.t <= t) index += 1;
-    return t - samples[index]?.t <= FRESH_S ? samples[index] : undefined;
+    while (index + 1 < samples.length && samples[index + 1].t <= t) index += 1;
+    return index >= 0 && t - samples[index].t <= FRESH_S ? samples[index] : null;
   };
 }
 
@@ -42,8 +42,8 @@ function segmentsOf({ points, pauses }) {
   const segments = Array.from({ length: pauses.length + 1 }, () => []);
   let next = 0;
   for (const point of points) {
-    while (pauses[next]?.to <= point.t) next += 1;
-    if (!(pauses[next]?.from < point.t)) segments[next].push(point);
+    while (next < pauses.length && pauses[next].to <= point.t) next += 1;
+    if (next === pauses.length || point.t <= pauses[next].from) segments[next].push(point);
   }
   return segments.filter((segment) => segment.length);
 }

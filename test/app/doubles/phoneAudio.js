@@ -30,7 +30,7 @@ const recorder = {
   },
   getStatus: () => ({
     isRecording: Boolean(phone.take?.since),
-    durationMillis: Date.now() - phone.take?.since,
+    durationMillis: phone.take?.since ? Date.now() - phone.take.since : 0,
     metering: phone.levelDb,
   }),
   async stop() {

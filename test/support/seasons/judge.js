@@ -155,9 +155,8 @@ export function createJudge(account) {
       const first = notes.beganOn !== null && account.weekOn(dateOf(notes.beganOn));
       const hadNoRoom =
         first && mondayOf(today) === mondayOf(notes.beganOn) && enduranceIn(first.days).length < 2;
-      const beginsAgain =
-        hadNoRoom &&
-        proposal.effects?.weeks.at(-1)?.progress.start.on >= dateOf(mondayOf(today) + 7);
+      const startsOn = proposal.effects?.weeks.at(-1)?.progress.start.on ?? null;
+      const beginsAgain = hadNoRoom && startsOn !== null && startsOn >= dateOf(mondayOf(today) + 7);
       notes.beganOn ??= beginsTomorrow(proposal, instant) ? today + 1 : today;
       if (beginsAgain) notes.beganOn = mondayOf(today) + 7;
       notes.absences = absencesAfter(notes.absences, request, today);
